@@ -1,1 +1,2 @@
 export * from './japan';
+export * from './scoring';

@@ -1,0 +1,2 @@
+export * from './scoreChecks';
+export * from './scoringRule';
