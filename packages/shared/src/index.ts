@@ -1,2 +1,3 @@
 export * from './japan';
 export * from './scoring';
+export * from './tournament';

@@ -1,0 +1,71 @@
+import { knockoutRounds, type Draw, type DrawRound, type DrawSide, type LiveMatch } from './draw';
+
+export interface BracketMetrics {
+  boxWidth: number;
+  boxHeight: number;
+  columnGap: number;
+  rowGap: number;
+}
+
+export interface BracketBox {
+  match: LiveMatch;
+  x: number;
+  y: number;
+}
+
+export interface BracketLayout {
+  width: number;
+  height: number;
+  columns: { round: DrawRound; x: number }[];
+  boxes: BracketBox[];
+  /** An SVG path from each match to the one that its winner goes on to. */
+  links: { from: LiveMatch; path: string }[];
+}
+
+/**
+ * Places the knockout from `firstRound` on, left to right. Byes take no room: a match that no
+ * shown match feeds gets a row of its own, and every other sits midway between its feeders.
+ */
+export function layOutBracket(
+  draw: Draw,
+  { boxWidth, boxHeight, columnGap, rowGap }: BracketMetrics,
+  firstRound?: DrawRound,
+): BracketLayout {
+  const allRounds = knockoutRounds(draw);
+  const rounds = firstRound ? allRounds.slice(allRounds.indexOf(firstRound)) : allRounds;
+  const columnX = (round: DrawRound): number => rounds.indexOf(round) * (boxWidth + columnGap);
+  const boxes: BracketBox[] = [];
+  const links: BracketLayout['links'] = [];
+  let rows = 0;
+
+  const placeFeeder = ({ from }: DrawSide): BracketBox[] => {
+    const feeder = from && 'match' in from ? draw.matches[from.match - 1] : undefined;
+    return feeder && rounds.includes(feeder.round) ? [place(feeder)] : [];
+  };
+
+  function place(match: LiveMatch): BracketBox {
+    const feeders = match.sides.flatMap(placeFeeder);
+    const x = columnX(match.round);
+    const y =
+      feeders.length === 0
+        ? rows++ * (boxHeight + rowGap)
+        : feeders.reduce((sum, feeder) => sum + feeder.y, 0) / feeders.length;
+    for (const feeder of feeders) {
+      const [fromY, toY] = [feeder.y + boxHeight / 2, y + boxHeight / 2];
+      const path = `M${feeder.x + boxWidth} ${fromY}H${x - columnGap / 2}V${toY}H${x}`;
+      links.push({ from: feeder.match, path });
+    }
+    const box = { match, x, y };
+    boxes.push(box);
+    return box;
+  }
+
+  draw.matches.filter(({ round }) => round === 'final').forEach(place);
+  return {
+    width: rounds.length * (boxWidth + columnGap) - columnGap,
+    height: rows * (boxHeight + rowGap) - rowGap,
+    columns: rounds.map((round) => ({ round, x: columnX(round) })),
+    boxes,
+    links,
+  };
+}

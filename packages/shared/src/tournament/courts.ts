@@ -1,0 +1,85 @@
+import { entrantsOfMatch, hasBothSides, type Draw, type LiveMatch } from './draw';
+
+interface DrawnDivision {
+  draw: Draw;
+  entrants: Record<string, { players: string[] }>;
+}
+
+export interface DivisionMatch<Division> {
+  division: Division;
+  match: LiveMatch;
+}
+
+export type CourtCallProblem = 'courtBusy' | 'playerBusy';
+
+/** People go by name, because one person may be in the doubles and the mixed under two entries. */
+function peopleIn({ division, match }: DivisionMatch<DrawnDivision>): string[] {
+  return entrantsOfMatch(match)
+    .flatMap((entrantId) => division.entrants[entrantId]?.players ?? [])
+    .map((name) => name.normalize('NFKC').replace(/\s/g, ''));
+}
+
+/** Every match in order of play. Divisions take turns so that they all progress at one pace. */
+export function orderOfPlay<Division extends DrawnDivision>(
+  divisions: readonly Division[],
+): DivisionMatch<Division>[] {
+  const progress = ({ division, match }: DivisionMatch<Division>): number =>
+    match.number / division.draw.matches.length;
+  return divisions
+    .flatMap((division) => division.draw.matches.map((match) => ({ division, match })))
+    .sort((a, b) => progress(a) - progress(b));
+}
+
+export function matchesOnCourt<Division extends DrawnDivision>(
+  divisions: readonly Division[],
+): DivisionMatch<Division>[] {
+  return orderOfPlay(divisions)
+    .filter(({ match }) => match.status === 'playing')
+    .sort((a, b) => (a.match.court ?? 0) - (b.match.court ?? 0));
+}
+
+export function waitingMatches<Division extends DrawnDivision>(
+  divisions: readonly Division[],
+): DivisionMatch<Division>[] {
+  return orderOfPlay(divisions).filter(
+    ({ match }) => match.status === 'scheduled' && hasBothSides(match),
+  );
+}
+
+/** The waiting matches that could all start now without anyone being on two courts. */
+export function callableMatches<Division extends DrawnDivision>(
+  divisions: readonly Division[],
+): DivisionMatch<Division>[] {
+  const busy = new Set(matchesOnCourt(divisions).flatMap(peopleIn));
+  const callable: DivisionMatch<Division>[] = [];
+  for (const waiting of waitingMatches(divisions)) {
+    const people = peopleIn(waiting);
+    if (people.some((person) => busy.has(person))) continue;
+    people.forEach((person) => busy.add(person));
+    callable.push(waiting);
+  }
+  return callable;
+}
+
+export function courtCallProblem(
+  divisions: readonly DrawnDivision[],
+  called: DivisionMatch<DrawnDivision>,
+  court: number,
+): CourtCallProblem | null {
+  const others = matchesOnCourt(divisions).filter(({ match }) => match !== called.match);
+  if (others.some(({ match }) => match.court === court)) return 'courtBusy';
+  const busy = others.flatMap(peopleIn);
+  return peopleIn(called).some((person) => busy.includes(person)) ? 'playerBusy' : null;
+}
+
+/** The match that one of these entrants is playing, or else the first still ahead of them. */
+export function nextMatchOf<Division extends DrawnDivision>(
+  divisions: readonly Division[],
+  entrantIds: readonly string[],
+): DivisionMatch<Division> | undefined {
+  const ahead = orderOfPlay(divisions).filter(
+    ({ match }) =>
+      match.status !== 'finished' && entrantsOfMatch(match).some((id) => entrantIds.includes(id)),
+  );
+  return ahead.find(({ match }) => match.status === 'playing') ?? ahead[0];
+}
