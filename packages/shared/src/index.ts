@@ -1,3 +1,5 @@
 export * from './japan';
 export * from './scoring';
+export * from './shuttle';
+export * from './timer';
 export * from './tournament';

@@ -1,2 +1,6 @@
+export type { CallLanguage } from './callWords';
+export * from './matchLog';
+export * from './replayMatch';
 export * from './scoreChecks';
 export * from './scoringRule';
+export * from './umpireCall';

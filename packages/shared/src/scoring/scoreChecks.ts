@@ -11,6 +11,11 @@ export type MatchScoreCheck =
   | { status: 'finished'; gamesWon: GameScore; winner: ScoreSide }
   | { status: 'invalid'; problem: MatchScoreProblem; gameIndex: number };
 
+/** The opposing side, or the partner. */
+export function theOther(one: 0 | 1): 0 | 1 {
+  return one === 0 ? 1 : 0;
+}
+
 export function addPoint([a, b]: GameScore, side: ScoreSide): GameScore {
   return side === 0 ? [a + 1, b] : [a, b + 1];
 }

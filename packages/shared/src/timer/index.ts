@@ -1,0 +1,2 @@
+export * from './timerClock';
+export * from './timerPlan';
