@@ -1,3 +1,6 @@
+export * from './api';
+export * from './contract';
+export * from './days';
 export * from './japan';
 export * from './scoring';
 export * from './shuttle';

@@ -1,0 +1,31 @@
+import { API_PREFIX, ApiError } from '@hanekumi/shared';
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies';
+import { apiRoutes } from './http/apiRoutes';
+import { answerErrors } from './middleware/answerErrors';
+
+export function createApp(dependencies: Dependencies): Express {
+  const { settings, logger } = dependencies;
+  const app = express();
+  app.set('trust proxy', settings.TRUSTED_PROXIES);
+  app.set('etag', false);
+
+  app.use(
+    helmet({
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+      crossOriginResourcePolicy: { policy: 'same-site' },
+    }),
+  );
+  app.use(compression());
+  // Any origin may call: the API takes bearer tokens, which a browser never sends by itself.
+  app.use(API_PREFIX, cors({ maxAge: 7200 }), apiRoutes(dependencies));
+
+  app.use(() => {
+    throw new ApiError('not_found');
+  });
+  app.use(answerErrors(logger));
+  return app;
+}

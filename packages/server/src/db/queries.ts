@@ -1,0 +1,21 @@
+import { ApiError } from '@hanekumi/shared';
+import type { Database } from './connection';
+
+/** The first row; none means that the request named something that does not exist. */
+export function firstRow<Row>(rows: Row[]): Row {
+  if (rows[0] === undefined) throw new ApiError('not_found');
+  return rows[0];
+}
+
+/** Builds and plans a frequent query once. Building its SQL can cost more than running it. */
+export function prepared<Statement>(
+  name: string,
+  build: (db: Database) => { prepare(name: string): Statement },
+): (db: Database) => Statement {
+  const statements = new WeakMap<Database, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? build(db).prepare(name);
+    statements.set(db, statement);
+    return statement;
+  };
+}

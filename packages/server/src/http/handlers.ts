@@ -1,0 +1,9 @@
+import type { Contract } from '@hanekumi/shared';
+import { accountRouter } from '../modules/accounts/accounts.router';
+import { systemRouter } from '../modules/system/system.router';
+import type { Router } from './router';
+
+export const handlers: Router<Contract> = {
+  ...accountRouter,
+  ...systemRouter,
+};

@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+import type { JobHelpers } from 'graphile-worker';
+import type { z } from 'zod';
+import type { Database } from '../db/connection';
+import type { Dependencies } from '../dependencies';
+
+export interface JobKind<Payload> {
+  name: string;
+  payload: z.ZodType<Payload>;
+}
+
+export interface JobHandler {
+  name: string;
+  /** A cron pattern in UTC, for a job that runs on a schedule. */
+  schedule?: string;
+  run(dependencies: Dependencies, payload: unknown, helpers: JobHelpers): Promise<void>;
+}
+
+/** A job that throws is retried with back-off, so running it twice must be harmless. */
+export function handleJob<Payload>(
+  kind: JobKind<Payload>,
+  run: (dependencies: Dependencies, payload: Payload, helpers: JobHelpers) => Promise<void>,
+): JobHandler {
+  return {
+    name: kind.name,
+    run: (dependencies, payload, helpers) =>
+      run(dependencies, kind.payload.parse(payload), helpers),
+  };
+}
+
+interface JobOptions {
+  runAt?: Date | string;
+  /** A waiting job with the same key is replaced. */
+  key?: string;
+  maxAttempts?: number;
+}
+
+/** Queues a job. Inside a transaction, the job is rolled back with it. */
+export async function addJob<Payload>(
+  db: Database,
+  kind: JobKind<Payload>,
+  payload: Payload,
+  { runAt, key, maxAttempts }: JobOptions = {},
+): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.add_job(
+      ${kind.name}, ${JSON.stringify(payload)}::json,
+      run_at => ${runAt ?? null}, job_key => ${key ?? null}, max_attempts => ${maxAttempts ?? null}
+    )`);
+}

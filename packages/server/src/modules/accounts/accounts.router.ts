@@ -1,0 +1,15 @@
+import type { accountEndpoints } from '@hanekumi/shared';
+import type { Router } from '../../http/router';
+import { getAccount, saveLanguage, saveProfile } from './accounts.service';
+import { revokeSession } from './sessions.service';
+import { sendSignInCode, signInWithCode } from './signInCodes.service';
+
+export const accountRouter: Router<typeof accountEndpoints> = {
+  requestSignInCode: (dependencies, { body }) =>
+    sendSignInCode(dependencies, body.email, body.language),
+  createSession: (dependencies, { body }) => signInWithCode(dependencies, body.email, body.code),
+  deleteSession: ({ db }, { tokenHash }) => revokeSession(db, tokenHash),
+  getAccount: ({ db }, { userId }) => getAccount(db, userId),
+  saveProfile: ({ db }, { userId, body }) => saveProfile(db, userId, body),
+  saveLanguage: ({ db }, { userId, body }) => saveLanguage(db, userId, body.language),
+};

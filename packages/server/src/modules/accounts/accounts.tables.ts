@@ -1,0 +1,44 @@
+import type { Gender, Language, Profile } from '@hanekumi/shared';
+import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, now } from '../../db/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** Always verified. A social account whose provider vouches for no address has none. */
+  email: text().unique(),
+  displayName: text().notNull().default(''),
+  gender: text().$type<Gender>().notNull().default('unspecified'),
+  level: smallint().notNull().default(3),
+  birthYear: smallint(),
+  region: text().$type<Profile['region']>(),
+  resultName: text().notNull().default(''),
+  language: text().$type<Language>().notNull().default('ja'),
+  createdAt: instant().notNull().default(now),
+});
+
+/** Selects a `Person`: what other people may see of a user. */
+export const personColumns = {
+  id: users.id,
+  displayName: users.displayName,
+  gender: users.gender,
+  level: users.level,
+};
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    lastUsedAt: instant().notNull().default(now),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: smallint().notNull().default(0),
+  expiresAt: instant().notNull(),
+});

@@ -1,0 +1,8 @@
+import { accountExamples } from './accounts';
+import { systemExamples } from './system';
+
+/** For each endpoint, a function that makes a valid request in the two-club world. */
+export const examples = {
+  ...accountExamples,
+  ...systemExamples,
+};
