@@ -2,6 +2,8 @@ export * from './api';
 export * from './contract';
 export * from './days';
 export * from './japan';
+export * from './ranking';
+export * from './results';
 export * from './scoring';
 export * from './shuttle';
 export * from './timer';

@@ -1,1 +1,2 @@
+export * from './nameKeys';
 export * from './prefectures';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { nameKey } from './nameKeys';
 
 /** In the official north-to-south order, so a prefecture's JIS code is its position plus one. */
 export const prefectures = [
@@ -106,4 +107,16 @@ const names: Record<Prefecture, { ja: string; en: string }> = {
 
 export function prefectureName(prefecture: Prefecture, language: 'ja' | 'en'): string {
   return names[prefecture][language];
+}
+
+const byWrittenName = new Map(
+  prefectures.flatMap((prefecture) => {
+    const { ja } = names[prefecture];
+    return [prefecture, ja, ja.replace(/[都府県]$/, '')].map((name) => [name, prefecture] as const);
+  }),
+);
+
+/** Reads 東京都, 東京 or Tokyo. */
+export function findPrefecture(written: string): Prefecture | undefined {
+  return byWrittenName.get(nameKey(written));
 }

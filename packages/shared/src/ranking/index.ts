@@ -1,0 +1,2 @@
+export * from './seniorDivision';
+export * from './seniorRanking';

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+export const ageBrackets = [30, 35, 40, 45, 50, 55, 60, 65, 70, 75, 80, 85, 90] as const;
+export type AgeBracket = (typeof ageBrackets)[number];
+
+export const disciplines = ['ms', 'ws', 'md', 'wd', 'xd'] as const;
+export const disciplineSchema = z.enum(disciplines);
+export type Discipline = z.infer<typeof disciplineSchema>;
+
+/** A season runs from April to March and bears the year in which it starts. */
+export function seasonOf(day: string): number {
+  return Number(day.slice(0, 4)) - (day.slice(5, 7) < '04' ? 1 : 0);
+}
+
+/** The oldest bracket that someone of this age may enter. */
+export function ageBracketFor(age: number): AgeBracket {
+  return ageBrackets.filter((bracket) => bracket <= age).pop() ?? ageBrackets[0];
+}
+
+/** Reads the bracket from 45歳以上男子ダブルス, 45MD or 45+. */
+export function readAgeBracket(division: string): AgeBracket | undefined {
+  const numbers =
+    division
+      .normalize('NFKC')
+      .replace(/第\d+回/, '')
+      .match(/\d+/g) ?? [];
+  return ageBrackets.find((bracket) => numbers.some((written) => Number(written) === bracket));
+}
+
+/** Digits become spaces, so that the MD of 45MD is a word. */
+const wordsOf = (division: string): string =>
+  division.normalize('NFKC').toLowerCase().replace(/[\d_]/g, ' ');
+
+export function readDivisionKind(division: string): 'singles' | 'doubles' | 'mixed' | undefined {
+  const words = wordsOf(division);
+  if (/混合|混複|ミックス|\b(mix|mixed|xd)\b/.test(words)) return 'mixed';
+  if (/ダブルス|複|\b(doubles?|[mwl]d)\b/.test(words)) return 'doubles';
+  return /シングル|単|\b(singles?|[mwl]s)\b/.test(words) ? 'singles' : undefined;
+}
+
+export function readDiscipline(division: string): Discipline | undefined {
+  const kind = readDivisionKind(division);
+  if (!kind) return undefined;
+  if (kind === 'mixed') return 'xd';
+
+  const words = wordsOf(division);
+  const isWomen = /女|レディース|\b(womens?|ladies|female|[wl][sd])\b/.test(words);
+  const isMen = /男|\b(mens?|male|m[sd])\b/.test(words);
+  if (isWomen === isMen) return undefined;
+  return `${isWomen ? 'w' : 'm'}${kind === 'singles' ? 's' : 'd'}`;
+}

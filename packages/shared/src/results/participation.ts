@@ -1,0 +1,19 @@
+import { addMonths, format, parseISO } from 'date-fns';
+
+export interface MonthlyParticipation {
+  /** YYYY-MM */
+  month: string;
+  tournaments: number;
+}
+
+/** The twelve months that end with `lastMonth`. Two divisions of one tournament count once. */
+export function monthlyParticipation(
+  results: readonly { tournamentId: string; date: string }[],
+  lastMonth: string,
+): MonthlyParticipation[] {
+  const dates = [...new Map(results.map((result) => [result.tournamentId, result.date])).values()];
+  return Array.from({ length: 12 }, (_, index) => {
+    const month = format(addMonths(parseISO(lastMonth), index - 11), 'yyyy-MM');
+    return { month, tournaments: dates.filter((date) => date.startsWith(month)).length };
+  });
+}
