@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Tone } from '../../constants/palettes';
+import { space } from '../../constants/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import type { ChoiceProps, OptionValue } from './option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps extends Action {
+  /** Given, the chip is a toggle; left out, it is a button. */
+  selected?: boolean;
+  tone?: Tone;
+  role?: 'button' | 'checkbox' | 'radio';
+  disabled?: boolean;
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
+  chip: { minHeight: 36, paddingHorizontal: space.md, borderWidth: 1 },
+  group: { rowGap: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+});
+
+export function Chip({ label, icon, selected, tone = 'brand', ...rest }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const ink = selected ? 'onSolid' : 'secondary';
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      {...rest}
+      style={styles.target}
+    >
+      <Row
+        gap="xs"
+        justify="center"
+        rounded="round"
+        background={selected ? tone : 'card'}
+        style={[styles.chip, { borderColor: selected ? colors[tone] : colors.line }]}
+      >
+        {icon && <Icon name={icon} size={18} tone={ink} />}
+        <Text variant="label" tone={ink} numberOfLines={1}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+export function ChipGroup<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  scroll,
+}: ChoiceProps<Value> & { scroll?: boolean }): ReactElement {
+  const chips = (
+    <Row role="radiogroup" aria-label={label} wrap={!scroll} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          tone={option.tone}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+  if (!scroll) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {chips}
+    </ScrollView>
+  );
+}

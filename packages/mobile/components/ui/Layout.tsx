@@ -1,0 +1,84 @@
+import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View, type FlexStyle, type ViewProps } from 'react-native';
+import type { ColorName } from '../../constants/palettes';
+import { radius, space, type Space } from '../../constants/tokens';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useTheme } from '../../hooks/useTheme';
+
+export interface StackProps extends ViewProps {
+  ref?: Ref<View>;
+  gap?: Space;
+  padding?: Space;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  grow?: boolean;
+  background?: ColorName;
+  rounded?: keyof typeof radius;
+}
+
+export function Stack({
+  gap = 'md',
+  padding,
+  align,
+  justify,
+  grow,
+  background,
+  rounded,
+  style,
+  ...rest
+}: StackProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      {...rest}
+      style={[
+        { gap: space[gap], alignItems: align, justifyContent: justify },
+        padding && { padding: space[padding] },
+        grow && { flex: 1 },
+        background && { backgroundColor: colors[background] },
+        rounded && { borderRadius: radius[rounded] },
+        style,
+      ]}
+    />
+  );
+}
+
+export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): ReactElement {
+  return (
+    <Stack
+      gap="sm"
+      align="center"
+      {...rest}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+    />
+  );
+}
+
+interface GridProps {
+  /** The most columns. */
+  columns: number;
+  /** Columns are dropped until each is at least this wide. */
+  minItemWidth?: number;
+  gap?: Space;
+  children: ReactNode;
+}
+
+export function Grid({ columns, minItemWidth, gap = 'md', children }: GridProps): ReactElement {
+  const { width, onLayout } = useMeasuredSize();
+  const fitting = minItemWidth ? Math.floor(width / (minItemWidth + space[gap])) : columns;
+  const count = Math.max(1, Math.min(columns, fitting));
+  // Rounded down, or three thirds can add up to more than the row and wrap.
+  const percent = Math.floor(10_000 / count) / 100;
+  const half = space[gap] / 2;
+  return (
+    <View onLayout={onLayout} style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -half }}>
+      {Children.map(children, (child) =>
+        child ? <View style={{ width: `${percent}%`, padding: half }}>{child}</View> : null,
+      )}
+    </View>
+  );
+}
+
+export function Divider(): ReactElement {
+  return <Stack background="line" style={{ height: 1 }} />;
+}

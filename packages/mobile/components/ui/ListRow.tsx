@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../constants/palettes';
+import { space } from '../../constants/tokens';
+import { IconTile } from './Avatar';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Markers and tags that follow the title. */
+  badges?: ReactNode;
+  value?: string;
+  trailing?: ReactNode;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => unknown;
+  chevron?: boolean;
+  /** Buttons at the end, outside the row's own target so that screen readers reach them. */
+  actions?: ReactNode;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  beforeActions: { flex: 1, paddingRight: space.xs },
+});
+
+export function RowContent(props: RowContentProps): ReactElement {
+  const { title, subtitle, icon, tone, leading, badges, value, trailing, children } = props;
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      {leading}
+      <View style={{ flex: 1 }}>
+        <Row gap="xs" wrap>
+          <Text variant="strong" tone={tone === 'danger' ? tone : 'text'} numberOfLines={2}>
+            {title}
+          </Text>
+          {badges}
+        </Row>
+        {subtitle ? (
+          <Text variant="small" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value ? (
+        <Text tone="secondary" align="right" digits style={{ maxWidth: '50%' }}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+}
+
+export function ListRow({
+  onPress,
+  actions,
+  chevron = !actions,
+  disabled,
+  testID,
+  ...content
+}: ListRowProps): ReactElement {
+  const style = [rowStyles.row, actions ? rowStyles.beforeActions : { flex: 1 }];
+  return (
+    <Row gap="xs" testID={testID} style={actions ? { paddingRight: space.sm } : null}>
+      {onPress ? (
+        <Touchable onPress={onPress} disabled={disabled} style={style}>
+          <RowContent {...content} />
+          {chevron && <Icon name="chevron-right" size={20} tone="faint" />}
+        </Touchable>
+      ) : (
+        <View style={style}>
+          <RowContent {...content} />
+        </View>
+      )}
+      {actions}
+    </Row>
+  );
+}

@@ -1,0 +1,65 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useConfirmation } from '../../store/confirmation';
+import { queueOverlay, useOverlays } from '../../store/overlays';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Toasts } from './Toasts';
+
+interface OverlayProps {
+  label: string;
+  onRequestClose?: () => void;
+  children?: ReactNode;
+}
+
+/**
+ * The app's only native modal. Overlays take turns, because stacked modals freeze iOS; a question
+ * or a toast that comes while one is open is drawn inside it.
+ */
+export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactElement | null {
+  const [ticket, setTicket] = useState<symbol | null>(null);
+  const hasTurn = useOverlays(({ queue }) => queue[0] === ticket);
+  const { question } = useConfirmation();
+
+  useEffect(() => {
+    const mine = Symbol();
+    setTicket(mine);
+    Keyboard.dismiss();
+    return queueOverlay(mine);
+  }, []);
+
+  if (!hasTurn) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={() => (question ? question.answer(false) : onRequestClose?.())}
+    >
+      <SafeAreaProvider>
+        <GestureHandlerRootView style={{ flex: 1 }}>
+          <View aria-hidden={question !== null} style={{ flex: 1 }}>
+            {children}
+          </View>
+          <ConfirmDialog />
+          <Toasts />
+        </GestureHandlerRootView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+/** Shows questions and toasts while no sheet is open to do it. */
+export function OverlayHost(): ReactElement {
+  const { question } = useConfirmation();
+  const idle = useOverlays(({ queue }) => queue.length === 0);
+  return (
+    <>
+      {question && <Overlay label={question.title} />}
+      {idle && <Toasts />}
+    </>
+  );
+}

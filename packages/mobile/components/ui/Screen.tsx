@@ -1,0 +1,96 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { contentWidth, space, type ContentWidth } from '../../constants/tokens';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { Divider, Stack } from './Layout';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends Partial<ScreenHeaderProps> {
+  /** Pinned under the title, such as section tabs. */
+  top?: ReactNode;
+  /** Pinned at the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  /** The content fills the screen with no padding, and does its own scrolling. */
+  fill?: boolean;
+  width?: ContentWidth;
+  children?: ReactNode;
+}
+
+/** The frame of every screen, and the one place that minds the system bars and the keyboard. */
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, top, footer, fill, width = 'reading', children, ...header } = props;
+  const insets = useSafeAreaInsets();
+  const footerSize = useMeasuredSize();
+  const bottomInset = header.tab ? 0 : insets.bottom;
+  const contentInset = footer ? 0 : bottomInset;
+  const column: ViewStyle = {
+    width: '100%',
+    maxWidth: contentWidth[width],
+    alignSelf: 'center',
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  const footerBar = footer ? (
+    <Stack
+      gap="none"
+      background="card"
+      onLayout={footerSize.onLayout}
+      style={{ paddingBottom: bottomInset }}
+    >
+      <Divider />
+      <View style={column}>
+        <Stack gap="sm" style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
+          {footer}
+        </Stack>
+      </View>
+    </Stack>
+  ) : null;
+
+  return (
+    <Stack role="main" gap="none" background="page" grow>
+      {title === undefined ? (
+        <View style={{ height: insets.top }} />
+      ) : (
+        <Stack gap="none" background="card" style={{ paddingTop: insets.top }}>
+          <View style={column}>
+            <ScreenHeader title={title} {...header} />
+            {top}
+          </View>
+          <Divider />
+        </Stack>
+      )}
+      {fill ? (
+        <KeyboardAvoidingView
+          behavior="padding"
+          automaticOffset
+          keyboardVerticalOffset={-bottomInset}
+          style={{ flex: 1 }}
+        >
+          <View style={[column, { flex: 1, paddingBottom: contentInset }]}>{children}</View>
+          {footerBar}
+        </KeyboardAvoidingView>
+      ) : (
+        <>
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerSize.height : 0) + space.huge}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={[column, { flexGrow: 1, paddingBottom: contentInset }]}
+          >
+            <Stack gap="xl" padding="lg" style={{ flexGrow: 1 }}>
+              {children}
+            </Stack>
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
+        </>
+      )}
+    </Stack>
+  );
+}

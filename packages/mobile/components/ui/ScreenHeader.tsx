@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { space } from '../../constants/tokens';
+import { goBack } from '../../services/goBack';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** One of the four tabs: a large title, and no way back. */
+  tab?: boolean;
+  /** Replaces going back; `null` hides the chevron. */
+  onBack?: (() => unknown) | null;
+}
+
+export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
+  const { title, subtitle, actions, tab, onBack = tab ? null : goBack } = props;
+  const { t } = useTranslation();
+  return (
+    <Row
+      gap="xs"
+      padding="xs"
+      style={{ minHeight: 56, paddingLeft: onBack ? space.xs : space.lg, paddingRight: space.sm }}
+    >
+      {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
+      <Stack gap="none" grow>
+        <Text
+          variant={tab ? 'heading' : 'subheading'}
+          role="heading"
+          numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {actions}
+    </Row>
+  );
+}

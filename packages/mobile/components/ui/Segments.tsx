@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space } from '../../constants/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import type { ChoiceProps, OptionValue } from './option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const styles = StyleSheet.create({
+  track: { padding: 2 },
+  segment: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+});
+
+/** Two to four choices side by side. An option with a tone is filled with it when chosen. */
+export function Segments<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+}: ChoiceProps<Value> & { disabled?: boolean }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap="none"
+      align="stretch"
+      background="neutralTint"
+      rounded="card"
+      style={styles.track}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const chosenInk = option.tone ? 'onSolid' : 'text';
+        const ink = chosen ? chosenInk : 'secondary';
+        const thumb = {
+          backgroundColor: colors[option.tone ?? 'card'],
+          borderColor: colors[option.tone ?? 'outline'],
+        };
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && thumb]}
+          >
+            {option.icon && <Icon name={option.icon} size={18} tone={ink} />}
+            <Text variant="label" tone={ink} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from '../../constants/palettes';
+import { typography, type TextVariant } from '../../constants/tokens';
+import { useTheme } from '../../hooks/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Fixed-width digits. The numeral variants always have them. */
+  digits?: boolean;
+  /** A size worked out from the room available, which the system's text size leaves alone. */
+  size?: number;
+  /** Takes the rest of a row, and wraps within it. */
+  grow?: boolean;
+}
+
+/** Text of this size is legible as it is, and would overflow if the system enlarged it. */
+const POSTER_SIZE = 56;
+
+const variants = StyleSheet.create(typography);
+const styles = StyleSheet.create({
+  base: { flexShrink: 1 },
+  digits: { fontVariant: ['tabular-nums'] },
+  grow: { flex: 1 },
+});
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  align,
+  digits = variant.startsWith('numeral'),
+  size,
+  grow,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={size || typography[variant].fontSize >= POSTER_SIZE ? 1 : 2}
+      {...rest}
+      style={[
+        styles.base,
+        variants[variant],
+        digits && styles.digits,
+        grow && styles.grow,
+        { color: colors[tone], textAlign: align },
+        size ? { fontSize: size, lineHeight: Math.ceil(size * 1.2) } : null,
+        style,
+      ]}
+    />
+  );
+}

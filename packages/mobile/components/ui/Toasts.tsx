@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../constants/tokens';
+import { dismissToast, useToasts, type Toast } from '../../store/toasts';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const icons = { info: 'information', success: 'check-circle', error: 'alert-circle' } as const;
+
+/** Keeps a toast's button off the header's. */
+const HEADER_CLEARANCE = 64;
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'box-none' },
+  toast: {
+    minWidth: 200,
+    maxWidth: 340,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.2)',
+    pointerEvents: 'box-none',
+  },
+  message: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
+  action: { justifyContent: 'center', paddingHorizontal: space.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+});
+
+function ToastCard({ toast }: { toast: Toast }): ReactElement {
+  const { kind, message, action } = toast;
+  return (
+    <Row
+      gap="none"
+      rounded="card"
+      background={kind === 'error' ? 'danger' : 'text'}
+      style={styles.toast}
+    >
+      <Row padding="md" style={styles.message}>
+        <Icon name={icons[kind]} size={20} tone="onSolid" />
+        <Text variant="label" tone="onSolid">
+          {message}
+        </Text>
+      </Row>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            dismissToast(toast);
+            action.onPress();
+          }}
+        >
+          <Text variant="label" tone="onSolid" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+export function Toasts(): ReactElement {
+  const { toasts } = useToasts();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Stack
+      role="status"
+      gap="sm"
+      align="center"
+      style={[styles.host, { top: top + HEADER_CLEARANCE }]}
+    >
+      {toasts.map((toast) => (
+        <ToastCard key={toast.message} toast={toast} />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,41 @@
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DISPLAY_FONT } from '../../constants/tokens';
+import { ThemeContext, usePreferredTheme } from '../../hooks/useTheme';
+import { i18n } from '../../services/i18n';
+import { usePreferencesLoaded } from '../../store/preferences';
+import { OverlayHost } from './Overlay';
+
+/** Everything that the primitives need around them. */
+export function UiRoot({ children }: { children: ReactNode }): ReactElement | null {
+  const theme = usePreferredTheme();
+  const preferencesLoaded = usePreferencesLoaded();
+  const [fontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: Inter_700Bold });
+  const { page } = theme.colors;
+
+  useEffect(() => void setBackgroundColorAsync(page), [page]);
+
+  if (!preferencesLoaded || !(fontLoaded || fontError)) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <ThemeContext value={theme}>
+              <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+              {children}
+              <OverlayHost />
+            </ThemeContext>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

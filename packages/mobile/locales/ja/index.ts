@@ -1,0 +1,8 @@
+import { common } from './common';
+
+const errors = {};
+
+export const ja = {
+  common,
+  errors,
+};

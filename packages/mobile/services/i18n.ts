@@ -1,0 +1,28 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from '../locales/en';
+import { ja } from '../locales/ja';
+import { usePreferences, type Language } from '../store/preferences';
+
+export function currentLanguage(): Language {
+  const { language } = usePreferences.getState();
+  if (language !== 'system') return language;
+  return getLocales()[0].languageCode === 'ja' ? 'ja' : 'en';
+}
+
+export const i18n = createInstance();
+
+// Hermes has no Intl.PluralRules. i18next then takes `_one` for 1 and `_other` for the rest in
+// every language, so Japanese fills in both forms and no polyfill is needed.
+void i18n.use(initReactI18next).init({
+  resources: { en, ja },
+  lng: currentLanguage(),
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+usePreferences.subscribe(() => {
+  if (i18n.language !== currentLanguage()) void i18n.changeLanguage(currentLanguage());
+});
