@@ -1,6 +1,10 @@
+import type { ErrorCode } from '@hanekumi/shared';
 import { common } from './common';
+import { groupErrorTexts } from './groups';
 
-const errors = {};
+const errors = {
+  ...groupErrorTexts,
+} satisfies Record<ErrorCode, string>;
 
 export const ja = {
   common,

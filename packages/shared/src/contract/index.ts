@@ -1,17 +1,21 @@
 import { accountEndpoints, accountErrors } from './accounts';
+import { groupEndpoints, groupErrors } from './groups';
 import { systemEndpoints, systemErrors } from './system';
 
 export * from './accounts';
+export * from './groups';
 export * from './system';
 
 /** Every endpoint of the API, by name. */
 export const contract = {
   ...accountEndpoints,
+  ...groupEndpoints,
   ...systemEndpoints,
 };
 
 /** Every error that the API can answer with, by code. */
 export const errorCatalog = {
   ...accountErrors,
+  ...groupErrors,
   ...systemErrors,
 };

@@ -1,0 +1,94 @@
+import { ApiError, MAX_GROUP_MEMBERS, MAX_GROUPS_PER_USER, type GroupRole } from '@hanekumi/shared';
+import { count, eq, gt, inArray } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { firstRow } from '../../db/queries';
+import { groups, memberships } from './groups.tables';
+import {
+  isMembership,
+  lockGroup,
+  requireAdmin,
+  requireMember,
+  requireOwner,
+} from './roles.service';
+
+interface MemberKey {
+  groupId: string;
+  memberId: string;
+}
+
+/** Gives those who were not members yet. Call it in a transaction that has locked the group. */
+export async function addMembers(
+  tx: Database,
+  groupId: string,
+  userIds: string[],
+  role: GroupRole = 'member',
+): Promise<string[]> {
+  const added = await tx
+    .insert(memberships)
+    .values(userIds.map((userId) => ({ groupId, userId, role })))
+    .onConflictDoNothing()
+    .returning();
+  const size = await tx.$count(memberships, eq(memberships.groupId, groupId));
+  if (size > MAX_GROUP_MEMBERS) throw new ApiError('group_full');
+  const inTooMany = await tx
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(inArray(memberships.userId, userIds))
+    .groupBy(memberships.userId)
+    .having(gt(count(), MAX_GROUPS_PER_USER));
+  if (inTooMany.length > 0) throw new ApiError('too_many_groups');
+  return added.map(({ userId }) => userId);
+}
+
+/** The owner stays a member and an admin, which is why no group is ever without one. */
+function protectOwner({ ownerId }: { ownerId: string }, memberId: string): void {
+  if (memberId === ownerId) throw new ApiError('owner_must_hand_over');
+}
+
+async function writeRole(tx: Database, member: MemberKey, role: GroupRole): Promise<void> {
+  const isMember = isMembership(member.groupId, member.memberId);
+  firstRow(await tx.update(memberships).set({ role }).where(isMember).returning());
+}
+
+export async function endMembership(tx: Database, groupId: string, userId: string): Promise<void> {
+  await tx.delete(memberships).where(isMembership(groupId, userId));
+}
+
+export function setMemberRole(
+  db: Database,
+  userId: string,
+  member: MemberKey,
+  role: GroupRole,
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    const group = await lockGroup(tx, member.groupId);
+    await requireAdmin(tx, group.id, userId);
+    if (role !== 'admin') protectOwner(group, member.memberId);
+    await writeRole(tx, member, role);
+  });
+}
+
+export function handOverGroup(db: Database, userId: string, heir: MemberKey): Promise<void> {
+  return db.transaction(async (tx) => {
+    await requireOwner(tx, await lockGroup(tx, heir.groupId), userId);
+    await writeRole(tx, heir, 'admin');
+    await tx.update(groups).set({ ownerId: heir.memberId }).where(eq(groups.id, heir.groupId));
+  });
+}
+
+export function removeMember(db: Database, userId: string, member: MemberKey): Promise<void> {
+  return db.transaction(async (tx) => {
+    const group = await lockGroup(tx, member.groupId);
+    await requireAdmin(tx, group.id, userId);
+    protectOwner(group, member.memberId);
+    await endMembership(tx, group.id, member.memberId);
+  });
+}
+
+export function leaveGroup(db: Database, userId: string, groupId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    protectOwner(await lockGroup(tx, groupId), userId);
+    await requireMember(tx, groupId, userId);
+    await endMembership(tx, groupId, userId);
+  });
+}

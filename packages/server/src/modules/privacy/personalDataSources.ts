@@ -1,0 +1,3 @@
+import type { PersonalData } from './personalData';
+
+export const personalDataSources: PersonalData[] = [];
