@@ -7,6 +7,7 @@ import { createLogger } from '@hanekumi/server/src/logger';
 import { readSettings } from '@hanekumi/server/src/settings';
 import { randomToken } from '@hanekumi/server/src/utils/secrets';
 import type { Mailbox } from './mailbox';
+import { seasonalWeather } from './seasonalWeather';
 
 /** The server's parts for development and tests: a real database, and stand-ins for the rest. */
 export function localDependencies(
@@ -26,5 +27,6 @@ export function localDependencies(
     logger,
     db: connectDatabase(settings.DATABASE_URL, logger),
     mailer: mailbox,
+    weather: seasonalWeather,
   };
 }

@@ -5,6 +5,7 @@ export * from './japan';
 export * from './ranking';
 export * from './results';
 export * from './scoring';
+export * from './search';
 export * from './shuttle';
 export * from './timer';
 export * from './tournament';

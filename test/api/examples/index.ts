@@ -1,10 +1,12 @@
 import { accountExamples } from './accounts';
 import { groupExamples } from './groups';
 import { systemExamples } from './system';
+import { weatherExamples } from './weather';
 
 /** For each endpoint, a function that makes a valid request in the two-club world. */
 export const examples = {
   ...accountExamples,
   ...groupExamples,
   ...systemExamples,
+  ...weatherExamples,
 };

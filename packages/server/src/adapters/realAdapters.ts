@@ -1,9 +1,11 @@
 import type { Adapters } from '../dependencies';
 import type { Settings } from '../settings';
 import { createSmtpMailer } from './mailer';
+import { createHttpWeather } from './weather';
 
 export function realAdapters(settings: Settings): Adapters {
   return {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    weather: settings.WEATHER_URL ? createHttpWeather(settings.WEATHER_URL) : null,
   };
 }

@@ -1,4 +1,4 @@
-export type CallLanguage = 'ja' | 'en';
+import type { Language } from '../api/fields';
 
 export interface CallWords {
   number: (points: number) => string;
@@ -42,7 +42,7 @@ function kanaNumber(points: number): string {
 }
 
 /** Umpires in Japan use the English terms, so the Japanese is their reading in katakana. */
-export const CALL_WORDS: Record<CallLanguage, CallWords> = {
+export const CALL_WORDS: Record<Language, CallWords> = {
   en: {
     number: (points) => (points === 0 ? 'love' : String(points)),
     dash: '–',

@@ -1,4 +1,3 @@
-export type { CallLanguage } from './callWords';
 export * from './matchLog';
 export * from './replayMatch';
 export * from './scoreChecks';

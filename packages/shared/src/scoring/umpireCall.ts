@@ -1,4 +1,5 @@
-import { CALL_WORDS, type CallLanguage, type CallWords } from './callWords';
+import type { Language } from '../api/fields';
+import { CALL_WORDS, type CallWords } from './callWords';
 import type { MatchLog } from './matchLog';
 import { replayMatch, type MatchState, type RallyStake } from './replayMatch';
 import { theOther, type GameScore, type ScoreSide } from './scoreChecks';
@@ -13,7 +14,7 @@ const BREAK_WARNING_SECONDS = 20;
 
 interface CallContext {
   names: PlayerNames;
-  language: CallLanguage;
+  language: Language;
   /** What remains of the current break; 0 once it has run out or the players are back. */
   breakSecondsLeft: number;
 }

@@ -1,0 +1,3 @@
+export const weatherExamples = {
+  getWeather: () => ({ query: { lat: 35.68, lng: 139.77 } }),
+};
