@@ -46,10 +46,80 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "divisions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"capacity" smallint,
+	"rule" jsonb NOT NULL,
+	"leagues" jsonb,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"division_id" uuid NOT NULL,
+	"user_id" uuid,
+	"player_name" text NOT NULL,
+	"partner_name" text DEFAULT '' NOT NULL,
+	"club" text DEFAULT '' NOT NULL,
+	"seed" smallint,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"paid_by" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_matches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"division_id" uuid NOT NULL,
+	"number" smallint NOT NULL,
+	"round" text NOT NULL,
+	"league" text,
+	"sides" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"court" smallint,
+	"score" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "tournaments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"region" text,
+	"kinds" text[] NOT NULL,
+	"date" date NOT NULL,
+	"venue_id" uuid,
+	"notes" text DEFAULT '' NOT NULL,
+	"entry_url" text,
+	"in_app_entry" boolean DEFAULT false NOT NULL,
+	"deadline" date,
+	"fee_yen" integer,
+	"payment_instructions" text DEFAULT '' NOT NULL,
+	"courts" smallint DEFAULT 8 NOT NULL,
+	"live" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"published_at" timestamp with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "divisions" ADD CONSTRAINT "divisions_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_division_id_divisions_id_fk" FOREIGN KEY ("division_id") REFERENCES "public"."divisions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_matches" ADD CONSTRAINT "live_matches_division_id_divisions_id_fk" FOREIGN KEY ("division_id") REFERENCES "public"."divisions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "divisions_tournament_id_index" ON "divisions" USING btree ("tournament_id");--> statement-breakpoint
+CREATE INDEX "entries_division_id_status_index" ON "entries" USING btree ("division_id","status");--> statement-breakpoint
+CREATE INDEX "entries_user_id_index" ON "entries" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "entries_one_per_user" ON "entries" USING btree ("division_id","user_id") WHERE status <> 'cancelled';--> statement-breakpoint
+CREATE UNIQUE INDEX "live_matches_by_number" ON "live_matches" USING btree ("division_id","number");--> statement-breakpoint
+CREATE INDEX "tournaments_date_id_index" ON "tournaments" USING btree ("date","id");--> statement-breakpoint
+CREATE INDEX "tournaments_region_date_id_index" ON "tournaments" USING btree ("region","date","id");--> statement-breakpoint
+CREATE INDEX "tournaments_venue_id_index" ON "tournaments" USING btree ("venue_id");

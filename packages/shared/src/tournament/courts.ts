@@ -1,3 +1,4 @@
+import { nameKey } from '../japan';
 import { entrantsOfMatch, hasBothSides, type Draw, type LiveMatch } from './draw';
 
 interface DrawnDivision {
@@ -16,7 +17,7 @@ export type CourtCallProblem = 'courtBusy' | 'playerBusy';
 function peopleIn({ division, match }: DivisionMatch<DrawnDivision>): string[] {
   return entrantsOfMatch(match)
     .flatMap((entrantId) => division.entrants[entrantId]?.players ?? [])
-    .map((name) => name.normalize('NFKC').replace(/\s/g, ''));
+    .map(nameKey);
 }
 
 /** Every match in order of play. Divisions take turns so that they all progress at one pace. */

@@ -4,5 +4,6 @@ export * from './createDraw';
 export * from './draw';
 export * from './drawChange';
 export * from './drawScore';
+export * from './entries';
 export * from './placings';
 export * from './standings';

@@ -1,13 +1,14 @@
+import type { Placement } from '../results/placement';
 import { entrantsOfDraw, knockoutRounds, loserOfMatch, winnerOfMatch, type Draw } from './draw';
 import { leagueStandings } from './standings';
 
 export interface DrawPlacing {
   entrantId: string;
-  placement: { type: 'place' | 'top' | 'league' | 'played'; rank: number };
+  placement: Placement;
 }
 
 /** "Top 64" of 34 entrants says nothing, so a round that holds everyone counts as having played. */
-function placementForLosing(roundSize: number, entrants: number): DrawPlacing['placement'] {
+function placementForLosing(roundSize: number, entrants: number): Placement {
   if (roundSize <= 4) return { type: 'place', rank: roundSize / 2 + 1 };
   return roundSize < entrants ? { type: 'top', rank: roundSize } : { type: 'played', rank: 0 };
 }
@@ -16,8 +17,8 @@ function placementForLosing(roundSize: number, entrants: number): DrawPlacing['p
 export function drawPlacings(draw: Draw): DrawPlacing[] {
   const roundsFromFinal = knockoutRounds(draw).reverse();
   const entrants = entrantsOfDraw(draw).length;
-  const placings = new Map<string, DrawPlacing['placement']>();
-  const award = (entrantId: string | null, placement: DrawPlacing['placement']): void => {
+  const placings = new Map<string, Placement>();
+  const award = (entrantId: string | null, placement: Placement): void => {
     if (entrantId && !placings.has(entrantId)) placings.set(entrantId, placement);
   };
 
