@@ -1,4 +1,5 @@
 export * from './api';
+export * from './attendance';
 export * from './contract';
 export * from './days';
 export * from './japan';

@@ -1,4 +1,5 @@
 import { accountExamples } from './accounts';
+import { eventExamples } from './events';
 import { groupExamples } from './groups';
 import { systemExamples } from './system';
 import { weatherExamples } from './weather';
@@ -6,6 +7,7 @@ import { weatherExamples } from './weather';
 /** For each endpoint, a function that makes a valid request in the two-club world. */
 export const examples = {
   ...accountExamples,
+  ...eventExamples,
   ...groupExamples,
   ...systemExamples,
   ...weatherExamples,

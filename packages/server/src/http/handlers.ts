@@ -1,13 +1,19 @@
 import type { Contract } from '@hanekumi/shared';
 import { accountRouter } from '../modules/accounts/accounts.router';
+import { attendanceRouter } from '../modules/attendance/attendance.router';
+import { eventRouter } from '../modules/events/events.router';
 import { groupRouter } from '../modules/groups/groups.router';
+import { rosterRouter } from '../modules/roster/roster.router';
 import { systemRouter } from '../modules/system/system.router';
 import { weatherRouter } from '../modules/weather/weather.router';
 import type { Router } from './router';
 
 export const handlers: Router<Contract> = {
   ...accountRouter,
+  ...attendanceRouter,
+  ...eventRouter,
   ...groupRouter,
+  ...rosterRouter,
   ...systemRouter,
   ...weatherRouter,
 };

@@ -1,5 +1,6 @@
 import { accountJobs } from '../modules/accounts/accounts.jobs';
+import { attendanceJobs } from '../modules/attendance/attendance.jobs';
 import { limitJobs } from '../modules/limits/limits.jobs';
 import type { JobHandler } from './job';
 
-export const allJobs: JobHandler[] = [...accountJobs, ...limitJobs];
+export const allJobs: JobHandler[] = [...accountJobs, ...attendanceJobs, ...limitJobs];

@@ -1,17 +1,26 @@
 import { accountEndpoints, accountErrors } from './accounts';
+import { attendanceEndpoints, attendanceErrors } from './attendance';
+import { eventEndpoints, eventErrors } from './events';
 import { groupEndpoints, groupErrors } from './groups';
+import { rosterEndpoints, rosterErrors } from './roster';
 import { systemEndpoints, systemErrors } from './system';
 import { weatherEndpoints } from './weather';
 
 export * from './accounts';
+export * from './attendance';
+export * from './events';
 export * from './groups';
+export * from './roster';
 export * from './system';
 export * from './weather';
 
 /** Every endpoint of the API, by name. */
 export const contract = {
   ...accountEndpoints,
+  ...attendanceEndpoints,
+  ...eventEndpoints,
   ...groupEndpoints,
+  ...rosterEndpoints,
   ...systemEndpoints,
   ...weatherEndpoints,
 };
@@ -19,6 +28,9 @@ export const contract = {
 /** Every error that the API can answer with, by code. */
 export const errorCatalog = {
   ...accountErrors,
+  ...attendanceErrors,
+  ...eventErrors,
   ...groupErrors,
+  ...rosterErrors,
   ...systemErrors,
 };

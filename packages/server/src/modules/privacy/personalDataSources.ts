@@ -1,3 +1,5 @@
+import { attendancePrivacy } from '../attendance/attendance.privacy';
+import { eventPrivacy } from '../events/events.privacy';
 import type { PersonalData } from './personalData';
 
-export const personalDataSources: PersonalData[] = [];
+export const personalDataSources: PersonalData[] = [attendancePrivacy, eventPrivacy];

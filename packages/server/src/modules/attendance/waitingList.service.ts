@@ -1,0 +1,57 @@
+import type { ClubEvent } from '@hanekumi/shared';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { now } from '../../db/columns';
+import type { Database } from '../../db/connection';
+import { notifyAboutEvent, type NoticedEvent } from '../events/eventNotices.service';
+import { events } from '../events/events.tables';
+import { attendingCount } from './attendance.subqueries';
+import { attendance } from './attendance.tables';
+
+/** Gives free places to those who have waited longest. The caller holds the event's lock. */
+export async function fillFreePlaces(
+  tx: Database,
+  event: NoticedEvent & Pick<ClubEvent, 'cancelled' | 'capacity'>,
+): Promise<void> {
+  if (event.cancelled || Date.parse(event.end) < Date.now()) return;
+  const freePlaces =
+    event.capacity === null
+      ? sql`all`
+      : sql`(select greatest(capacity - ${attendingCount}, 0) from events where id = ${event.id})`;
+  const nextInLine = sql`(
+    select person_id from attendance where event_id = ${event.id} and waiting
+    order by answered_at limit ${freePlaces})`;
+  const promoted = await tx
+    .update(attendance)
+    .set({ waiting: false })
+    .where(
+      and(eq(attendance.eventId, event.id), sql`${attendance.personId} = any(array${nextInLine})`),
+    )
+    .returning({ userId: attendance.userId });
+  await notifyAboutEvent(tx, 'waitlist_promoted', event, promoted);
+}
+
+/**
+ * Withdraws the answers of someone who leaves a group, in the transaction that removes them.
+ * Their answers to past events stay, and show again if they come back.
+ */
+export async function releasePlaces(
+  tx: Database,
+  groupId: string,
+  personId: string,
+): Promise<void> {
+  const upcoming = await tx
+    .select()
+    .from(events)
+    .where(and(eq(events.groupId, groupId), gt(events.end, now)))
+    .orderBy(events.id)
+    .for('update');
+  const eventIds = upcoming.map(({ id }) => id);
+  const withdrawn = await tx
+    .delete(attendance)
+    .where(and(inArray(attendance.eventId, eventIds), eq(attendance.personId, personId)))
+    .returning({ eventId: attendance.eventId });
+  const affected = new Set(withdrawn.map(({ eventId }) => eventId));
+  for (const event of upcoming) {
+    if (event.capacity !== null && affected.has(event.id)) await fillFreePlaces(tx, event);
+  }
+}

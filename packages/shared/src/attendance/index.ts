@@ -1,0 +1,2 @@
+export * from './answerRules';
+export * from './attendanceSheet';
