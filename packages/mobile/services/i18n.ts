@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '../locales/en';
 import { ja } from '../locales/ja';
@@ -11,7 +11,7 @@ export function currentLanguage(): Language {
   return getLocales()[0].languageCode === 'ja' ? 'ja' : 'en';
 }
 
-export const i18n = createInstance();
+export { i18n };
 
 // Hermes has no Intl.PluralRules. i18next then takes `_one` for 1 and `_other` for the rest in
 // every language, so Japanese fills in both forms and no polyfill is needed.

@@ -3,13 +3,12 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DISPLAY_FONT } from '../../constants/tokens';
 import { ThemeContext, usePreferredTheme } from '../../hooks/useTheme';
-import { i18n } from '../../services/i18n';
+import '../../services/i18n';
 import { usePreferencesLoaded } from '../../store/preferences';
 import { OverlayHost } from './Overlay';
 
@@ -27,13 +26,11 @@ export function UiRoot({ children }: { children: ReactNode }): ReactElement | nu
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <ThemeContext value={theme}>
-              <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-              {children}
-              <OverlayHost />
-            </ThemeContext>
-          </I18nextProvider>
+          <ThemeContext value={theme}>
+            <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+            {children}
+            <OverlayHost />
+          </ThemeContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

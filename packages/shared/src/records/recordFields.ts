@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daySchema, idSchema, requiredTextSchema, textSchema } from '../api/fields';
+import { playKindSchema } from '../tournament/entries';
 
-export const MATCH_RECORD_KINDS = ['singles', 'doubles', 'mixed'] as const;
 export const MAX_RECORDED_GAMES = 5;
 export const COST_CATEGORIES = ['shuttle', 'string', 'equipment', 'other'] as const;
 export type CostCategory = (typeof COST_CATEGORIES)[number];
@@ -25,7 +25,7 @@ export const restringFields = {
 
 export const matchFields = {
   date: daySchema,
-  kind: z.enum(MATCH_RECORD_KINDS),
+  kind: playKindSchema,
   partner: requiredTextSchema(40).nullable().default(null),
   /** One name, or two with a slash between them. */
   opponents: textSchema(100),

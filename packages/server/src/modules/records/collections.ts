@@ -1,14 +1,19 @@
-import { costOfRestring, type RecordOf, type RecordType } from '@hanekumi/shared';
+import {
+  costOfRestring,
+  type PersonalRecord,
+  type RecordOf,
+  type RecordType,
+} from '@hanekumi/shared';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/connection';
 import { costs, matches, rackets, restrings } from './records.tables';
 
 /** How one type of record is kept in its table. */
-export interface Collection<Type extends RecordType = RecordType> {
+export interface Collection<Held = PersonalRecord> {
   table: RecordTable;
   read(db: Database, userId: string, ids: string[]): Promise<Record<string, unknown>[]>;
-  write(db: Database, userId: string, record: RecordOf<Type>): Promise<unknown>;
+  write(db: Database, userId: string, record: Held): Promise<unknown>;
   remove(db: Database, userId: string, id: string): Promise<unknown>;
 }
 
@@ -39,7 +44,7 @@ const costRows = inTable(costs);
 const restringRows = inTable(restrings);
 
 /** A restring's price is a row of `costs`, written and removed together with it. */
-const restringsWithCosts: Collection<'restring'> = {
+const restringsWithCosts: Collection<RecordOf<'restring'>> = {
   table: restrings,
   read: (db, userId, ids) =>
     db
@@ -59,7 +64,7 @@ const restringsWithCosts: Collection<'restring'> = {
   },
 };
 
-export const collections: { [Type in RecordType]: Collection<Type> } = {
+export const collections: { [Type in RecordType]: Collection<RecordOf<Type>> } = {
   racket: inTable(rackets),
   restring: restringsWithCosts,
   match: inTable(matches),

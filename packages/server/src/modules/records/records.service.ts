@@ -16,7 +16,7 @@ import { recordClocks, recordStates } from './records.tables';
 
 type RecordState = Omit<typeof recordStates.$inferSelect, 'userId'>;
 
-const collectionOf = (type: RecordType): Collection => collections[type] as Collection;
+const collectionOf = (type: RecordType): Collection => collections[type];
 
 const statesAfter = prepared('recordStatesAfter', (db) =>
   db

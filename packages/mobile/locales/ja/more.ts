@@ -1,0 +1,35 @@
+import type { more as english } from '../en/more';
+
+export const more: typeof english = {
+  editProfile: 'プロフィールを編集',
+  version: '羽組 {{version}}',
+  sections: {
+    records: '自分の記録',
+    tools: 'コートで使う',
+    tournaments: '大会・施設',
+    account: 'アカウント',
+  },
+  links: {
+    matches: '試合記録',
+    rackets: 'ラケット',
+    costs: '費用',
+    pairings: '保存した組み合わせ',
+    videos: '動画カット',
+    scoreboard: 'スコアボード',
+    timer: 'タイマー',
+    board: '作戦ボード',
+    drills: 'パターン練習',
+    shuttle: 'シャトル番号ガイド',
+    handbook: 'ルール・審判ハンドブック',
+    tournaments: '大会',
+    history: '戦績・レポート',
+    ranking: 'シニアランキング',
+    map: 'マップ',
+    friends: 'フレンド',
+    scan: 'QRコードを読み取る',
+    inbox: 'お知らせ',
+    unsent: '未送信の変更',
+    settings: '設定',
+    account: 'アカウントとデータ',
+  },
+};
