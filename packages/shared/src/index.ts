@@ -4,6 +4,7 @@ export * from './contract';
 export * from './days';
 export * from './japan';
 export * from './ranking';
+export * from './records';
 export * from './results';
 export * from './scoring';
 export * from './search';

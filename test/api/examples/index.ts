@@ -1,6 +1,7 @@
 import { accountExamples } from './accounts';
 import { eventExamples } from './events';
 import { groupExamples } from './groups';
+import { recordExamples } from './records';
 import { systemExamples } from './system';
 import { weatherExamples } from './weather';
 
@@ -9,6 +10,7 @@ export const examples = {
   ...accountExamples,
   ...eventExamples,
   ...groupExamples,
+  ...recordExamples,
   ...systemExamples,
   ...weatherExamples,
 };

@@ -3,6 +3,7 @@ import { accountRouter } from '../modules/accounts/accounts.router';
 import { attendanceRouter } from '../modules/attendance/attendance.router';
 import { eventRouter } from '../modules/events/events.router';
 import { groupRouter } from '../modules/groups/groups.router';
+import { recordRouter } from '../modules/records/records.router';
 import { rosterRouter } from '../modules/roster/roster.router';
 import { systemRouter } from '../modules/system/system.router';
 import { weatherRouter } from '../modules/weather/weather.router';
@@ -13,6 +14,7 @@ export const handlers: Router<Contract> = {
   ...attendanceRouter,
   ...eventRouter,
   ...groupRouter,
+  ...recordRouter,
   ...rosterRouter,
   ...systemRouter,
   ...weatherRouter,

@@ -2,6 +2,7 @@ import { accountEndpoints, accountErrors } from './accounts';
 import { attendanceEndpoints, attendanceErrors } from './attendance';
 import { eventEndpoints, eventErrors } from './events';
 import { groupEndpoints, groupErrors } from './groups';
+import { recordEndpoints, recordErrors } from './records';
 import { rosterEndpoints, rosterErrors } from './roster';
 import { systemEndpoints, systemErrors } from './system';
 import { weatherEndpoints } from './weather';
@@ -10,6 +11,7 @@ export * from './accounts';
 export * from './attendance';
 export * from './events';
 export * from './groups';
+export * from './records';
 export * from './roster';
 export * from './system';
 export * from './weather';
@@ -20,6 +22,7 @@ export const contract = {
   ...attendanceEndpoints,
   ...eventEndpoints,
   ...groupEndpoints,
+  ...recordEndpoints,
   ...rosterEndpoints,
   ...systemEndpoints,
   ...weatherEndpoints,
@@ -31,6 +34,7 @@ export const errorCatalog = {
   ...attendanceErrors,
   ...eventErrors,
   ...groupErrors,
+  ...recordErrors,
   ...rosterErrors,
   ...systemErrors,
 };

@@ -1,5 +1,6 @@
 import { attendancePrivacy } from '../attendance/attendance.privacy';
 import { eventPrivacy } from '../events/events.privacy';
+import { recordPrivacy } from '../records/records.privacy';
 import type { PersonalData } from './personalData';
 
-export const personalDataSources: PersonalData[] = [attendancePrivacy, eventPrivacy];
+export const personalDataSources: PersonalData[] = [attendancePrivacy, eventPrivacy, recordPrivacy];
