@@ -7,13 +7,29 @@ const onNode = {
   transformIgnorePatterns: ['/node_modules/(?!(jose|@tus|srvx|oauth2-mock-server)/)'],
 };
 
+function screensOn(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/screens'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { ...preset.transform['\\.[jt]sx?$'][1], presets: ['babel-preset-expo'] },
+      ],
+    },
+    setupFiles: ['<rootDir>/test/setup/nativeModules.ts'],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
       ...onNode,
       displayName: 'rules',
-      roots: ['<rootDir>/packages/shared'],
+      roots: ['<rootDir>/packages/shared', '<rootDir>/packages/mobile'],
       setupFiles: ['<rootDir>/test/setup/seededProperties.ts'],
     },
     {
@@ -22,5 +38,7 @@ module.exports = {
       roots: ['<rootDir>/packages/server'],
       setupFiles: ['<rootDir>/test/setup/seededProperties.ts'],
     },
+    screensOn('ios'),
+    screensOn('android'),
   ],
 };

@@ -2,10 +2,11 @@ import { API_PREFIX, ApiError } from '@hanekumi/shared';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
 import type { Dependencies } from './dependencies';
 import { apiRoutes } from './http/apiRoutes';
+import { webApp } from './http/webApp';
 import { answerErrors } from './middleware/answerErrors';
+import { securityHeaders } from './middleware/securityHeaders';
 
 export function createApp(dependencies: Dependencies): Express {
   const { settings, logger } = dependencies;
@@ -13,15 +14,11 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
 
-  app.use(
-    helmet({
-      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-      crossOriginResourcePolicy: { policy: 'same-site' },
-    }),
-  );
+  app.use(securityHeaders(settings));
   app.use(compression());
   // Any origin may call: the API takes bearer tokens, which a browser never sends by itself.
   app.use(API_PREFIX, cors({ maxAge: 7200 }), apiRoutes(dependencies));
+  if (settings.WEB_DIR) app.use(webApp(settings.WEB_DIR));
 
   app.use(() => {
     throw new ApiError('not_found');

@@ -1,0 +1,3 @@
+import type { SampleLoader } from '../sampleClub';
+
+export const featureSamples: SampleLoader[] = [];

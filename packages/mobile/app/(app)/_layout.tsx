@@ -1,0 +1,25 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { AccountProvider } from '../../components/accounts/AccountProvider';
+import { useStackOptions } from '../../hooks/useStackOptions';
+import { useReturnPath } from '../../store/returnPath';
+
+// A link straight to an inner screen still has Home beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout(): ReactElement {
+  const returnPath = useReturnPath(({ path }) => path);
+  useEffect(() => {
+    if (!returnPath) return;
+    useReturnPath.setState({ path: null });
+    router.push(returnPath);
+  }, [returnPath]);
+
+  return (
+    <AccountProvider>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CodeForm } from '../components/accounts/CodeForm';
+import { EmailForm } from '../components/accounts/EmailForm';
+import { SignedOutLinks } from '../components/accounts/SignedOutLinks';
+import { Card, Logo, Notice, Screen, Stack, Text } from '../components/ui';
+import { useSession } from '../store/session';
+
+export default function SignInScreen(): ReactElement {
+  const { t } = useTranslation(['accounts', 'common']);
+  const expired = useSession((state) => state.expired);
+  const [{ email, codeSent }, setStep] = useState({ email: '', codeSent: false });
+  return (
+    <Screen width="narrow">
+      <Stack align="center" gap="sm" padding="lg">
+        <Logo size={72} />
+        <Text variant="display" role="heading" aria-level={1}>
+          {t('common:appName')}
+        </Text>
+        <Text tone="secondary" align="center">
+          {t('signIn.tagline')}
+        </Text>
+      </Stack>
+      {expired && <Notice tone="caution" message={t('signIn.expired')} />}
+      <Card gap="lg">
+        {codeSent ? (
+          <CodeForm email={email} onChangeAddress={() => setStep({ email, codeSent: false })} />
+        ) : (
+          <EmailForm
+            email={email}
+            onSent={(sentTo) => setStep({ email: sentTo, codeSent: true })}
+          />
+        )}
+      </Card>
+      <SignedOutLinks />
+    </Screen>
+  );
+}

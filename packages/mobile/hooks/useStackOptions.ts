@@ -1,0 +1,7 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+import { useTheme } from './useTheme';
+
+export function useStackOptions(): NativeStackNavigationOptions {
+  const { colors } = useTheme();
+  return { headerShown: false, contentStyle: { backgroundColor: colors.page } };
+}

@@ -1,0 +1,9 @@
+import { createHttpBackend } from './api/httpBackend';
+import { serverUrl } from './api/serverUrl';
+import type { AppParts } from './parts';
+import { tokenStore } from './session/tokenStore';
+
+export const deviceParts: AppParts = {
+  backend: createHttpBackend(serverUrl),
+  tokenStore,
+};

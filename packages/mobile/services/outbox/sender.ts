@@ -1,0 +1,93 @@
+import {
+  ApiError,
+  type AnyRequest,
+  type EndpointName,
+  type RequestOf,
+  type ResponseOf,
+} from '@hanekumi/shared';
+import { useOutbox, type QueuedWrite } from '../../store/outbox';
+import { useSession } from '../../store/session';
+import { api, callApi } from '../api/api';
+import { createSignal } from '../signal';
+import { isStillStored, removeWrite, storeWrite } from './storedWrites';
+
+const FIRST_PAUSE_MS = 1000;
+const LONGEST_PAUSE_MS = 60_000;
+const SERVER_FAILURES_ALLOWED = 3;
+
+const sent = createSignal<[QueuedWrite, unknown]>();
+let sending: QueuedWrite | undefined;
+let failures = 0;
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** The listener finishes before the write leaves the queue, so screens never lack both copies. */
+export function onWriteSent<N extends EndpointName>(
+  name: N,
+  listener: (response: ResponseOf<N>, request: RequestOf<N>) => unknown,
+): () => void {
+  return sent.listen(
+    (write, response) =>
+      write.name === name && listener(response as ResponseOf<N>, write.request as RequestOf<N>),
+  );
+}
+
+export function isBeingSent(write: QueuedWrite): boolean {
+  return write === sending;
+}
+
+/** Returns the error if it is the server's last word on this write, and throws it otherwise. */
+async function asRefusal(error: unknown): Promise<ApiError> {
+  if (!(error instanceof ApiError) || error.status === 401 || error.status === 429) throw error;
+  if (error.status < 500) return error;
+  if (failures < SERVER_FAILURES_ALLOWED) throw error;
+  // A write that keeps failing on a healthy server must not hold up the rest.
+  await api.getHealth();
+  return error;
+}
+
+async function send(write: QueuedWrite): Promise<void> {
+  const token = useSession.getState().session?.token;
+  const sessionChanged = (): boolean => useSession.getState().session?.token !== token;
+  if (!(await isStillStored(write))) return removeWrite(write.id);
+  if (sessionChanged()) return;
+
+  const outcome = await callApi(write.name, write.request as AnyRequest).catch(asRefusal);
+  if (sessionChanged()) return;
+  if (outcome instanceof ApiError) {
+    const newest = useOutbox
+      .getState()
+      .writes.filter(({ key }) => key === write.key)
+      .at(-1);
+    if (newest?.id === write.id) return storeWrite({ ...write, refusal: outcome.toJSON() });
+  } else {
+    await sent.emit(write, outcome);
+  }
+  await removeWrite(write.id);
+}
+
+/** Sends the waiting writes one at a time, in order, backing off while they do not get through. */
+export function drainOutbox(): void {
+  if (sending) return;
+  clearTimeout(retryTimer);
+  if (!useSession.getState().session) return;
+  sending = useOutbox.getState().writes.find(({ refusal }) => !refusal);
+  if (!sending) return;
+  send(sending).then(
+    () => {
+      sending = undefined;
+      failures = 0;
+      drainOutbox();
+    },
+    () => {
+      sending = undefined;
+      const pause = Math.min(FIRST_PAUSE_MS * 2 ** failures++, LONGEST_PAUSE_MS);
+      retryTimer = setTimeout(drainOutbox, pause);
+    },
+  );
+}
+
+export function stopSending(): void {
+  clearTimeout(retryTimer);
+  failures = 0;
+  useOutbox.setState({ writes: [] });
+}

@@ -1,0 +1,43 @@
+import { useOutbox, type QueuedWrite } from '../../store/outbox';
+import { emptyOfflineCache } from '../api/offlineCache';
+import { userStorage } from '../storage/userStorage';
+
+const storage = userStorage<QueuedWrite>('outbox');
+let lastId = 0;
+
+function show(writes: QueuedWrite[]): void {
+  useOutbox.setState({ writes: writes.sort((a, b) => Number(a.id) - Number(b.id)) });
+}
+
+function allExcept(id: string): QueuedWrite[] {
+  return useOutbox.getState().writes.filter((write) => write.id !== id);
+}
+
+export async function loadWrites(): Promise<void> {
+  show(Object.values(await storage.readAll()));
+  lastId = Number(useOutbox.getState().writes.at(-1)?.id ?? 0);
+}
+
+/** Follows the clock, so that browser tabs do not collide, but never goes back with it. */
+export function nextWriteId(): string {
+  lastId = Math.max(lastId + 1, Date.now());
+  return String(lastId);
+}
+
+export async function storeWrite(write: QueuedWrite): Promise<void> {
+  await storage.write(write.id, write).catch(async () => {
+    await emptyOfflineCache();
+    await storage.write(write.id, write);
+  });
+  show([...allExcept(write.id), write]);
+}
+
+export async function removeWrite(id: string): Promise<void> {
+  await storage.remove(id);
+  show(allExcept(id));
+}
+
+/** False once another browser tab has sent it, or a newer write has replaced it. */
+export async function isStillStored({ id }: QueuedWrite): Promise<boolean> {
+  return (await storage.read(id)) !== undefined;
+}

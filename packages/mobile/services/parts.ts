@@ -1,0 +1,23 @@
+import type { Backend } from './api/backend';
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** The outside parts that an entry point chooses. */
+export interface AppParts {
+  backend: Backend;
+  tokenStore: TokenStore;
+}
+
+let handedIn: AppParts;
+
+export function handInParts(appParts: AppParts): void {
+  handedIn = appParts;
+}
+
+export function parts(): AppParts {
+  return handedIn;
+}

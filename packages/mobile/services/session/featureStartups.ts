@@ -1,0 +1,4 @@
+import { accountStartup } from '../accounts/accounts.startup';
+import type { Startup } from './startup';
+
+export const featureStartups: Startup[] = [accountStartup];

@@ -1,0 +1,32 @@
+import { isErrorCode } from '@hanekumi/shared';
+import type { z } from 'zod';
+import { i18n } from './i18n';
+
+/** Words a schema's complaint for the person who filled in the form. */
+export function issueText(issue: z.core.$ZodRawIssue): string {
+  const t = i18n.getFixedT(null, 'system', 'validation');
+  if (issue.input == null || issue.input === '') return t('required');
+  switch (issue.code) {
+    case 'too_big':
+      return t(issue.origin === 'string' ? 'tooLong' : 'tooBig', {
+        limit: issue.maximum.toLocaleString(),
+      });
+    case 'too_small':
+      return issue.origin === 'number'
+        ? t('tooSmall', { limit: issue.minimum.toLocaleString() })
+        : t('required');
+    case 'invalid_type':
+      if (issue.expected === 'int') return t('wholeNumber');
+      return t(issue.expected === 'number' ? 'number' : 'invalid');
+    case 'invalid_format':
+      return t(issue.format === 'email' ? 'email' : 'invalid');
+    default:
+      return t('invalid');
+  }
+}
+
+/** A field's error, whose message is a sentence already or the code that a refinement named. */
+export function fieldErrorText(error?: { message?: string }): string | undefined {
+  const message = error?.message;
+  return isErrorCode(message) ? i18n.t(`errors:${message}`) : message;
+}

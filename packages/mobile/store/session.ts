@@ -1,0 +1,27 @@
+import type { Account, Session } from '@hanekumi/shared';
+import { createContext, useContext } from 'react';
+import { create } from 'zustand';
+
+interface SessionState {
+  /** False until the device's storage has been read. */
+  restored: boolean;
+  session: Session | null;
+  /** The server refused the last token. */
+  expired: boolean;
+}
+
+export const useSession = create<SessionState>(() => ({
+  restored: false,
+  session: null,
+  expired: false,
+}));
+
+/** A context, so that a screen keeps its account through the render in which it is signed out. */
+export const AccountContext = createContext<Account | null>(null);
+
+/** The signed-in user, on a screen that needs one. */
+export function useAccount(): Account {
+  const account = useContext(AccountContext);
+  if (!account) throw new Error('This screen needs an account');
+  return account;
+}

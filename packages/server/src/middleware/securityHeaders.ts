@@ -1,0 +1,21 @@
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Settings } from '../settings';
+
+/** The browser may load from this server, and from the hosts that the settings name. */
+export function securityHeaders({ MAP_TILE_URL }: Settings): RequestHandler {
+  const tileHosts = MAP_TILE_URL?.replace('{s}', '*').match(/^https?:\/\/[^/]+/) ?? [];
+  return helmet({
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:', ...tileHosts],
+        mediaSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+    crossOriginResourcePolicy: { policy: 'same-site' },
+    // Tile servers ask for the origin; an invite's token is in the path, which stays private.
+    referrerPolicy: { policy: 'strict-origin' },
+  });
+}

@@ -1,0 +1,4 @@
+import 'tsx/cjs';
+import { borrowedAppConfig } from '../dev/mobile/borrowedAppConfig';
+
+export default borrowedAppConfig;

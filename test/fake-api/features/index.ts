@@ -1,0 +1,3 @@
+import { accountsFake } from './accounts';
+
+export const features = [accountsFake];

@@ -1,0 +1,42 @@
+import { fillFirstProfile, signInByMail } from './support/accounts';
+import { expect, test } from './support/fixtures';
+
+test('a newcomer signs in, sets a profile and preferences, and signs out', async ({
+  openApp,
+  server,
+}) => {
+  const email = 'newcomer@example.com';
+  const stored = async () =>
+    (await server.query('select * from users where email = $1', [email]))[0];
+  const page = await openApp(null);
+  await page.getByLabel('E-mail address').fill('newcomer');
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await expect(page.getByText('Enter an address like')).toBeVisible();
+
+  await signInByMail(page, server, email);
+  await fillFirstProfile(page, 'Aiko');
+  await expect.poll(stored).toMatchObject({ display_name: 'Aiko', gender: 'f', level: 3 });
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Aiko' }).click();
+  await page.getByLabel('Year of birth').fill('１９７０');
+  await page.reload();
+  await expect(page.getByText('Your unsaved changes were restored.')).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(stored).toMatchObject({ birth_year: 1970 });
+
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: '日本語' }).click();
+  await page.getByRole('radio', { name: 'ダーク' }).click();
+  await expect.poll(stored).toMatchObject({ language: 'ja' });
+
+  await page.goto('/more');
+  await page.getByRole('button', { name: 'ログアウト' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'ログアウト' }).click();
+  await expect(page.getByLabel('メールアドレス')).toBeVisible();
+  const { id } = await stored();
+  await expect
+    .poll(() => server.query('select from sessions where user_id = $1', [id]))
+    .toEqual([]);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(id);
+});
