@@ -71,10 +71,23 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "pending_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"importer" text NOT NULL,
+	"file_name" text NOT NULL,
+	"items" json NOT NULL,
+	"skipped_sheets" text[] NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"user_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "costs" (
@@ -205,6 +218,38 @@ CREATE TABLE "tournaments" (
 	"published_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "venue_cells" (
+	"level" smallint NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"kind" text NOT NULL,
+	"count" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"south" double precision NOT NULL,
+	"north" double precision NOT NULL,
+	"west" double precision NOT NULL,
+	"east" double precision NOT NULL,
+	"venue_id" uuid,
+	CONSTRAINT "venue_cells_level_x_y_kind_pk" PRIMARY KEY("level","x","y","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "venues" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"phone" text DEFAULT '' NOT NULL,
+	"url" text,
+	"note" text DEFAULT '' NOT NULL,
+	"name_key" text DEFAULT '' NOT NULL,
+	"address_key" text DEFAULT '' NOT NULL,
+	"import_key" text,
+	CONSTRAINT "venues_importKey_unique" UNIQUE("import_key")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -214,6 +259,7 @@ ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operators" ADD CONSTRAINT "operators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "costs" ADD CONSTRAINT "costs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rackets" ADD CONSTRAINT "rackets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -245,4 +291,5 @@ CREATE UNIQUE INDEX "entries_one_per_user" ON "entries" USING btree ("division_i
 CREATE UNIQUE INDEX "live_matches_by_number" ON "live_matches" USING btree ("division_id","number");--> statement-breakpoint
 CREATE INDEX "tournaments_date_id_index" ON "tournaments" USING btree ("date","id");--> statement-breakpoint
 CREATE INDEX "tournaments_region_date_id_index" ON "tournaments" USING btree ("region","date","id");--> statement-breakpoint
-CREATE INDEX "tournaments_venue_id_index" ON "tournaments" USING btree ("venue_id");
+CREATE INDEX "tournaments_venue_id_index" ON "tournaments" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "venues_position_index" ON "venues" USING gist (point("lng" * 0.8, "lat"));

@@ -2,6 +2,7 @@ import { API_PREFIX, ApiError } from '@hanekumi/shared';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
+import { consoleRoutes } from './admin/consoleRoutes';
 import type { Dependencies } from './dependencies';
 import { apiRoutes } from './http/apiRoutes';
 import { webApp } from './http/webApp';
@@ -18,6 +19,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(compression());
   // Any origin may call: the API takes bearer tokens, which a browser never sends by itself.
   app.use(API_PREFIX, cors({ maxAge: 7200 }), apiRoutes(dependencies));
+  app.use(consoleRoutes(dependencies));
   if (settings.WEB_DIR) app.use(webApp(settings.WEB_DIR));
 
   app.use(() => {

@@ -11,3 +11,4 @@ export * from './search';
 export * from './shuttle';
 export * from './timer';
 export * from './tournament';
+export * from './venues';

@@ -3,6 +3,7 @@ import { eventExamples } from './events';
 import { groupExamples } from './groups';
 import { recordExamples } from './records';
 import { systemExamples } from './system';
+import { venueExamples } from './venues';
 import { weatherExamples } from './weather';
 
 /** For each endpoint, a function that makes a valid request in the two-club world. */
@@ -12,5 +13,6 @@ export const examples = {
   ...groupExamples,
   ...recordExamples,
   ...systemExamples,
+  ...venueExamples,
   ...weatherExamples,
 };

@@ -1,5 +1,6 @@
+import { parseTypedNumber, type Language } from '@hanekumi/shared';
 import { z } from 'zod';
-import { defineTexts, type ConsoleLanguage } from './texts';
+import { defineTexts } from './texts';
 
 export type FormValues = Record<string, unknown>;
 
@@ -34,7 +35,7 @@ const problemTexts = defineTexts({
   },
 });
 
-function describeIssue(issue: z.core.$ZodIssue, language: ConsoleLanguage): string {
+function describeIssue(issue: z.core.$ZodIssue, language: Language): string {
   const t = problemTexts[language];
   switch (issue.code) {
     case 'too_big':
@@ -45,7 +46,8 @@ function describeIssue(issue: z.core.$ZodIssue, language: ConsoleLanguage): stri
       if (issue.expected === 'int') return t.wholeNumber;
       return issue.expected === 'number' ? t.number : t.invalid;
     case 'invalid_format':
-      return issue.format === 'url' || issue.format === 'email' ? t[issue.format] : t.invalid;
+      if (issue.format === 'email') return t.email;
+      return issue.format === 'url' ? t.url : t.invalid;
     case 'custom':
       return (issue.params?.[language] as string | undefined) ?? t.invalid;
     default:
@@ -61,7 +63,7 @@ const isBlank = (value: unknown): boolean => typeof value === 'string' && value.
  */
 export function readForm<Schema extends z.ZodType>(
   schema: Schema,
-  { body, language }: { body: FormValues; language: ConsoleLanguage },
+  { body, language }: { body: FormValues; language: Language },
 ): { data: z.output<Schema>; form?: undefined } | { data?: undefined; form: FormState } {
   const filled = Object.fromEntries(Object.entries(body).filter(([, value]) => !isBlank(value)));
   const result = schema.safeParse(filled);
@@ -79,10 +81,7 @@ export function readForm<Schema extends z.ZodType>(
 /** A number as people type it, with full-width digits or thousands commas. */
 export function typedNumber<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>> {
   return z.preprocess(
-    (typed) =>
-      typeof typed === 'string'
-        ? Number(typed.normalize('NFKC').replace(/,(?=\d{3}\b)/g, ''))
-        : typed,
+    (typed) => (typeof typed === 'string' ? parseTypedNumber(typed) : typed),
     schema,
   );
 }

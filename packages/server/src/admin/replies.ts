@@ -1,5 +1,5 @@
-import { stringify } from 'csv-stringify/sync';
 import type { ReactElement } from 'react';
+import { excelCsv } from '../utils/excelCsv';
 
 interface Redirect {
   reply: 'redirect';
@@ -21,13 +21,6 @@ export function redirect(to: string, notice?: string): Redirect {
   return { reply: 'redirect', to, notice };
 }
 
-/** A CSV file that Excel opens as UTF-8, in which no cell can run as a formula. */
 export function csvDownload(fileName: string, rows: (string | number | null)[][]): Download {
-  const content = stringify(rows, {
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
-  });
-  return { reply: 'download', fileName, content };
+  return { reply: 'download', fileName, content: excelCsv(rows) };
 }

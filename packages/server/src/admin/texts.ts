@@ -1,7 +1,6 @@
-export const consoleLanguages = ['ja', 'en'] as const;
-export type ConsoleLanguage = (typeof consoleLanguages)[number];
+import type { Language } from '@hanekumi/shared';
 
-export type Texts<T> = Record<ConsoleLanguage, T>;
+export type Texts<T> = Record<Language, T>;
 
 /** Pairs the two languages, so that a missing translation is a type error. */
 export function defineTexts<T>(texts: { en: T; ja: NoInfer<T> }): Texts<T> {

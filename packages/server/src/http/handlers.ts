@@ -6,6 +6,7 @@ import { groupRouter } from '../modules/groups/groups.router';
 import { recordRouter } from '../modules/records/records.router';
 import { rosterRouter } from '../modules/roster/roster.router';
 import { systemRouter } from '../modules/system/system.router';
+import { venueRouter } from '../modules/venues/venues.router';
 import { weatherRouter } from '../modules/weather/weather.router';
 import type { Router } from './router';
 
@@ -17,5 +18,6 @@ export const handlers: Router<Contract> = {
   ...recordRouter,
   ...rosterRouter,
   ...systemRouter,
+  ...venueRouter,
   ...weatherRouter,
 };

@@ -1,6 +1,12 @@
 import { accountJobs } from '../modules/accounts/accounts.jobs';
 import { attendanceJobs } from '../modules/attendance/attendance.jobs';
+import { importJobs } from '../modules/imports/imports.jobs';
 import { limitJobs } from '../modules/limits/limits.jobs';
 import type { JobHandler } from './job';
 
-export const allJobs: JobHandler[] = [...accountJobs, ...attendanceJobs, ...limitJobs];
+export const allJobs: JobHandler[] = [
+  ...accountJobs,
+  ...attendanceJobs,
+  ...importJobs,
+  ...limitJobs,
+];

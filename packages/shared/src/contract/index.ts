@@ -5,6 +5,7 @@ import { groupEndpoints, groupErrors } from './groups';
 import { recordEndpoints, recordErrors } from './records';
 import { rosterEndpoints, rosterErrors } from './roster';
 import { systemEndpoints, systemErrors } from './system';
+import { venueEndpoints } from './venues';
 import { weatherEndpoints } from './weather';
 
 export * from './accounts';
@@ -14,6 +15,7 @@ export * from './groups';
 export * from './records';
 export * from './roster';
 export * from './system';
+export * from './venues';
 export * from './weather';
 
 /** Every endpoint of the API, by name. */
@@ -25,6 +27,7 @@ export const contract = {
   ...recordEndpoints,
   ...rosterEndpoints,
   ...systemEndpoints,
+  ...venueEndpoints,
   ...weatherEndpoints,
 };
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Language } from '../api/fields';
 import { nameKey } from './nameKeys';
 
 /** In the official north-to-south order, so a prefecture's JIS code is its position plus one. */
@@ -105,7 +106,7 @@ const names: Record<Prefecture, { ja: string; en: string }> = {
   okinawa: { ja: '沖縄県', en: 'Okinawa' },
 };
 
-export function prefectureName(prefecture: Prefecture, language: 'ja' | 'en'): string {
+export function prefectureName(prefecture: Prefecture, language: Language): string {
   return names[prefecture][language];
 }
 

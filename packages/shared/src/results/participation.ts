@@ -1,4 +1,6 @@
-import { addMonths, format, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { parseISO } from 'date-fns/parseISO';
+import { localDay, monthOfDay } from '../days';
 
 export interface MonthlyParticipation {
   /** YYYY-MM */
@@ -13,7 +15,7 @@ export function monthlyParticipation(
 ): MonthlyParticipation[] {
   const dates = [...new Map(results.map((result) => [result.tournamentId, result.date])).values()];
   return Array.from({ length: 12 }, (_, index) => {
-    const month = format(addMonths(parseISO(lastMonth), index - 11), 'yyyy-MM');
+    const month = monthOfDay(localDay(addMonths(parseISO(lastMonth), index - 11)));
     return { month, tournaments: dates.filter((date) => date.startsWith(month)).length };
   });
 }

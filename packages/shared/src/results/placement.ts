@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Language } from '../api/fields';
 import { nameKey } from '../japan';
 
 /**
@@ -16,7 +17,7 @@ function ordinal(rank: number): string {
   return `${rank}${(!isTeen && ['th', 'st', 'nd', 'rd'][rank % 10]) || 'th'}`;
 }
 
-export function placementLabel({ type, rank }: Placement, language: 'ja' | 'en'): string {
+export function placementLabel({ type, rank }: Placement, language: Language): string {
   if (type === 'place' && rank === 1) return { ja: '優勝', en: 'Winner' }[language];
   if (type === 'place' && rank === 2) return { ja: '準優勝', en: 'Runner-up' }[language];
   return {

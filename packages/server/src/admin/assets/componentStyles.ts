@@ -77,6 +77,7 @@ table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nu
 .table :is(th, td):last-child { padding-right: 16px; }
 .table th { color: var(--second); font-size: 0.875rem; font-weight: 600; white-space: nowrap; }
 .table td { height: 52px; border-top: 1px solid var(--line); word-break: keep-all; }
+.table td p { min-width: 14em; word-break: normal; }
 .table td small { display: block; }
 .table td a:not(.button) { display: inline-block; margin: -10px 0; padding: 10px 0; font-weight: 600; text-decoration: none; }
 .table :is(th, td).end { text-align: end; white-space: nowrap; }

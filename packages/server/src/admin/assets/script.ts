@@ -1,8 +1,10 @@
-/** The little that HTML cannot do: printing, one post per double click, and searched lists. */
+/** What HTML cannot do: printing, going back, one post per double click, and searched lists. */
 export const script = /* JS */ `
 for (const button of document.querySelectorAll('[data-print]')) {
   button.addEventListener('click', () => print());
 }
+
+document.querySelector('[data-back]')?.addEventListener('click', () => history.back());
 
 for (const form of document.querySelectorAll('form[method=post]')) {
   form.addEventListener('submit', (event) => {

@@ -1,5 +1,6 @@
+import type { Language } from '@hanekumi/shared';
 import { createContext, useContext } from 'react';
-import type { ConsoleLanguage, Texts } from '../texts';
+import type { Texts } from '../texts';
 
 export interface MenuItem {
   href: string;
@@ -9,7 +10,7 @@ export interface MenuItem {
 
 /** What every page knows about the request that it answers. */
 export interface Viewer {
-  language: ConsoleLanguage;
+  language: Language;
   csrfToken: string;
   url: URL;
   /** Absent until sign-in. */

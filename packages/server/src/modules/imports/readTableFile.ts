@@ -1,0 +1,99 @@
+import type { FileFormat } from './fileFormat';
+import { FileProblem } from './FileProblem';
+import { FileRow } from './FileRow';
+import { findHeadings, missingHeadings, type Headings } from './findHeadings';
+import { readSheets, type Sheet, type TableFile } from './readSheets';
+
+const MAX_ROWS = 100_000;
+export const MAX_PROBLEMS = 100;
+
+/** A file is fit to import only when it has no problems. */
+export interface FileReading<Item> {
+  items: Item[];
+  problems: FileProblem[];
+  /** A workbook's sheets that hold something, but not the headings. */
+  skippedSheets: string[];
+}
+
+const DITTO = /^(〃|同上)$/;
+const METADATA = /^#[a-z_]+$/;
+const FOOTNOTE = /^([※*＊`]|[(（]?(注|出典|資料)[\d)）:：\s]|以上$)/;
+
+/** Not blank, a footnote, open data's #metadata, or the headings again on a new page. */
+function holdsData(cells: string[], headingCells: string[]): boolean {
+  const [first, second] = cells.filter(Boolean);
+  if (!first || METADATA.test(first) || (!second && FOOTNOTE.test(first))) return false;
+  return headingCells.some((heading, position) => heading !== (cells[position] ?? ''));
+}
+
+function readRows<Field extends string, Item>(
+  { name: sheet, rows, rowIndex, positions }: Sheet & Headings<Field>,
+  format: FileFormat<Field, Item>,
+  { items, problems }: FileReading<Item>,
+): void {
+  const headingCells = rows[rowIndex] ?? [];
+  let cellsAbove: string[] = [];
+  let itemAbove: Item | undefined;
+  for (const [index, written] of rows.entries()) {
+    if (problems.length === MAX_PROBLEMS) return;
+    if (index <= rowIndex || !holdsData(written, headingCells)) continue;
+    const cells = written.map((cell, at) => (DITTO.test(cell) ? (cellsAbove[at] ?? '') : cell));
+    cellsAbove = cells;
+    try {
+      if (cells.slice(headingCells.length).some(Boolean)) {
+        throw new FileProblem({
+          en: 'The row has more cells than there are headings. Put text with commas in quotes.',
+          ja: '見出しより多くのセルがあります。カンマを含む値は引用符（"）で囲んでください。',
+        });
+      }
+      itemAbove = format.read(new FileRow(cells, positions, format.columns), itemAbove);
+      items.push(itemAbove);
+    } catch (error) {
+      if (!(error instanceof FileProblem)) throw error;
+      problems.push(new FileProblem(error.text, { sheet, row: index + 1 }));
+    }
+  }
+}
+
+function readTables<Field extends string, Item>(
+  sheets: Sheet[],
+  format: FileFormat<Field, Item>,
+): FileReading<Item> {
+  const filledRows = sheets.flatMap(({ rows }) => rows).filter((cells) => cells.some(Boolean));
+  if (filledRows.length > MAX_ROWS) {
+    throw new FileProblem({
+      en: 'The file has more than 100,000 rows. Split it and import the parts.',
+      ja: '10万行を超えています。分割して取り込んでください。',
+    });
+  }
+
+  const tables = sheets.map((sheet) => ({ ...sheet, ...findHeadings(sheet.rows, format) }));
+  const [closest] = tables.toSorted((a, b) => a.missing.length - b.missing.length);
+  if (closest?.missing.length) {
+    throw missingHeadings(closest.missing.map((field) => format.columns[field]));
+  }
+
+  const reading: FileReading<Item> = { items: [], problems: [], skippedSheets: [] };
+  for (const table of tables) {
+    if (table.missing.length === 0) readRows(table, format, reading);
+    else if (table.name && table.rows.length > 0) reading.skippedSheets.push(table.name);
+  }
+  if (reading.items.length + reading.problems.length > 0) return reading;
+  throw new FileProblem({
+    en: 'There are no rows under the headings.',
+    ja: '見出しの下にデータの行がありません。',
+  });
+}
+
+/** The one reader of CSV and xlsx files. */
+export async function readTableFile<Field extends string, Item>(
+  file: TableFile,
+  format: FileFormat<Field, Item>,
+): Promise<FileReading<Item>> {
+  try {
+    return readTables(await readSheets(file), format);
+  } catch (error) {
+    if (!(error instanceof FileProblem)) throw error;
+    return { items: [], problems: [error], skippedSheets: [] };
+  }
+}
