@@ -44,9 +44,9 @@ const STAKE_LETTERS = { game: 'G', match: 'M' };
 
 const sideOf = (label: string): ScoreSide => (label.startsWith('A') ? 0 : 1);
 
-function positions({ phase, serve, leftSide }: MatchState): string {
+function positions({ gameOver, serve, leftSide }: MatchState): string {
   const endA = leftSide === 0 ? 'l' : 'r';
-  if (phase === 'gameOver' || phase === 'matchOver') return `- - - ${endA}`;
+  if (gameOver) return `- - - ${endA}`;
   const server = `${SIDE_LETTERS[serve.side]}${serve.server + 1}`;
   const receiver = `${SIDE_LETTERS[theOther(serve.side)]}${serve.receiver + 1}`;
   return `${server} ${receiver} ${serve.court === 'right' ? 'R' : 'L'} ${endA}`;
@@ -59,7 +59,7 @@ function record(log: MatchLog): string {
     state.serviceOver && 'o',
     state.phase === 'interval' && (state.changeEnds ? 'ic' : 'i'),
     called && STAKE_LETTERS[called].toLowerCase(),
-    state.phase === 'gameOver' && 'G',
+    state.phase === 'betweenGames' && 'G',
     state.phase === 'matchOver' && 'M',
   ].filter(Boolean);
   const next = state.stakes.map((stake) => (stake ? STAKE_LETTERS[stake] : '-')).join('');

@@ -1,4 +1,10 @@
+/** Refuses, until a test sets `position` to `{ lat, lng }`. */
+function settableLocation() {
+  const location = { position: 'denied', currentPosition: async () => location.position };
+  return location;
+}
+
 /** Device parts that record what the app does with them, for screen tests and journeys alike. */
 export function createRecorders() {
-  return {};
+  return { location: settableLocation() };
 }

@@ -43,3 +43,8 @@ jest.mock('@react-native-community/netinfo', () => {
     },
   };
 });
+
+jest.mock('expo-audio', () => {
+  const player = { seekTo: async () => {}, play: jest.fn() };
+  return { useAudioPlayer: () => player, setAudioModeAsync: async () => {} };
+});

@@ -1,4 +1,5 @@
 import type { Backend } from './api/backend';
+import type { DeviceLocation } from './location/deviceLocation';
 
 export interface TokenStore {
   read(): Promise<string | null>;
@@ -9,6 +10,7 @@ export interface TokenStore {
 /** The outside parts that an entry point chooses. */
 export interface AppParts {
   backend: Backend;
+  location: DeviceLocation;
   tokenStore: TokenStore;
 }
 

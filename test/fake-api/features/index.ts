@@ -1,3 +1,4 @@
 import { accountsFake } from './accounts';
+import { weatherFake } from './weather';
 
-export const features = [accountsFake];
+export const features = [accountsFake, weatherFake];

@@ -35,6 +35,12 @@ export function hasMatchBegun(log: MatchLog): boolean {
   return log.earlierGames.length > 0 || log.game.rallies.length > 0;
 }
 
+/** Whether the rallies so far can be kept under `rule`: no game may have ended on the way. */
+export function canAdoptRule({ earlierGames, game }: MatchLog, rule: ScoringRule): boolean {
+  const wonByB = game.rallies.filter((winner) => winner === 1).length;
+  return earlierGames.length === 0 && Math.max(wonByB, game.rallies.length - wonByB) < rule.points;
+}
+
 export function withRally(log: MatchLog, winner: ScoreSide): MatchLog {
   return { ...log, game: { ...log.game, rallies: [...log.game.rallies, winner] } };
 }

@@ -16,7 +16,9 @@ export interface NextServe {
 }
 
 export interface MatchState {
-  phase: 'playing' | 'interval' | 'gameOver' | 'matchOver';
+  phase: 'playing' | 'interval' | 'betweenGames' | 'matchOver';
+  /** True between games and after the match. */
+  gameOver: boolean;
   score: GameScore;
   /** Includes the current game once it is over. */
   finishedGames: GameScore[];
@@ -87,7 +89,7 @@ export function replayMatch(log: MatchLog): MatchState {
   const gamesWon: GameScore = [wonByA, finishedGames.length - wonByA];
 
   let phase: MatchState['phase'] = 'playing';
-  if (isOver) phase = gamesWon.includes(gamesToWin(rule)) ? 'matchOver' : 'gameOver';
+  if (isOver) phase = gamesWon.includes(gamesToWin(rule)) ? 'matchOver' : 'betweenGames';
   else if (hasJustReachedInterval(game, rule)) phase = 'interval';
 
   const isDecider = earlierGames.length === rule.bestOf - 1;
@@ -101,13 +103,14 @@ export function replayMatch(log: MatchLog): MatchState {
 
   return {
     phase,
+    gameOver: isOver,
     score: game.score,
     finishedGames,
     gamesWon,
     serve: nextServe(game, log.doubles),
     serviceOver: game.serviceOver && !isOver,
     leftSide: endChanges % 2 === 0 ? log.firstLeftSide : theOther(log.firstLeftSide),
-    changeEnds: phase === 'gameOver' || (phase === 'interval' && isDecider),
+    changeEnds: phase === 'betweenGames' || (phase === 'interval' && isDecider),
     stakes: [stakeOf(0), stakeOf(1)],
   };
 }

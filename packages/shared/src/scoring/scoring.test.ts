@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  canAdoptRule,
   checkMatchScore,
   isPossibleGameScore,
   newMatchLog,
@@ -106,6 +107,12 @@ describe('replay', () => {
     expect(replayMatch(log).stakes).toEqual(['match', 'match']);
   });
 
+  test('a match keeps its score under a new rule only while no game could have ended', () => {
+    expect(canAdoptRule(play(level(14)), TO_15)).toBe(true);
+    expect(canAdoptRule(play('B'.repeat(16)), TO_15)).toBe(false);
+    expect(canAdoptRule(play(`${gameTo('A')}/`), TO_15)).toBe(false);
+  });
+
   test('under any rule, play agrees with the score check and undo retraces every step', () => {
     const rules = fc
       .tuple(fc.integer({ min: 5, max: 21 }), fc.nat(9), fc.constantFrom(1, 3))
@@ -116,7 +123,9 @@ describe('replay', () => {
         let state = replayMatch(log);
         while (state.phase !== 'matchOver') {
           const next =
-            state.phase === 'gameOver' ? withNextGame(log) : withRally(log, winners.next().value);
+            state.phase === 'betweenGames'
+              ? withNextGame(log)
+              : withRally(log, winners.next().value);
           expect(withLastStepUndone(next)).toEqual(log);
           log = next;
           state = replayMatch(log);

@@ -9,7 +9,7 @@ import type { ScoringRule } from './scoringRule';
 export type PlayerNames = readonly [readonly [string, string], readonly [string, string]];
 
 export const SIDE_LETTERS = ['A', 'B'] as const;
-export const BREAK_SECONDS = { interval: 60, gameOver: 120 } as const;
+export const BREAK_SECONDS = { interval: 60, betweenGames: 120 } as const;
 const BREAK_WARNING_SECONDS = 20;
 
 interface CallContext {
@@ -20,7 +20,10 @@ interface CallContext {
 }
 
 export function enteredNames(names: PlayerNames, side: ScoreSide, doubles: boolean): string[] {
-  return names[side].slice(0, doubles ? 2 : 1).filter((name) => name !== '');
+  return names[side]
+    .slice(0, doubles ? 2 : 1)
+    .map((name) => name.trim())
+    .filter(Boolean);
 }
 
 /**
@@ -92,7 +95,7 @@ function sentences(
   if (phase in BREAK_SECONDS && breakSecondsLeft > 0 && breakSecondsLeft <= BREAK_WARNING_SECONDS) {
     return [[words.twentySeconds, words.twentySeconds]];
   }
-  if (phase === 'gameOver' || phase === 'matchOver') return result(log, state, names, words);
+  if (state.gameOver) return result(log, state, names, words);
   if (phase === 'interval' && breakSecondsLeft === 0) return [[score, words.play]];
 
   if (log.game.rallies.length === 0) {

@@ -1,12 +1,4 @@
-import {
-  formatCountdown,
-  planSegments,
-  stopwatchAt,
-  stopwatchElapsed,
-  timerCue,
-  timerPosition,
-  totalSegmentSeconds,
-} from '.';
+import { planSegments, stopwatchElapsed, timerCue, timerPosition, totalSegmentSeconds } from '.';
 
 const plan = { workSeconds: 6, restSeconds: 2, sets: 2, countInSeconds: 4 };
 const segments = planSegments(plan);
@@ -38,11 +30,7 @@ test('each segment opens with its own sound and ticks through its last three sec
 });
 
 test('a pause holds the time, and a clock set back never gives negative time', () => {
-  expect(stopwatchElapsed(stopwatchAt(2500, 10_000, true), 99_000)).toBe(2500);
-  expect(stopwatchElapsed(stopwatchAt(2500, 99_000, false), 100_000)).toBe(3500);
-  expect(stopwatchElapsed(stopwatchAt(0, 99_000, false), 5000)).toBe(0);
-});
-
-test('countdowns show hours only when there are any', () => {
-  expect([5, 600, 3905].map(formatCountdown)).toEqual(['0:05', '10:00', '1:05:05']);
+  expect(stopwatchElapsed({ bankedMs: 2500, runningSince: null }, 99_000)).toBe(2500);
+  expect(stopwatchElapsed({ bankedMs: 2500, runningSince: 99_000 }, 100_000)).toBe(3500);
+  expect(stopwatchElapsed({ bankedMs: 0, runningSince: 99_000 }, 5000)).toBe(0);
 });

@@ -1,10 +1,13 @@
+import { z } from 'zod';
 import type { TimerSegment } from './timerPlan';
 
-/** Two readings of the clock, so elapsed time never depends on how often the app gets to run. */
-export interface Stopwatch {
-  startedAt: number;
-  pausedAt: number | null;
-}
+/** Elapsed time is read off the clock, so it never depends on how often the app gets to run. */
+export const stopwatchSchema = z.object({
+  bankedMs: z.number(),
+  /** Null while paused. */
+  runningSince: z.number().nullable(),
+});
+export type Stopwatch = z.infer<typeof stopwatchSchema>;
 
 export interface TimerPosition {
   segment: TimerSegment;
@@ -18,13 +21,8 @@ export type TimerCue = 'tick' | 'work' | 'rest' | 'finish';
 
 const TICKING_SECONDS = 3;
 
-export function stopwatchElapsed({ startedAt, pausedAt }: Stopwatch, now: number): number {
-  return Math.max(0, (pausedAt ?? now) - startedAt);
-}
-
-/** A stopwatch that reads `elapsedMs` at `now`. */
-export function stopwatchAt(elapsedMs: number, now: number, paused: boolean): Stopwatch {
-  return { startedAt: now - elapsedMs, pausedAt: paused ? now : null };
+export function stopwatchElapsed({ bankedMs, runningSince }: Stopwatch, now: number): number {
+  return bankedMs + Math.max(0, now - (runningSince ?? now));
 }
 
 /** Null once the last segment has run out. */
@@ -48,12 +46,4 @@ export function timerCue(position: TimerPosition | null): TimerCue | null {
   const { segment, secondsLeft } = position;
   if (segment.kind !== 'countIn' && secondsLeft === segment.seconds) return segment.kind;
   return secondsLeft <= TICKING_SECONDS ? 'tick' : null;
-}
-
-/** 0:45, 12:00 or 1:05:00. */
-export function formatCountdown(seconds: number): string {
-  const padded = (part: number): string => String(part % 60).padStart(2, '0');
-  const minutes = Math.floor(seconds / 60);
-  if (minutes < 60) return `${minutes}:${padded(seconds)}`;
-  return `${Math.floor(minutes / 60)}:${padded(minutes)}:${padded(seconds)}`;
 }

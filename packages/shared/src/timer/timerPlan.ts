@@ -25,12 +25,13 @@ export const DEFAULT_TIMER_PLAN: TimerPlan = {
   countInSeconds: 5,
 };
 
-export interface TimerSegment {
-  kind: 'countIn' | 'work' | 'rest';
-  seconds: number;
+export const timerSegmentSchema = z.object({
+  kind: z.enum(['countIn', 'work', 'rest']),
+  seconds: z.int().positive(),
   /** The set being worked, or the one that this pause leads to. */
-  setIndex: number;
-}
+  setIndex: z.int(),
+});
+export type TimerSegment = z.infer<typeof timerSegmentSchema>;
 
 /** A count-in, then the work periods with a rest between each two. */
 export function timerSegments(

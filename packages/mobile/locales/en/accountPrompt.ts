@@ -1,0 +1,1 @@
+export const accountPrompt = { title: 'Sign in to save', signIn: 'Sign in' };

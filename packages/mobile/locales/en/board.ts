@@ -1,0 +1,26 @@
+export const board = {
+  title: 'Strategy board',
+  player: 'Player {{label}}',
+  shuttle: 'Shuttle',
+  tool: 'Tool',
+  tools: { move: 'Move', arrow: 'Arrow', shots: 'Shots' },
+  hints: {
+    move: 'Drag a player or the shuttle',
+    arrow: 'Drag to draw an arrow',
+    shots: 'Tap where each shot goes',
+    playing: 'Stop to edit the board',
+  },
+  clear: 'Clear arrows and shots',
+  play: 'Play',
+  stop: 'Stop',
+  full: 'A board holds up to {{shots}} shots and {{arrows}} arrows.',
+  formation: 'Formation',
+  formations: {
+    doublesServe: 'Doubles: serving',
+    doublesAttack: 'Doubles: front and back',
+    doublesDefence: 'Doubles: side by side',
+    singles: 'Singles',
+    twoOnOne: 'Two against one',
+  },
+  signInToSave: 'Drills are saved to your account. This board will be here when you come back.',
+};

@@ -1,0 +1,3 @@
+export const weatherFake = (world) => ({
+  getWeather: () => ({ celsius: world.celsius ?? null }),
+});
