@@ -16,6 +16,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('@hanekumi/mobile/services/api/serverUrl', () => ({ serverUrl: 'http://localhost' }));
 
 // Reanimated's own mock leaves this hook out.
 jest.mock('react-native-reanimated/mock', () => ({

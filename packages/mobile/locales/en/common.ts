@@ -46,6 +46,6 @@ export const common = {
   },
   gender: { m: 'Man', f: 'Woman', unspecified: 'Unspecified' },
   levelNumber: 'Level {{level}}',
-  level: { 1: 'Beginner', 2: 'Novice', 3: 'Intermediate', 4: 'Advanced', 5: 'Expert' },
+  level: { '1': 'Beginner', '2': 'Novice', '3': 'Intermediate', '4': 'Advanced', '5': 'Expert' },
   tabs: { home: 'Home', groups: 'Groups', calendar: 'Calendar', more: 'More' },
 };

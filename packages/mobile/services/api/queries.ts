@@ -34,7 +34,7 @@ export function setCached<N extends EndpointName>(
   request: ArgumentOf<N>,
   update: Updater<ResponseOf<N> | undefined, ResponseOf<N> | undefined>,
 ): void {
-  queryClient.setQueryData(apiQuery(name, request).queryKey, update);
+  queryClient.setQueryData<unknown>(apiQuery(name, request).queryKey, update);
 }
 
 export async function refreshQueries(...names: EndpointName[]): Promise<void> {
