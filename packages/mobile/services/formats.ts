@@ -1,10 +1,10 @@
+import type { Language } from '@hanekumi/shared';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isThisYear } from 'date-fns/isThisYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import { parseISO } from 'date-fns/parseISO';
-import type { Language } from '../store/preferences';
 
 /** An instant, or a `YYYY-MM-DD` day or `YYYY-MM` month, which are read as local. */
 type When = Date | string | number;

@@ -1,9 +1,10 @@
+import type { Language } from '@hanekumi/shared';
 import { getLocales } from 'expo-localization';
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '../locales/en';
 import { ja } from '../locales/ja';
-import { usePreferences, type Language } from '../store/preferences';
+import { usePreferences } from '../store/preferences';
 
 export function currentLanguage(): Language {
   const { language } = usePreferences.getState();

@@ -1,13 +1,12 @@
+import type { Language, TensionUnit } from '@hanekumi/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type Language = 'ja' | 'en';
-
 export interface Preferences {
   language: 'system' | Language;
   theme: 'system' | 'light' | 'dark';
-  tensionUnit: 'lb' | 'kg';
+  tensionUnit: TensionUnit;
 }
 
 /** True once storage has been read, even if that failed and the defaults stand. */

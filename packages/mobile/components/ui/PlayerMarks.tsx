@@ -1,3 +1,4 @@
+import type { Gender } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fixedColors } from '../../constants/palettes';
@@ -25,7 +26,7 @@ export function LevelBadge({ level, size = 22 }: { level: number; size?: number 
 }
 
 interface GenderMarkerProps {
-  gender: 'm' | 'f' | 'unspecified';
+  gender: Gender;
   size?: number;
 }
 

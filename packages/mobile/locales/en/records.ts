@@ -1,5 +1,8 @@
 export const records = {
   date: 'Date',
+  allMonths: 'All months',
+  byMonth: 'By month',
+  deletionOf: 'Deletion: {{label}}',
   incomplete: 'Your earlier records have not reached this device yet',
   gone: 'This record is not here',
   goneHint: 'It may have been deleted on another device.',

@@ -30,6 +30,8 @@ export const sentRecordSchema = z.discriminatedUnion(
   ) as typeof personalRecordSchema.options,
 );
 
+export const RECORD_TYPES = personalRecordSchema.options.map(({ shape }) => shape.type.value);
+
 /** The state of one record on the server. */
 const recordChangeSchema = z.object({
   id: idSchema,

@@ -12,6 +12,8 @@ const yenSchema = z.int().min(0).max(9_999_999);
 /** Club games end at 11, 15 or 21, or on time, so any two-digit score stands. */
 export const recordedPointsSchema = z.int().min(0).max(99);
 
+export const recordedNameSchema = textSchema(40);
+
 export const racketFields = { name: requiredTextSchema(60) };
 
 export const restringFields = {
@@ -26,7 +28,7 @@ export const restringFields = {
 export const matchFields = {
   date: daySchema,
   kind: playKindSchema,
-  partner: requiredTextSchema(40).nullable().default(null),
+  partner: recordedNameSchema.min(1).nullable().default(null),
   /** One name, or two with a slash between them. */
   opponents: textSchema(100),
   /** Each game as my points, then theirs. */

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { RecordOf } from '../contract/records';
 import { daysBetween } from '../days';
 import { TENSION_KG } from './recordFields';
@@ -9,14 +10,21 @@ const rounded = (value: number, decimals: number): number => Number(value.toFixe
 
 /** Two decimals of a kilogram are fine enough for every tenth of a pound to read back as typed. */
 export function tensionToKg(value: number, unit: TensionUnit): number {
-  return rounded(unit === 'lb' ? value * KG_PER_LB : value, 2);
+  const kg = rounded(unit === 'lb' ? value * KG_PER_LB : value, 2);
+  // The ends of the range in pounds are rounded, and fall just outside it.
+  return Math.min(TENSION_KG.max, Math.max(TENSION_KG.min, kg));
 }
 
 export function tensionFromKg(kg: number, unit: TensionUnit): number {
   return unit === 'lb' ? rounded(kg / KG_PER_LB, 1) : rounded(kg, 2);
 }
 
-export const TENSION_RANGES = { kg: TENSION_KG, lb: { min: 15.5, max: 33 } };
+export function tensionSchema(unit: TensionUnit): z.ZodNumber {
+  return z
+    .number()
+    .min(tensionFromKg(TENSION_KG.min, unit))
+    .max(tensionFromKg(TENSION_KG.max, unit));
+}
 
 type Restrings = readonly Pick<RecordOf<'restring'>, 'date'>[];
 

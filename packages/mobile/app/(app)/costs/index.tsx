@@ -1,0 +1,69 @@
+import { monthOfDay, summariseCosts, withRestringCosts } from '@hanekumi/shared';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CategoryTotals } from '../../../components/costs/CategoryTotals';
+import { CostChart } from '../../../components/costs/CostChart';
+import { CostRow } from '../../../components/costs/CostRow';
+import { NoRecords } from '../../../components/records/NoRecords';
+import { PeriodPicker } from '../../../components/records/PeriodPicker';
+import { PullFailure } from '../../../components/records/PullFailure';
+import { Button, Row, Screen, Stack, StatTile, VirtualList } from '../../../components/ui';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRecords } from '../../../hooks/useRecords';
+import { useToday } from '../../../hooks/useToday';
+
+export default function CostsScreen(): ReactElement {
+  const { t } = useTranslation('costs');
+  const { yen } = useFormat();
+  const thisMonth = monthOfDay(useToday());
+  const [month, setMonth] = useState<string | null>(thisMonth);
+
+  const entered = useRecords('cost');
+  const restrings = useRecords('restring');
+  const costs = useMemo(() => withRestringCosts(entered, restrings), [entered, restrings]);
+  const summary = useMemo(() => summariseCosts(costs), [costs]);
+  const shown = month ? costs.filter(({ date }) => date.startsWith(month)) : costs;
+  const totals = month ? summary.inMonth(month) : summary.allTime;
+
+  const overview = (
+    <Stack>
+      {shown.length > 0 && <PullFailure />}
+      <Row gap="md">
+        <StatTile
+          testID="month-total"
+          label={t('thisMonth')}
+          value={yen(summary.inMonth(thisMonth).total)}
+          tone="brand"
+        />
+        <StatTile testID="all-time-total" label={t('allTime')} value={yen(summary.allTime.total)} />
+      </Row>
+      <CostChart summary={summary} month={month ?? thisMonth} />
+      <PeriodPicker month={month} onChange={setMonth} />
+      {totals.total > 0 && <CategoryTotals totals={totals} />}
+    </Stack>
+  );
+
+  return (
+    <Screen
+      fill
+      title={t('title')}
+      footer={<Button label={t('add')} icon="plus" onPress={() => router.push('/costs/new')} />}
+    >
+      <VirtualList
+        items={shown}
+        keyOf={({ id }) => id}
+        renderItem={(cost) => <CostRow cost={cost} />}
+        header={costs.length > 0 && overview}
+        empty={
+          <NoRecords
+            compact={costs.length > 0}
+            icon="currency-jpy"
+            title={t(costs.length > 0 ? 'emptyMonth' : 'empty')}
+            message={t('emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

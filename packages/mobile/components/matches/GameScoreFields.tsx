@@ -1,0 +1,78 @@
+import { matchOutcome, MAX_RECORDED_GAMES } from '@hanekumi/shared';
+import type { ReactElement } from 'react';
+import { useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../../constants/tokens';
+import {
+  BLANK_GAME,
+  filledScores,
+  type MatchFormInput,
+  type MatchFormOutput,
+} from '../../services/records/matchForm';
+import { FormNumberField } from '../form/FormNumberField';
+import { Button, Card, IconButton, Row, Tag, Text } from '../ui';
+import { outcomeTones } from './MatchRow';
+
+const SIDES = ['mine', 'theirs'] as const;
+
+const styles = StyleSheet.create({
+  game: { paddingTop: space.lg, flexShrink: 0 },
+  points: { textAlign: 'center' },
+});
+
+export function GameScoreFields({
+  control,
+}: {
+  control: Control<MatchFormInput, unknown, MatchFormOutput>;
+}): ReactElement {
+  const { t } = useTranslation('matches');
+  const { fields, append, remove } = useFieldArray({ control, name: 'games' });
+  const outcome = matchOutcome(filledScores(useWatch({ control, name: 'games' })));
+
+  return (
+    <Card>
+      <Row aria-live="polite">
+        <Text variant="strong" grow>
+          {t('scores')}
+        </Text>
+        {outcome && <Tag label={t(`outcomes.${outcome}`)} tone={outcomeTones[outcome]} />}
+      </Row>
+      {fields.map(({ id }, index) => (
+        <Row key={id} align="flex-start">
+          <Text variant="label" tone="secondary" digits style={styles.game}>
+            {t('game', { number: index + 1 })}
+          </Text>
+          {SIDES.map((side) => (
+            <FormNumberField
+              key={side}
+              control={control}
+              name={`games.${index}.${side}`}
+              label={t(`pointsInGame.${side}`, { number: index + 1 })}
+              placeholder={t(`sides.${side}`)}
+              style={styles.points}
+              hideLabel
+              grow
+            />
+          ))}
+          {fields.length > 1 && (
+            <IconButton
+              icon="close"
+              label={t('removeGame', { number: index + 1 })}
+              onPress={() => remove(index)}
+            />
+          )}
+        </Row>
+      ))}
+      {fields.length < MAX_RECORDED_GAMES && (
+        <Button
+          label={t('addGame')}
+          icon="plus"
+          variant="tinted"
+          compact
+          onPress={() => append(BLANK_GAME)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { matchOutcome, type MatchOutcome, type RecordOf } from '@hanekumi/shared';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Tone } from '../../constants/palettes';
+import { useFormat } from '../../hooks/useFormat';
+import { ListRow, Tag, Text } from '../ui';
+
+export const outcomeTones: Record<MatchOutcome, Tone> = {
+  won: 'good',
+  lost: 'danger',
+  drawn: 'neutral',
+};
+
+export function MatchRow({ match }: { match: RecordOf<'match'> }): ReactElement {
+  const { t } = useTranslation('matches');
+  const { shortDay } = useFormat();
+  const { opponents, partner, scores } = match;
+  const outcome = matchOutcome(scores);
+  const kind = t(`kinds.${match.kind}`);
+  return (
+    <ListRow
+      icon={match.kind === 'singles' ? 'account-outline' : 'account-multiple-outline'}
+      tone="neutral"
+      title={opponents ? t('versus', { opponents }) : kind}
+      subtitle={`${shortDay(match.date)} · ${partner ? t('with', { partner }) : kind}`}
+      trailing={outcome && <Tag label={t(`outcomes.${outcome}`)} tone={outcomeTones[outcome]} />}
+      chevron={false}
+      onPress={() => router.push(`/matches/${match.id}`)}
+    >
+      {outcome && (
+        <Text variant="label" digits>
+          {scores.map((game) => game.join('–')).join(', ')}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

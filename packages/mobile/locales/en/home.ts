@@ -1,0 +1,21 @@
+export const home = {
+  greeting: 'Hello, {{name}}',
+  quickActions: 'Quick actions',
+  actions: {
+    pairings: 'Pairings',
+    scoreboard: 'Score',
+    timer: 'Timer',
+    board: 'Board',
+    shuttle: 'Shuttle',
+    match: 'Match',
+    cost: 'Cost',
+    rackets: 'Rackets',
+    handbook: 'Rules',
+    video: 'Video',
+  },
+  activity: 'Recent activity',
+  noActivity: 'No activity yet',
+  noActivityHint: 'Your latest matches and costs will show here.',
+  allMatches: 'All matches',
+  allCosts: 'All costs',
+};
