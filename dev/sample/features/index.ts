@@ -1,3 +1,4 @@
 import type { SampleLoader } from '../sampleClub';
+import { recordsSample } from './records';
 
-export const featureSamples: SampleLoader[] = [];
+export const featureSamples: SampleLoader[] = [recordsSample];

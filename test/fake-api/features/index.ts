@@ -1,4 +1,5 @@
 import { accountsFake } from './accounts';
+import { recordsFake } from './records';
 import { weatherFake } from './weather';
 
-export const features = [accountsFake, weatherFake];
+export const features = [accountsFake, recordsFake, weatherFake];

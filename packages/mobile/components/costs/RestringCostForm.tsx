@@ -7,9 +7,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../services/goBack';
 import { deleteRestringCost } from '../../services/records/racketWrites';
 import { saveRecord } from '../../services/records/recordWrites';
-import { DraftNotice } from '../form/DraftNotice';
-import { FormDateField } from '../form/FormDateField';
-import { FormNumberField } from '../form/FormNumberField';
+import { DraftNotice, FormDateField, FormNumberField } from '../form';
 import { RecordEditor } from '../records/RecordEditor';
 import { Notice } from '../ui';
 

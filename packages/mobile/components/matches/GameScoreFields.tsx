@@ -10,7 +10,7 @@ import {
   type MatchFormInput,
   type MatchFormOutput,
 } from '../../services/records/matchForm';
-import { FormNumberField } from '../form/FormNumberField';
+import { FormNumberField } from '../form';
 import { Button, Card, IconButton, Row, Tag, Text } from '../ui';
 import { outcomeTones } from './MatchRow';
 

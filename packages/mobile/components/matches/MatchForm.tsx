@@ -11,9 +11,7 @@ import {
   type MatchDetails,
 } from '../../services/records/matchForm';
 import { deleteRecords, newRecordIdentity, saveRecord } from '../../services/records/recordWrites';
-import { DraftNotice } from '../form/DraftNotice';
-import { FormDateField } from '../form/FormDateField';
-import { FormTextField } from '../form/FormTextField';
+import { DraftNotice, FormDateField, FormTextField } from '../form';
 import { RecordEditor } from '../records/RecordEditor';
 import { Field, Segments, toast } from '../ui';
 import { GameScoreFields } from './GameScoreFields';

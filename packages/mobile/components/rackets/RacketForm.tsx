@@ -6,8 +6,7 @@ import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../services/goBack';
 import { newRecordIdentity, saveRecord } from '../../services/records/recordWrites';
-import { DraftNotice } from '../form/DraftNotice';
-import { FormTextField } from '../form/FormTextField';
+import { DraftNotice, FormTextField } from '../form';
 import { RecordEditor } from '../records/RecordEditor';
 
 const schema = z.object(racketFields);

@@ -2,7 +2,7 @@ import { nameKey } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { ScrollView } from 'react-native';
-import { FormTextField } from '../form/FormTextField';
+import { FormTextField } from '../form';
 import { Chip, Row, Stack } from '../ui';
 
 interface SuggestingFieldProps<Values extends FieldValues, Output> {

@@ -3,10 +3,14 @@ import { accountPrompt } from './accountPrompt';
 import { accounts, accountErrorTexts } from './accounts';
 import { board } from './board';
 import { common } from './common';
+import { costs } from './costs';
 import { eventsErrorTexts } from './events';
 import { groupErrorTexts } from './groups';
 import { handbook } from './handbook';
+import { home } from './home';
+import { matches } from './matches';
 import { more } from './more';
+import { rackets } from './rackets';
 import { records, recordsErrorTexts } from './records';
 import { scoreboard } from './scoreboard';
 import { shuttle } from './shuttle';
@@ -26,8 +30,12 @@ export const en = {
   accounts,
   board,
   common,
+  costs,
   handbook,
+  home,
+  matches,
   more,
+  rackets,
   records,
   scoreboard,
   shuttle,

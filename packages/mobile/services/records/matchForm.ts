@@ -3,7 +3,6 @@ import {
   joinOpponents,
   localDay,
   matchFields,
-  MAX_RECORDED_GAMES,
   recordedNameSchema,
   recordedPointsSchema,
   splitOpponents,

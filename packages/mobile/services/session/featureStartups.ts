@@ -1,4 +1,5 @@
 import { accountStartup } from '../accounts/accounts.startup';
+import { recordsStartup } from '../records/records.startup';
 import type { Startup } from './startup';
 
-export const featureStartups: Startup[] = [accountStartup];
+export const featureStartups: Startup[] = [accountStartup, recordsStartup];

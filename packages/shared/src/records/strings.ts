@@ -52,6 +52,7 @@ export interface StrungRacket {
   restrings: RecordOf<'restring'>[];
 }
 
+/** Takes both lists newest first, and gives the rackets in the order they were added. */
 export function withRestrings(
   rackets: readonly RecordOf<'racket'>[],
   restrings: readonly RecordOf<'restring'>[],
@@ -60,5 +61,5 @@ export function withRestrings(
     rackets.map((racket) => [racket.id, { racket, restrings: [] }]),
   );
   for (const restring of restrings) byId.get(restring.racketId)?.restrings.push(restring);
-  return [...byId.values()];
+  return [...byId.values()].reverse();
 }
