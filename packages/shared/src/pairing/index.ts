@@ -1,0 +1,10 @@
+export { pairingCost } from './cost';
+export * from './engine/generate';
+export { haveSameGames, playersOfGames, teamsOfGames } from './games';
+export * from './night/changeNight';
+export * from './night/edits';
+export * from './night/fairness';
+export * from './night/nightSetup';
+export * from './night/presence';
+export { PAIRING_LIMITS, PAIRING_MODES } from './schemas';
+export type * from './types';

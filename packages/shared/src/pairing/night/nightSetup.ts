@@ -1,0 +1,85 @@
+import type { NightSetup, PairingNight, PairingParticipant } from '../types';
+import { presentInRound } from './presence';
+
+/** Drops the wishes that name a player or a round which the setup no longer has. */
+export function tidyNightSetup({
+  participants,
+  courts,
+  rounds,
+  mode,
+  fixedPairs,
+  rests,
+  mayRestTwice,
+}: NightSetup): NightSetup {
+  const ids = new Set(participants.map((player) => player.id));
+  return {
+    participants,
+    courts,
+    rounds,
+    mode,
+    mayRestTwice: mayRestTwice && halfMustRest({ participants, courts }),
+    fixedPairs: fixedPairs.filter((pair) => pair.every((id) => ids.has(id))),
+    rests: rests.filter(({ participantId, round }) => ids.has(participantId) && round < rounds),
+  };
+}
+
+/** The setup of those who are there in a round: by default, those who stay to the end. */
+export function setupOfNight(night: PairingNight, round = night.rounds): NightSetup {
+  return tidyNightSetup({ ...night, participants: presentInRound(night, round) });
+}
+
+export function fixedMateOf({ fixedPairs }: NightSetup, id: string): string | null {
+  return fixedPairs.find((pair) => pair.includes(id))?.find((other) => other !== id) ?? null;
+}
+
+/** Gives a player a fixed partner, or none. The earlier pairs of both end. */
+export function withFixedMate(setup: NightSetup, id: string, mate: string | null): NightSetup {
+  const others = setup.fixedPairs.filter((pair) => !pair.some((one) => one === id || one === mate));
+  return { ...setup, fixedPairs: mate === null ? others : [...others, [id, mate]] };
+}
+
+export function restRoundsOf({ rests }: NightSetup, id: string): number[] {
+  return rests
+    .flatMap((rest) => (rest.participantId === id ? rest.round : []))
+    .sort((a, b) => a - b);
+}
+
+export function withRestToggled(
+  setup: NightSetup,
+  participantId: string,
+  round: number,
+): NightSetup {
+  const others = setup.rests.filter(
+    (rest) => rest.participantId !== participantId || rest.round !== round,
+  );
+  const wasAsked = others.length < setup.rests.length;
+  return { ...setup, rests: wasAsked ? others : [...others, { participantId, round }] };
+}
+
+/** Adds players, or updates in place those who are listed already. */
+export function withParticipants(setup: NightSetup, players: PairingParticipant[]): NightSetup {
+  const byId = new Map([...setup.participants, ...players].map((player) => [player.id, player]));
+  return { ...setup, participants: [...byId.values()] };
+}
+
+export function withoutParticipant(setup: NightSetup, id: string): NightSetup {
+  return tidyNightSetup({
+    ...setup,
+    participants: setup.participants.filter((player) => player.id !== id),
+  });
+}
+
+type Headcount = Pick<NightSetup, 'participants' | 'courts'>;
+
+export const halfMustRest = ({ participants, courts }: Headcount): boolean =>
+  participants.length === 8 * courts;
+
+/** How a round divides when nobody has asked to rest. */
+export function roundShape({ participants, courts }: Headcount): {
+  courts: number;
+  playing: number;
+  resting: number;
+} {
+  const used = Math.min(courts, Math.floor(participants.length / 4));
+  return { courts: used, playing: 4 * used, resting: participants.length - 4 * used };
+}
