@@ -90,6 +90,20 @@ CREATE TABLE "operators" (
 	"user_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "senior_finals" (
+	"is_current" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"name" text NOT NULL,
+	"date" date NOT NULL,
+	"venue_id" uuid,
+	"guidelines" text NOT NULL,
+	"url" text
+);
+--> statement-breakpoint
+CREATE TABLE "senior_points" (
+	"top" smallint PRIMARY KEY NOT NULL,
+	"points" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "costs" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -150,6 +164,29 @@ CREATE TABLE "restrings" (
 	"date" date NOT NULL,
 	"cost_id" uuid,
 	CONSTRAINT "restrings_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "result_answers" (
+	"user_id" uuid NOT NULL,
+	"result_id" uuid NOT NULL,
+	"matched_name" text NOT NULL,
+	"confirmed" boolean,
+	CONSTRAINT "result_answers_user_id_result_id_pk" PRIMARY KEY("user_id","result_id")
+);
+--> statement-breakpoint
+CREATE TABLE "results" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"division" text NOT NULL,
+	"kind" text,
+	"placement" jsonb NOT NULL,
+	"players" jsonb NOT NULL,
+	"player_keys" text[] NOT NULL,
+	"user_id" uuid,
+	"season" smallint,
+	"age_bracket" smallint,
+	"discipline" text
 );
 --> statement-breakpoint
 CREATE TABLE "roster_people" (
@@ -260,12 +297,16 @@ ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "senior_finals" ADD CONSTRAINT "senior_finals_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "costs" ADD CONSTRAINT "costs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rackets" ADD CONSTRAINT "rackets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_clocks" ADD CONSTRAINT "record_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_states" ADD CONSTRAINT "record_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "restrings" ADD CONSTRAINT "restrings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_answers" ADD CONSTRAINT "result_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "results" ADD CONSTRAINT "results_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "results" ADD CONSTRAINT "results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roster_people" ADD CONSTRAINT "roster_people_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "divisions" ADD CONSTRAINT "divisions_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_division_id_divisions_id_fk" FOREIGN KEY ("division_id") REFERENCES "public"."divisions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -283,6 +324,10 @@ CREATE INDEX "events_remind_at_index" ON "events" USING btree ("remind_at") WHER
 CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "record_states_user_id_version_index" ON "record_states" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "results_tournament_id_index" ON "results" USING btree ("tournament_id");--> statement-breakpoint
+CREATE INDEX "results_user_id_index" ON "results" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "results_season_age_bracket_discipline_index" ON "results" USING btree ("season","age_bracket","discipline");--> statement-breakpoint
+CREATE INDEX "results_player_keys_index" ON "results" USING gin ("player_keys") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "roster_people_group_id_index" ON "roster_people" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "divisions_tournament_id_index" ON "divisions" USING btree ("tournament_id");--> statement-breakpoint
 CREATE INDEX "entries_division_id_status_index" ON "entries" USING btree ("division_id","status");--> statement-breakpoint

@@ -2,6 +2,7 @@ import { accountExamples } from './accounts';
 import { eventExamples } from './events';
 import { groupExamples } from './groups';
 import { recordExamples } from './records';
+import { resultExamples } from './results';
 import { systemExamples } from './system';
 import { venueExamples } from './venues';
 import { weatherExamples } from './weather';
@@ -12,6 +13,7 @@ export const examples = {
   ...eventExamples,
   ...groupExamples,
   ...recordExamples,
+  ...resultExamples,
   ...systemExamples,
   ...venueExamples,
   ...weatherExamples,

@@ -7,6 +7,22 @@ export function defineTexts<T>(texts: { en: T; ja: NoInfer<T> }): Texts<T> {
   return texts;
 }
 
+const dayStyle = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  weekday: 'short',
+  timeZone: 'UTC',
+} as const;
+const dayFormats = {
+  en: new Intl.DateTimeFormat('en', dayStyle),
+  ja: new Intl.DateTimeFormat('ja', dayStyle),
+};
+
+export function formatDay(day: string, language: Language): string {
+  return dayFormats[language].format(new Date(day));
+}
+
 export const commonTexts = defineTexts({
   en: {
     product: 'Hanekumi',

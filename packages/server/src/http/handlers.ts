@@ -3,7 +3,9 @@ import { accountRouter } from '../modules/accounts/accounts.router';
 import { attendanceRouter } from '../modules/attendance/attendance.router';
 import { eventRouter } from '../modules/events/events.router';
 import { groupRouter } from '../modules/groups/groups.router';
+import { rankingRouter } from '../modules/ranking/ranking.router';
 import { recordRouter } from '../modules/records/records.router';
+import { resultRouter } from '../modules/results/results.router';
 import { rosterRouter } from '../modules/roster/roster.router';
 import { systemRouter } from '../modules/system/system.router';
 import { venueRouter } from '../modules/venues/venues.router';
@@ -15,7 +17,9 @@ export const handlers: Router<Contract> = {
   ...attendanceRouter,
   ...eventRouter,
   ...groupRouter,
+  ...rankingRouter,
   ...recordRouter,
+  ...resultRouter,
   ...rosterRouter,
   ...systemRouter,
   ...venueRouter,

@@ -2,7 +2,9 @@ import { accountEndpoints, accountErrors } from './accounts';
 import { attendanceEndpoints, attendanceErrors } from './attendance';
 import { eventEndpoints, eventErrors } from './events';
 import { groupEndpoints, groupErrors } from './groups';
+import { rankingEndpoints } from './ranking';
 import { recordEndpoints, recordErrors } from './records';
+import { resultEndpoints } from './results';
 import { rosterEndpoints, rosterErrors } from './roster';
 import { systemEndpoints, systemErrors } from './system';
 import { venueEndpoints } from './venues';
@@ -12,7 +14,9 @@ export * from './accounts';
 export * from './attendance';
 export * from './events';
 export * from './groups';
+export * from './ranking';
 export * from './records';
+export * from './results';
 export * from './roster';
 export * from './system';
 export * from './venues';
@@ -24,7 +28,9 @@ export const contract = {
   ...attendanceEndpoints,
   ...eventEndpoints,
   ...groupEndpoints,
+  ...rankingEndpoints,
   ...recordEndpoints,
+  ...resultEndpoints,
   ...rosterEndpoints,
   ...systemEndpoints,
   ...venueEndpoints,

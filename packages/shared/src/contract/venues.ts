@@ -18,7 +18,7 @@ export const venueDetailsSchema = z.object({
 
 const position = { lat: z.number(), lng: z.number() };
 
-const venuePinSchema = z.object({
+export const venuePinSchema = z.object({
   id: z.string(),
   kind: venueKindSchema,
   name: z.string(),

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Language } from '../api/fields';
+import type { PlayKind } from '../tournament/entries';
 
 export const ageBrackets = [30, 35, 40, 45, 50, 55, 60, 65, 70, 75, 80, 85, 90] as const;
 export type AgeBracket = (typeof ageBrackets)[number];
@@ -31,7 +33,7 @@ export function readAgeBracket(division: string): AgeBracket | undefined {
 const wordsOf = (division: string): string =>
   division.normalize('NFKC').toLowerCase().replace(/[\d_]/g, ' ');
 
-export function readDivisionKind(division: string): 'singles' | 'doubles' | 'mixed' | undefined {
+export function readDivisionKind(division: string): PlayKind | undefined {
   const words = wordsOf(division);
   if (/混合|混複|ミックス|\b(mix|mixed|xd)\b/.test(words)) return 'mixed';
   if (/ダブルス|複|\b(doubles?|[mwl]d)\b/.test(words)) return 'doubles';
@@ -48,4 +50,20 @@ export function readDiscipline(division: string): Discipline | undefined {
   const isMen = /男|\b(mens?|male|m[sd])\b/.test(words);
   if (isWomen === isMen) return undefined;
   return `${isWomen ? 'w' : 'm'}${kind === 'singles' ? 's' : 'd'}`;
+}
+
+const disciplineNames: Record<Discipline, Record<Language, string>> = {
+  ms: { en: 'Men’s singles', ja: '男子シングルス' },
+  ws: { en: 'Women’s singles', ja: '女子シングルス' },
+  md: { en: 'Men’s doubles', ja: '男子ダブルス' },
+  wd: { en: 'Women’s doubles', ja: '女子ダブルス' },
+  xd: { en: 'Mixed doubles', ja: '混合ダブルス' },
+};
+
+export function disciplineName(discipline: Discipline, language: Language): string {
+  return disciplineNames[discipline][language];
+}
+
+export function ageBracketName(bracket: AgeBracket, language: Language): string {
+  return { en: `${bracket}+`, ja: `${bracket}歳以上` }[language];
 }

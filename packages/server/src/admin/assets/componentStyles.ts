@@ -80,7 +80,7 @@ table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nu
 .table td p { min-width: 14em; word-break: normal; }
 .table td small { display: block; }
 .table td a:not(.button) { display: inline-block; margin: -10px 0; padding: 10px 0; font-weight: 600; text-decoration: none; }
-.table :is(th, td).end { text-align: end; white-space: nowrap; }
+.table :is(th, td).end { width: 1%; text-align: end; white-space: nowrap; }
 .table .end .row { flex-wrap: nowrap; justify-content: end; }
 .table .end form { display: inline-block; }
 `;

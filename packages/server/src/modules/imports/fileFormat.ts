@@ -7,14 +7,16 @@ export interface Column extends Record<Language, string> {
   holds?: (cell: string) => unknown;
   /** Joins every column that has one of the headings, instead of taking the best. */
   joins?: boolean;
+  /** For merged cells: a blank repeats the cell above, while these earlier fields stay the same. */
+  fillsDownWithin?: string[];
 }
 
 export interface FileFormat<Field extends string, Item> {
   columns: Record<Field, Column>;
   /** The heading row has a column from each of these lists. */
   required: [Field, ...Field[]][];
-  /** Throws a `FileProblem` for a row that is wrong. `above` is the last item of the same sheet. */
-  read(row: FileRow<Field>, above: Item | undefined): Item;
+  /** Throws a `FileProblem` for a row that is wrong. */
+  read(row: FileRow<Field>): Item;
 }
 
 export function usualHeading(column: Column, language: Language): string {

@@ -12,12 +12,14 @@ export interface Headings<Field> {
   missing: Field[];
 }
 
+const PRONUNCIATION = /[カガ]ナ|[かが]な|[よ読]み|ローマ字|kana|romaji/;
+
 const headingKey = (heading: string): string => nameKey(heading).replace(/[_・,/.:*※-]/g, '');
 
-/** Best first: 名称 outranks 施設名, and both outrank a heading with a remark, like 名称(カナ). */
+/** Best first: 名称 outranks 施設名, and 緯度 outranks a heading with a remark, like 緯度(度). */
 function positionsOf({ ja, en }: Column, keys: string[]): number[] {
   const wanted = `${ja} ${en}`.split(' ').map(headingKey);
-  const withoutRemarks = keys.map((key) => key.split(/[(【[]/)[0]);
+  const withoutRemarks = keys.map((key) => (PRONUNCIATION.test(key) ? '' : key.split(/[(【[]/)[0]));
   const found = [keys, withoutRemarks].flatMap((headings) =>
     wanted.map((heading) => headings.indexOf(heading)),
   );

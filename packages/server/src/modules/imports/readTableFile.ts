@@ -1,4 +1,4 @@
-import type { FileFormat } from './fileFormat';
+import type { Column, FileFormat } from './fileFormat';
 import { FileProblem } from './FileProblem';
 import { FileRow } from './FileRow';
 import { findHeadings, missingHeadings, type Headings } from './findHeadings';
@@ -26,6 +26,21 @@ function holdsData(cells: string[], headingCells: string[]): boolean {
   return headingCells.some((heading, position) => heading !== (cells[position] ?? ''));
 }
 
+function fillFromAbove<Field extends string>(
+  written: string[],
+  above: string[],
+  positions: Map<Field, number[]>,
+  columns: Record<Field, Column>,
+): string[] {
+  const cells = written.map((cell, at) => (DITTO.test(cell) ? (above[at] ?? '') : cell));
+  const isUnchanged = (field: string): boolean =>
+    (positions.get(field as Field) ?? []).every((at) => cells[at] === above[at]);
+  for (const [field, [at = 0]] of positions) {
+    if (columns[field].fillsDownWithin?.every(isUnchanged)) cells[at] ||= above[at] ?? '';
+  }
+  return cells;
+}
+
 function readRows<Field extends string, Item>(
   { name: sheet, rows, rowIndex, positions }: Sheet & Headings<Field>,
   format: FileFormat<Field, Item>,
@@ -33,11 +48,10 @@ function readRows<Field extends string, Item>(
 ): void {
   const headingCells = rows[rowIndex] ?? [];
   let cellsAbove: string[] = [];
-  let itemAbove: Item | undefined;
   for (const [index, written] of rows.entries()) {
     if (problems.length === MAX_PROBLEMS) return;
     if (index <= rowIndex || !holdsData(written, headingCells)) continue;
-    const cells = written.map((cell, at) => (DITTO.test(cell) ? (cellsAbove[at] ?? '') : cell));
+    const cells = fillFromAbove(written, cellsAbove, positions, format.columns);
     cellsAbove = cells;
     try {
       if (cells.slice(headingCells.length).some(Boolean)) {
@@ -46,8 +60,7 @@ function readRows<Field extends string, Item>(
           ja: '見出しより多くのセルがあります。カンマを含む値は引用符（"）で囲んでください。',
         });
       }
-      itemAbove = format.read(new FileRow(cells, positions, format.columns), itemAbove);
-      items.push(itemAbove);
+      items.push(format.read(new FileRow(cells, positions, format.columns)));
     } catch (error) {
       if (!(error instanceof FileProblem)) throw error;
       problems.push(new FileProblem(error.text, { sheet, row: index + 1 }));

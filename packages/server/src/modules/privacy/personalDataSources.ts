@@ -1,6 +1,12 @@
 import { attendancePrivacy } from '../attendance/attendance.privacy';
 import { eventPrivacy } from '../events/events.privacy';
 import { recordPrivacy } from '../records/records.privacy';
+import { resultPrivacy } from '../results/results.privacy';
 import type { PersonalData } from './personalData';
 
-export const personalDataSources: PersonalData[] = [attendancePrivacy, eventPrivacy, recordPrivacy];
+export const personalDataSources: PersonalData[] = [
+  attendancePrivacy,
+  eventPrivacy,
+  recordPrivacy,
+  resultPrivacy,
+];

@@ -1,20 +1,21 @@
-import { boundsAround, joinBounds, looseNameKey, type VenueInput } from '@hanekumi/shared';
+import { boundsAround, joinBounds, type VenueInput } from '@hanekumi/shared';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { firstRow } from '../../db/queries';
 import { insertBatches } from '../imports/insertBatches';
 import { rebuildVenueCells } from './venueMap.service';
 import { venues } from './venues.tables';
+import { venueTextKey } from './venueTextKey';
 
 const withSearchKeys = (venue: VenueInput): typeof venues.$inferInsert => ({
   ...venue,
-  nameKey: looseNameKey(venue.name),
-  addressKey: looseNameKey(venue.address),
+  nameKey: venueTextKey(venue.name),
+  addressKey: venueTextKey(venue.address),
 });
 
 /** The same name within about a metre is the same venue. */
 const importKeyOf = ({ name, lat, lng }: VenueInput): string =>
-  `${looseNameKey(name)}@${lat.toFixed(5)},${lng.toFixed(5)}`;
+  `${venueTextKey(name)}@${lat.toFixed(5)},${lng.toFixed(5)}`;
 
 const byImportKey = (inputs: VenueInput[]): Map<string, VenueInput> =>
   new Map(inputs.map((venue) => [importKeyOf(venue), venue]));

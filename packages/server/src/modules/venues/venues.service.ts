@@ -1,7 +1,6 @@
 import {
   distanceKm,
   idSchema,
-  looseNameKey,
   NEARBY_VENUES_LIMIT,
   type NearbyVenue,
   type Position,
@@ -10,13 +9,13 @@ import {
 } from '@hanekumi/shared';
 import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { readPage, type Paged } from '../../db/paging';
 import { firstRow, prepared } from '../../db/queries';
 import { flatPoint, venues } from './venues.tables';
-
-const PAGE_SIZE = 50;
+import { venueTextKey } from './venueTextKey';
 
 const wordPatterns = (search: string): string[] =>
-  search.split(/\s+/).map((word) => `%${looseNameKey(word).replace(/[\\%_]/g, '\\$&')}%`);
+  search.split(/\s+/).map((word) => `%${venueTextKey(word).replace(/[\\%_]/g, '\\$&')}%`);
 
 const hasEveryWord = (patterns: SQLWrapper): SQL =>
   sql`${venues.nameKey} || ' ' || ${venues.addressKey} like all(${patterns})`;
@@ -60,19 +59,13 @@ export async function listNearbyVenues(
 }
 
 /** Venues by name or address, tournament venues first. */
-export async function searchVenues(
-  db: Database,
-  search: string,
-  page = 1,
-): Promise<{ items: Venue[]; hasMore: boolean }> {
-  const rows = await db
+export function searchVenues(db: Database, search: string, page = 1): Promise<Paged<Venue>> {
+  const query = db
     .select()
     .from(venues)
     .where(hasEveryWord(sql.param(wordPatterns(search))))
-    .orderBy(desc(eq(venues.kind, 'tournament')), venues.name, venues.id)
-    .offset((page - 1) * PAGE_SIZE)
-    .limit(PAGE_SIZE + 1);
-  return { items: rows.slice(0, PAGE_SIZE), hasMore: rows.length > PAGE_SIZE };
+    .orderBy(desc(eq(venues.kind, 'tournament')), venues.name, venues.id);
+  return readPage(query, page);
 }
 
 /** What a form's venue list starts with, before the operator searches it. */
