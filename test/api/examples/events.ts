@@ -22,6 +22,7 @@ const ofPupil = async ({ owner, group }) => ({
 export const eventExamples = {
   listEvents: () => ({ query: { from: hoursFromNow(0), to: hoursFromNow(720) } }),
   listUpcomingEvents: () => ({}),
+  listHolidays: () => ({ query: { year: 2027 } }),
   listRecentEvents: (world) => ({ params: ofGroup(world) }),
   getEvent: async (world) => ({ params: await ofEvent(world) }),
   createEvents: (world) => ({

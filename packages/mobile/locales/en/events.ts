@@ -1,3 +1,47 @@
+export const events = {
+  event: 'Event',
+  next: 'Next event',
+  upcoming: 'Upcoming',
+  recent: 'Recent',
+  new: 'New event',
+  personal: 'Personal',
+  onlyYou: 'Only you can see this event',
+  cancelled: 'Cancelled',
+  calledOff: '{{title}} on {{day}} is cancelled.',
+  awaitsAnswer: 'Waiting for your answer',
+  courts_one: '{{count}} court',
+  courts_other: '{{count}} courts',
+  capacity: 'Capacity {{capacity}}',
+  deadline: 'Deadline: {{deadline}}',
+  makePairings: 'Make pairings',
+  showMore: 'Show more ({{remaining}})',
+  gone: 'This event is not available',
+  goneHint: 'It was deleted, or you are not in its group.',
+  copy: 'Copy to other dates',
+  cancel: {
+    label: 'Cancel event',
+    question: 'Cancel this event?',
+    effect: 'Members are told. The answers are kept, so you can restore it.',
+  },
+  restore: {
+    label: 'Restore event',
+    question: 'Hold this event after all?',
+    effect: 'Members are told, and their answers count again.',
+  },
+  delete: {
+    label: 'Delete event',
+    question: 'Delete this event?',
+    effect: 'Its answers are deleted too. This cannot be undone.',
+  },
+  empty: {
+    title: 'No upcoming events',
+    noGroup: 'Create a group for your club, or open an invite to join one.',
+    createGroup: 'Create a group',
+    admin: 'Schedule a practice, and members can answer straight away.',
+    member: 'You will be told when an admin schedules one.',
+  },
+};
+
 export const eventsErrorTexts = {
   event_ends_before_start: 'The end must come after the start.',
   event_too_long: 'An event can last 14 days at most.',

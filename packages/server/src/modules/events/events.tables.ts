@@ -3,6 +3,7 @@ import { boolean, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-co
 import { instant, now } from '../../db/columns';
 import { users } from '../accounts/accounts.tables';
 import { groups } from '../groups/groups.tables';
+import { venues } from '../venues/venues.tables';
 
 export const events = pgTable(
   'events',
@@ -15,7 +16,7 @@ export const events = pgTable(
     start: instant('starts_at').notNull(),
     end: instant('ends_at').notNull(),
     venueName: text().notNull().default(''),
-    venueId: uuid(),
+    venueId: uuid().references(() => venues.id, { onDelete: 'set null' }),
     courts: smallint().notNull().default(1),
     notes: text().notNull().default(''),
     capacity: smallint(),

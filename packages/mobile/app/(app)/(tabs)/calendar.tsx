@@ -1,0 +1,67 @@
+import { localDay, monthOfDay } from '@hanekumi/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddEventButton } from '../../../components/calendar/AddEventButton';
+import type { DayMark } from '../../../components/calendar/DayCell';
+import { DayEvents } from '../../../components/calendar/DayEvents';
+import { dotKind, DotLegend } from '../../../components/calendar/EventDot';
+import { MonthGrid } from '../../../components/calendar/MonthGrid';
+import { QueryView } from '../../../components/data/QueryView';
+import { Button, Card, MonthStepper, Screen, Section } from '../../../components/ui';
+import { useHolidays } from '../../../hooks/events/useHolidays';
+import { useMonthEvents } from '../../../hooks/events/useMonthEvents';
+import { useFormat } from '../../../hooks/useFormat';
+import { useNow } from '../../../hooks/useNow';
+
+export default function CalendarScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = localDay(useNow());
+  const [picked, setPicked] = useState<string>();
+  const day = picked ?? today;
+  const month = monthOfDay(day);
+  const events = useMonthEvents(month);
+  const holiday = useHolidays(month).get(day);
+
+  const marksOf = (each: string): DayMark[] =>
+    (events.data?.get(each) ?? []).map((event) => ({ ...event, kind: dotKind(event) }));
+  const showMonth = (next: string): void =>
+    setPicked(next === monthOfDay(today) ? undefined : `${next}-01`);
+
+  return (
+    <Screen
+      tab
+      title={t('tabs.calendar')}
+      actions={
+        <>
+          {day !== today && (
+            <Button
+              variant="text"
+              compact
+              label={t('today')}
+              onPress={() => setPicked(undefined)}
+            />
+          )}
+          <AddEventButton day={day} />
+        </>
+      }
+    >
+      <Card gap="none" padding="sm">
+        <MonthStepper value={month} onChange={showMonth} />
+        <MonthGrid
+          month={month}
+          role="radio"
+          selected={[day]}
+          onSelect={setPicked}
+          marksOf={marksOf}
+        />
+        <DotLegend />
+      </Card>
+      <Section title={[format.day(day), holiday].filter(Boolean).join(' · ')} testID="day-events">
+        <QueryView query={events} compact>
+          {(byDay) => <DayEvents events={byDay.get(day)} />}
+        </QueryView>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { monthAttendanceRows, type MonthAttendance } from '@hanekumi/shared';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { space } from '../../constants/tokens';
+import {
+  EmptyState,
+  ListRow,
+  ProgressBar,
+  Row,
+  Stack,
+  StatTile,
+  Tag,
+  Text,
+  VirtualList,
+} from '../ui';
+
+export function MonthAttendanceList({ month }: { month: MonthAttendance }): ReactElement {
+  const { t } = useTranslation(['attendance', 'roster']);
+  const rows = useMemo(() => monthAttendanceRows(month), [month]);
+  const events = month.events.length;
+  const total = rows.reduce((sum, { attended }) => sum + attended, 0);
+
+  if (events === 0) {
+    return (
+      <EmptyState icon="table-check" title={t('month.empty')} message={t('month.emptyHint')} />
+    );
+  }
+  return (
+    <VirtualList
+      items={rows}
+      keyOf={({ person }) => person.id}
+      header={
+        <Row>
+          <StatTile label={t('month.events')} value={events} />
+          <StatTile label={t('month.total')} value={total} />
+          <StatTile label={t('month.average')} value={(total / events).toFixed(1)} />
+        </Row>
+      }
+      footer={
+        <Text variant="small" tone="secondary">
+          {t('month.explanation')}
+        </Text>
+      }
+      renderItem={({ person, attended }) => (
+        <ListRow
+          testID="month-attendance"
+          title={person.displayName}
+          badges={!person.hasAccount && <Tag label={t('roster:tag')} />}
+          value={`${attended} / ${events}`}
+        >
+          <Stack style={{ marginTop: space.xs }}>
+            <ProgressBar label={person.displayName} value={attended / events} />
+          </Stack>
+        </ListRow>
+      )}
+    />
+  );
+}

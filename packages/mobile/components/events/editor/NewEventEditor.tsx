@@ -1,0 +1,57 @@
+import { localDay, type ClubEvent } from '@hanekumi/shared';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
+import { api } from '../../../services/api/api';
+import { refreshEvents } from '../../../services/events/eventCache';
+import {
+  blankEventForm,
+  detailsOf,
+  formRepeating,
+  seriesDates,
+  type EventFormValues,
+} from '../../../services/events/eventForm';
+import { goBack } from '../../../services/goBack';
+import { toast } from '../../ui';
+import { EventEditor } from './EventEditor';
+
+interface NewEventEditorProps extends Pick<ClubEvent, 'groupId' | 'groupName'> {
+  /** The event whose details the form starts with. */
+  model?: ClubEvent;
+  day?: string;
+  draft: string;
+}
+
+export function NewEventEditor({
+  groupId,
+  groupName,
+  draft,
+  ...start
+}: NewEventEditorProps): ReactElement {
+  const { t } = useTranslation(['eventEditor', 'common']);
+  const format = useFormat();
+  const [{ model, day, seriesId }] = useState(() => ({ ...start, seriesId: randomUUID() }));
+  const initial = model
+    ? formRepeating(model, localDay(), seriesId)
+    : { ...blankEventForm(localDay(), seriesId), title: groupId ? t('practice') : '' };
+
+  async function save(values: EventFormValues): Promise<void> {
+    const dates = seriesDates(values);
+    await api.createEvents({ body: { groupId, ...detailsOf(values), dates } });
+    refreshEvents();
+    toast.success(t('created', { count: dates.length }));
+    goBack();
+  }
+
+  return (
+    <EventEditor
+      mode="new"
+      groupName={groupName}
+      initial={{ ...initial, day: day ?? initial.day }}
+      draft={draft}
+      origin={model && t('filledFrom', { title: model.title, day: format.day(model.start) })}
+      onSave={save}
+    />
+  );
+}
