@@ -1,3 +1,5 @@
+import { recordedCalendar } from './recordedCalendar';
+
 /** Refuses, until a test sets `position` to `{ lat, lng }`. */
 function settableLocation() {
   const location = { position: 'denied', currentPosition: async () => location.position };
@@ -6,5 +8,5 @@ function settableLocation() {
 
 /** Device parts that record what the app does with them, for screen tests and journeys alike. */
 export function createRecorders() {
-  return { location: settableLocation() };
+  return { calendar: recordedCalendar(), location: settableLocation() };
 }

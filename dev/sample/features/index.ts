@@ -1,4 +1,5 @@
 import type { SampleLoader } from '../sampleClub';
+import { eventsSample } from './events';
 import { recordsSample } from './records';
 
-export const featureSamples: SampleLoader[] = [recordsSample];
+export const featureSamples: SampleLoader[] = [eventsSample, recordsSample];

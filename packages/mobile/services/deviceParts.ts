@@ -1,11 +1,13 @@
 import { createHttpBackend } from './api/httpBackend';
 import { serverUrl } from './api/serverUrl';
+import { systemCalendar } from './calendar/systemCalendar';
 import { deviceLocation } from './location/deviceLocation';
 import type { AppParts } from './parts';
 import { tokenStore } from './session/tokenStore';
 
 export const deviceParts: AppParts = {
   backend: createHttpBackend(serverUrl),
+  calendar: systemCalendar,
   location: deviceLocation,
   tokenStore,
 };

@@ -1,4 +1,5 @@
 import type { Backend } from './api/backend';
+import type { DeviceCalendar } from './calendar/deviceCalendar';
 import type { DeviceLocation } from './location/deviceLocation';
 
 export interface TokenStore {
@@ -10,6 +11,7 @@ export interface TokenStore {
 /** The outside parts that an entry point chooses. */
 export interface AppParts {
   backend: Backend;
+  calendar: DeviceCalendar | null;
   location: DeviceLocation;
   tokenStore: TokenStore;
 }

@@ -1,10 +1,13 @@
 import type { ErrorCode } from '@hanekumi/shared';
 import { accountPrompt } from './accountPrompt';
 import { accounts, accountErrorTexts } from './accounts';
+import { attendance } from './attendance';
 import { board } from './board';
+import { calendar } from './calendar';
 import { common } from './common';
 import { costs } from './costs';
-import { eventsErrorTexts } from './events';
+import { eventEditor } from './eventEditor';
+import { events, eventsErrorTexts } from './events';
 import { groupErrorTexts } from './groups';
 import { handbook } from './handbook';
 import { home } from './home';
@@ -12,6 +15,7 @@ import { matches } from './matches';
 import { more } from './more';
 import { rackets } from './rackets';
 import { records, recordsErrorTexts } from './records';
+import { roster } from './roster';
 import { scoreboard } from './scoreboard';
 import { shuttle } from './shuttle';
 import { system, systemErrorTexts } from './system';
@@ -28,15 +32,20 @@ const errors = {
 export const ja = {
   accountPrompt,
   accounts,
+  attendance,
   board,
+  calendar,
   common,
   costs,
+  eventEditor,
+  events,
   handbook,
   home,
   matches,
   more,
   rackets,
   records,
+  roster,
   scoreboard,
   shuttle,
   system,

@@ -3,6 +3,7 @@ import { accountRouter } from '../modules/accounts/accounts.router';
 import { attendanceRouter } from '../modules/attendance/attendance.router';
 import { eventRouter } from '../modules/events/events.router';
 import { groupRouter } from '../modules/groups/groups.router';
+import { holidayRouter } from '../modules/holidays/holidays.router';
 import { rankingRouter } from '../modules/ranking/ranking.router';
 import { recordRouter } from '../modules/records/records.router';
 import { resultRouter } from '../modules/results/results.router';
@@ -17,6 +18,7 @@ export const handlers: Router<Contract> = {
   ...attendanceRouter,
   ...eventRouter,
   ...groupRouter,
+  ...holidayRouter,
   ...rankingRouter,
   ...recordRouter,
   ...resultRouter,

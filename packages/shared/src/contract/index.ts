@@ -2,6 +2,7 @@ import { accountEndpoints, accountErrors } from './accounts';
 import { attendanceEndpoints, attendanceErrors } from './attendance';
 import { eventEndpoints, eventErrors } from './events';
 import { groupEndpoints, groupErrors } from './groups';
+import { holidayEndpoints } from './holidays';
 import { rankingEndpoints } from './ranking';
 import { recordEndpoints, recordErrors } from './records';
 import { resultEndpoints } from './results';
@@ -14,6 +15,7 @@ export * from './accounts';
 export * from './attendance';
 export * from './events';
 export * from './groups';
+export * from './holidays';
 export * from './ranking';
 export * from './records';
 export * from './results';
@@ -28,6 +30,7 @@ export const contract = {
   ...attendanceEndpoints,
   ...eventEndpoints,
   ...groupEndpoints,
+  ...holidayEndpoints,
   ...rankingEndpoints,
   ...recordEndpoints,
   ...resultEndpoints,
