@@ -1,5 +1,6 @@
 import type { SampleLoader } from '../sampleClub';
+import { drillSample } from './drills';
 import { eventsSample } from './events';
 import { recordsSample } from './records';
 
-export const featureSamples: SampleLoader[] = [eventsSample, recordsSample];
+export const featureSamples: SampleLoader[] = [drillSample, eventsSample, recordsSample];

@@ -11,7 +11,7 @@ interface BoardEditorProps {
   board: Board;
   onChange: (board: Board) => void;
   onSave: () => unknown;
-  /** The sheet that `onSave` opens. */
+  /** Notices above the court, and the sheet that `onSave` opens. */
   children: ReactNode;
 }
 
@@ -99,7 +99,8 @@ export function BoardEditor({
       actions={<Button variant="text" compact label={t('common:save')} onPress={onSave} />}
       footer={toolbar}
     >
-      <Stack grow padding="sm">
+      <Stack grow gap="none" padding="sm">
+        {children}
         <CourtRoom>
           {(projection) => (
             <BoardSurface
@@ -121,7 +122,6 @@ export function BoardEditor({
           onPress: () => edit(BOARD_FORMATIONS[name]),
         }))}
       />
-      {children}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { board } from './board';
 import { calendar } from './calendar';
 import { common } from './common';
 import { costs } from './costs';
+import { drills } from './drills';
 import { eventEditor } from './eventEditor';
 import { events, eventsErrorTexts } from './events';
 import { groupErrorTexts } from './groups';
@@ -37,6 +38,7 @@ export const ja = {
   calendar,
   common,
   costs,
+  drills,
   eventEditor,
   events,
   handbook,

@@ -23,5 +23,9 @@ export function describeRecord(record: PersonalRecord): { label: string; href: s
         label: `${i18n.t(`costs:categories.${record.category}`)} ${yen(record.amountYen)}`,
         href: `/costs/${record.id}`,
       };
+    case 'drill':
+      return { label: record.name, href: `/drills/${record.id}/edit` };
+    case 'practiceMenu':
+      return { label: record.name, href: `/drills/menus/${record.id}` };
   }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
 import { idSchema, instantSchema } from '../api/fields';
+import { drillFields, practiceMenuFields } from '../drills/drillFields';
 import { costFields, matchFields, racketFields, restringFields } from '../records/recordFields';
 
 export const MAX_RECORDS_PER_USER = 50_000;
@@ -17,6 +18,8 @@ const personalRecordSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('restring'), ...identity, ...restringFields }),
   z.object({ type: z.literal('match'), ...identity, ...matchFields }),
   z.object({ type: z.literal('cost'), ...identity, ...costFields }),
+  z.object({ type: z.literal('drill'), ...identity, ...drillFields }),
+  z.object({ type: z.literal('practiceMenu'), ...identity, ...practiceMenuFields }),
 ]);
 export type PersonalRecord = z.infer<typeof personalRecordSchema>;
 export type RecordType = PersonalRecord['type'];

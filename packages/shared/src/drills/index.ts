@@ -1,1 +1,2 @@
 export * from './drillFields';
+export * from './practiceMenu';

@@ -7,7 +7,7 @@ import {
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/connection';
-import { costs, matches, rackets, restrings } from './records.tables';
+import { costs, drills, matches, practiceMenus, rackets, restrings } from './records.tables';
 
 /** How one type of record is kept in its table. */
 export interface Collection<Held = PersonalRecord> {
@@ -69,4 +69,6 @@ export const collections: { [Type in RecordType]: Collection<RecordOf<Type>> } =
   restring: restringsWithCosts,
   match: inTable(matches),
   cost: costRows,
+  drill: inTable(drills),
+  practiceMenu: inTable(practiceMenus),
 };

@@ -95,3 +95,24 @@ export const costs = pgTable(
   },
   recordKey,
 );
+
+export const drills = pgTable(
+  'drills',
+  {
+    ...recordColumns,
+    name: text().notNull(),
+    board: jsonb().$type<RecordOf<'drill'>['board']>().notNull(),
+  },
+  recordKey,
+);
+
+export const practiceMenus = pgTable(
+  'practice_menus',
+  {
+    ...recordColumns,
+    name: text().notNull(),
+    items: jsonb().$type<RecordOf<'practiceMenu'>['items']>().notNull(),
+    restSeconds: integer().notNull(),
+  },
+  recordKey,
+);

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { MenuForm } from '../../../../components/drills/MenuForm';
+
+export default function NewMenuScreen(): ReactElement {
+  return <MenuForm />;
+}

@@ -1,0 +1,7 @@
+import { BOARD_FORMATIONS, boardSchema } from '@hanekumi/shared';
+import { z } from 'zod';
+import { deviceStore } from './deviceStore';
+
+export const useStrategyBoard = deviceStore('strategy-board', z.object({ board: boardSchema }), {
+  board: BOARD_FORMATIONS.doublesServe,
+});
