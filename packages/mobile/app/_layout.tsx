@@ -1,7 +1,9 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { RootStack } from '../components/navigation/RootStack';
 import { ConnectionStrip, CrashScreen, UiRoot } from '../components/ui';
+import { queryClient } from '../services/api/queries';
 import { reportCrash } from '../services/crashReports';
 import { useConnection } from '../store/connection';
 import { useSession } from '../store/session';
@@ -15,8 +17,10 @@ export default function RootLayout(): ReactElement {
   const restored = useSession((state) => state.restored);
   const connection = useConnection(({ state }) => state);
   return (
-    <UiRoot>
-      <ConnectionStrip state={connection}>{restored && <RootStack />}</ConnectionStrip>
-    </UiRoot>
+    <QueryClientProvider client={queryClient}>
+      <UiRoot>
+        <ConnectionStrip state={connection}>{restored && <RootStack />}</ConnectionStrip>
+      </UiRoot>
+    </QueryClientProvider>
   );
 }

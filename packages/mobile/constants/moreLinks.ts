@@ -4,7 +4,7 @@ export const moreSections = [
     id: 'records',
     links: [
       { id: 'matches', icon: 'clipboard-text-outline', href: '/matches' },
-      { id: 'rackets', icon: 'badminton', href: '/rackets' },
+      { id: 'rackets', icon: 'tennis', href: '/rackets' },
       { id: 'costs', icon: 'currency-jpy', href: '/costs' },
       { id: 'pairings', icon: 'shuffle-variant', href: '/pairings' },
       { id: 'videos', icon: 'movie-open-outline', href: '/videos' },
@@ -17,7 +17,7 @@ export const moreSections = [
       { id: 'timer', icon: 'timer-outline', href: '/timer' },
       { id: 'board', icon: 'strategy', href: '/board' },
       { id: 'drills', icon: 'run-fast', href: '/drills' },
-      { id: 'shuttle', icon: 'thermometer', href: '/shuttle' },
+      { id: 'shuttle', icon: 'badminton', href: '/shuttle' },
       { id: 'handbook', icon: 'book-open-variant', href: '/handbook' },
     ],
   },

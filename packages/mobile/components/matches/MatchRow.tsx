@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/palettes';
+import { space } from '../../constants/tokens';
 import { useFormat } from '../../hooks/useFormat';
-import { ListRow, Tag, Text } from '../ui';
+import { ListRow, Row, Tag, Text } from '../ui';
 
 export const outcomeTones: Record<MatchOutcome, Tone> = {
   won: 'good',
@@ -24,14 +25,16 @@ export function MatchRow({ match }: { match: RecordOf<'match'> }): ReactElement 
       tone="neutral"
       title={opponents ? t('versus', { opponents }) : kind}
       subtitle={`${shortDay(match.date)} · ${partner ? t('with', { partner }) : kind}`}
-      trailing={outcome && <Tag label={t(`outcomes.${outcome}`)} tone={outcomeTones[outcome]} />}
       chevron={false}
       onPress={() => router.push(`/matches/${match.id}`)}
     >
       {outcome && (
-        <Text variant="label" digits>
-          {scores.map((game) => game.join('–')).join(', ')}
-        </Text>
+        <Row style={{ marginTop: space.xs }}>
+          <Tag label={t(`outcomes.${outcome}`)} tone={outcomeTones[outcome]} />
+          <Text variant="label" digits>
+            {scores.map((game) => game.join('–')).join(', ')}
+          </Text>
+        </Row>
       )}
     </ListRow>
   );

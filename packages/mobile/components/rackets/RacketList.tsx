@@ -19,7 +19,7 @@ export function RacketList({ rackets, compact }: RacketListProps): ReactElement 
     return (
       <NoRecords
         compact={compact}
-        icon="badminton"
+        icon="tennis"
         title={t('empty')}
         message={t('emptyHint')}
         action={{ label: t('add'), icon: 'plus', onPress: () => router.push('/rackets/new') }}
@@ -33,7 +33,7 @@ export function RacketList({ rackets, compact }: RacketListProps): ReactElement 
         return (
           <ListRow
             key={racket.id}
-            icon="badminton"
+            icon="tennis"
             tone={days === null ? 'neutral' : 'brand'}
             title={racket.name}
             subtitle={days === null ? t('noRecord') : t('daysSince', { count: days })}

@@ -22,8 +22,8 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   return (
     <Row
       gap="xs"
-      padding="xs"
-      style={{ minHeight: 56, paddingLeft: onBack ? space.xs : space.lg, paddingRight: space.sm }}
+      padding="sm"
+      style={{ minHeight: tab ? 64 : 60, paddingLeft: onBack ? space.xs : space.lg }}
     >
       {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
       <Stack gap="none" grow>

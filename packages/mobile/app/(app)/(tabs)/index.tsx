@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NextEventSection } from '../../../components/events/NextEventSection';
 import { QuickActionTiles } from '../../../components/home/QuickActionTiles';
 import { RacketsSection } from '../../../components/home/RacketsSection';
 import { RecentActivity } from '../../../components/home/RecentActivity';
+import { RefusedWritesNotice } from '../../../components/outbox/RefusedWritesNotice';
 import { Screen } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
@@ -15,6 +17,8 @@ export default function HomeScreen(): ReactElement {
   const { displayName } = useAccount();
   return (
     <Screen tab title={t('greeting', { name: displayName })} subtitle={day(today)}>
+      <RefusedWritesNotice />
+      <NextEventSection />
       <QuickActionTiles />
       <RacketsSection />
       <RecentActivity />
