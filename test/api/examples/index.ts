@@ -1,6 +1,7 @@
 import { accountExamples } from './accounts';
 import { eventExamples } from './events';
 import { groupExamples } from './groups';
+import { notificationExamples } from './notifications';
 import { recordExamples } from './records';
 import { resultExamples } from './results';
 import { systemExamples } from './system';
@@ -12,6 +13,7 @@ export const examples = {
   ...accountExamples,
   ...eventExamples,
   ...groupExamples,
+  ...notificationExamples,
   ...recordExamples,
   ...resultExamples,
   ...systemExamples,

@@ -1,6 +1,7 @@
 import { accountsFake } from './accounts';
 import { eventsFake } from './events';
+import { notificationsFake } from './notifications';
 import { recordsFake } from './records';
 import { weatherFake } from './weather';
 
-export const features = [accountsFake, eventsFake, recordsFake, weatherFake];
+export const features = [accountsFake, eventsFake, notificationsFake, recordsFake, weatherFake];

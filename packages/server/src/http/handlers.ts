@@ -4,6 +4,7 @@ import { attendanceRouter } from '../modules/attendance/attendance.router';
 import { eventRouter } from '../modules/events/events.router';
 import { groupRouter } from '../modules/groups/groups.router';
 import { holidayRouter } from '../modules/holidays/holidays.router';
+import { notificationRouter } from '../modules/notifications/notifications.router';
 import { rankingRouter } from '../modules/ranking/ranking.router';
 import { recordRouter } from '../modules/records/records.router';
 import { resultRouter } from '../modules/results/results.router';
@@ -19,6 +20,7 @@ export const handlers: Router<Contract> = {
   ...eventRouter,
   ...groupRouter,
   ...holidayRouter,
+  ...notificationRouter,
   ...rankingRouter,
   ...recordRouter,
   ...resultRouter,

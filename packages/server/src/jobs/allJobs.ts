@@ -2,6 +2,7 @@ import { accountJobs } from '../modules/accounts/accounts.jobs';
 import { attendanceJobs } from '../modules/attendance/attendance.jobs';
 import { importJobs } from '../modules/imports/imports.jobs';
 import { limitJobs } from '../modules/limits/limits.jobs';
+import { notificationJobs } from '../modules/notifications/notifications.jobs';
 import type { JobHandler } from './job';
 
 export const allJobs: JobHandler[] = [
@@ -9,4 +10,5 @@ export const allJobs: JobHandler[] = [
   ...attendanceJobs,
   ...importJobs,
   ...limitJobs,
+  ...notificationJobs,
 ];

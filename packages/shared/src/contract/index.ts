@@ -3,6 +3,7 @@ import { attendanceEndpoints, attendanceErrors } from './attendance';
 import { eventEndpoints, eventErrors } from './events';
 import { groupEndpoints, groupErrors } from './groups';
 import { holidayEndpoints } from './holidays';
+import { notificationEndpoints } from './notifications';
 import { rankingEndpoints } from './ranking';
 import { recordEndpoints, recordErrors } from './records';
 import { resultEndpoints } from './results';
@@ -16,6 +17,7 @@ export * from './attendance';
 export * from './events';
 export * from './groups';
 export * from './holidays';
+export * from './notifications';
 export * from './ranking';
 export * from './records';
 export * from './results';
@@ -31,6 +33,7 @@ export const contract = {
   ...eventEndpoints,
   ...groupEndpoints,
   ...holidayEndpoints,
+  ...notificationEndpoints,
   ...rankingEndpoints,
   ...recordEndpoints,
   ...resultEndpoints,

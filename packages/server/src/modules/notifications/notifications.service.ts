@@ -1,0 +1,87 @@
+import {
+  INBOX_SIZE,
+  type InboxItem,
+  type Notice,
+  type NotificationSettings,
+} from '@hanekumi/shared';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { prepared } from '../../db/queries';
+import { mailLaterIfUncollected } from './noticeMail.service';
+import { inboxColumns, notifications, notificationSettings } from './notifications.tables';
+import { queuePushMessages } from './push.service';
+
+const DEFAULT_SETTINGS: NotificationSettings = { mutedKinds: [], mail: true };
+
+/** Tells people of something. Call it in the transaction that makes it true. */
+export async function notify(tx: Database, userIds: string[], notice: Notice): Promise<void> {
+  if (userIds.length === 0) return;
+  const saved = await tx
+    .select()
+    .from(notificationSettings)
+    .where(inArray(notificationSettings.userId, userIds));
+  const savedByUser = new Map(saved.map((settings) => [settings.userId, settings]));
+  const settingsOf = (userId: string): NotificationSettings =>
+    savedByUser.get(userId) ?? DEFAULT_SETTINGS;
+  const wantsAlert = (userId: string): boolean =>
+    !settingsOf(userId).mutedKinds.includes(notice.kind);
+
+  const stored = await tx
+    .insert(notifications)
+    .values(
+      userIds.map((userId) => ({
+        userId,
+        notice,
+        awaitsMail: wantsAlert(userId) && settingsOf(userId).mail,
+      })),
+    )
+    .returning({ id: notifications.id, userId: notifications.userId });
+  const alertIds = stored.filter(({ userId }) => wantsAlert(userId)).map(({ id }) => id);
+  await queuePushMessages(tx, alertIds);
+  await mailLaterIfUncollected(tx, alertIds);
+}
+
+const inbox = prepared('inbox', (db) =>
+  db
+    .select(inboxColumns)
+    .from(notifications)
+    .where(eq(notifications.userId, sql.placeholder('userId')))
+    .orderBy(desc(notifications.createdAt))
+    .limit(INBOX_SIZE),
+);
+
+export function listNotifications(db: Database, userId: string): Promise<InboxItem[]> {
+  return inbox(db).execute({ userId });
+}
+
+export async function markRead(db: Database, userId: string, ids: string[]): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ read: true, awaitsMail: false })
+    .where(and(eq(notifications.userId, userId), inArray(notifications.id, ids)));
+}
+
+export async function getSettings(db: Database, userId: string): Promise<NotificationSettings> {
+  const [saved] = await db
+    .select()
+    .from(notificationSettings)
+    .where(eq(notificationSettings.userId, userId));
+  return saved ?? DEFAULT_SETTINGS;
+}
+
+export async function saveSettings(
+  db: Database,
+  userId: string,
+  settings: NotificationSettings,
+): Promise<void> {
+  await db
+    .insert(notificationSettings)
+    .values({ userId, ...settings })
+    .onConflictDoUpdate({ target: notificationSettings.userId, set: settings });
+}
+
+export async function deleteOldNotifications(db: Database): Promise<void> {
+  await db
+    .delete(notifications)
+    .where(lt(notifications.createdAt, sql`now() - interval '90 days'`));
+}

@@ -1,0 +1,61 @@
+import { INBOX_SIZE, type InboxItem } from '@hanekumi/shared';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { prepared } from '../../db/queries';
+import type { Caller } from '../../http/router';
+import { sessions } from '../accounts/accounts.tables';
+import {
+  inboxColumns,
+  notifications,
+  pushMessages,
+  pushRegistrations,
+} from './notifications.tables';
+
+export async function registerDevice(
+  db: Database,
+  tokenHash: string,
+  platform: string,
+): Promise<void> {
+  await db.insert(pushRegistrations).values({ tokenHash, platform }).onConflictDoNothing();
+}
+
+export async function queuePushMessages(tx: Database, notificationIds: string[]): Promise<void> {
+  await tx.insert(pushMessages).select(
+    tx
+      .select({ tokenHash: pushRegistrations.tokenHash, notificationId: notifications.id })
+      .from(notifications)
+      .innerJoin(sessions, eq(sessions.userId, notifications.userId))
+      .innerJoin(pushRegistrations, eq(pushRegistrations.tokenHash, sessions.tokenHash))
+      .where(inArray(notifications.id, notificationIds))
+      // A device that signs out at this moment is skipped, instead of failing the transaction.
+      .for('key share', { of: pushRegistrations }),
+  );
+}
+
+const waitingForDevice = prepared('push_messages_waiting', (db) =>
+  db
+    .select(inboxColumns)
+    .from(pushMessages)
+    .innerJoin(notifications, eq(notifications.id, pushMessages.notificationId))
+    .where(eq(pushMessages.tokenHash, sql.placeholder('tokenHash')))
+    .orderBy(notifications.createdAt)
+    .limit(INBOX_SIZE),
+);
+
+export function listPushMessages(db: Database, tokenHash: string): Promise<InboxItem[]> {
+  return waitingForDevice(db).execute({ tokenHash });
+}
+
+export async function confirmCollected(
+  db: Database,
+  { userId, tokenHash }: Caller,
+  ids: string[],
+): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ awaitsMail: false })
+    .where(and(eq(notifications.userId, userId), inArray(notifications.id, ids)));
+  await db
+    .delete(pushMessages)
+    .where(and(eq(pushMessages.tokenHash, tokenHash), inArray(pushMessages.notificationId, ids)));
+}

@@ -1,0 +1,33 @@
+import type { Language } from '../api/fields';
+import type { Notice } from '../contract/notifications';
+import { noticeWording } from './wording';
+
+export interface NoticeText {
+  title: string;
+  body: string;
+}
+
+/** The one wording of a notice, for the inbox, the phone's alert and the mail. */
+export function noticeText(
+  notice: Notice,
+  language: Language,
+  formatInstant: (instant: string) => string,
+): NoticeText {
+  const words = noticeWording[language];
+  const title = words.titles[notice.kind];
+  if ('eventId' in notice) {
+    const { count = 1 } = notice;
+    const when = formatInstant(notice.start) + (count > 1 ? words.andMore(count - 1) : '');
+    return { title, body: `${notice.title} · ${when}\n${notice.groupName}` };
+  }
+  if ('videoJobId' in notice) return { title, body: words[notice.kind] };
+  return { title, body: 'name' in notice ? notice.name : notice.groupName };
+}
+
+/** The screen that a notice opens. */
+export function noticePath(notice: Notice): string {
+  if ('eventId' in notice) return `/events/${notice.eventId}`;
+  if ('videoJobId' in notice) return `/videos/${notice.videoJobId}`;
+  if (notice.kind === 'friend_request') return '/friends';
+  return `/groups/${notice.groupId}${notice.kind === 'message_reported' ? '?tab=chat' : ''}`;
+}

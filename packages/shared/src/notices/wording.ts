@@ -1,0 +1,46 @@
+import type { Language } from '../api/fields';
+import type { NoticeKind } from '../contract/notifications';
+
+interface Wording {
+  titles: Record<NoticeKind, string>;
+  andMore(count: number): string;
+  video_done: string;
+  video_failed: string;
+}
+
+export const noticeWording: Record<Language, Wording> = {
+  en: {
+    titles: {
+      event_created: 'New event',
+      event_changed: 'Event changed',
+      event_cancelled: 'Event cancelled',
+      waitlist_promoted: 'A place opened up: you are in',
+      answer_reminder: 'Are you coming?',
+      video_done: 'Your video is ready',
+      video_failed: 'Your video could not be cut',
+      friend_request: 'Friend request',
+      added_to_group: 'You were added to a group',
+      message_reported: 'A chat message was reported',
+    },
+    andMore: (count) => ` and ${count} more`,
+    video_done: 'Preview the rallies and save them.',
+    video_failed: 'Open it to see why.',
+  },
+  ja: {
+    titles: {
+      event_created: '新しい予定が追加されました',
+      event_changed: '予定が変更されました',
+      event_cancelled: '予定が中止になりました',
+      waitlist_promoted: '空きが出て、参加が確定しました',
+      answer_reminder: '出欠を回答してください',
+      video_done: '動画のカットが完了しました',
+      video_failed: '動画をカットできませんでした',
+      friend_request: 'フレンド申請が届きました',
+      added_to_group: 'グループに追加されました',
+      message_reported: 'メッセージが報告されました',
+    },
+    andMore: (count) => ` ほか${count}件`,
+    video_done: 'ラリーを確認して保存できます。',
+    video_failed: '開いて理由を確認してください。',
+  },
+};
