@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 const CHECK_MS = 60_000;
 
-function watchClock(check: () => void): () => void {
+export function watchClock(check: () => void): () => void {
   const timer = setInterval(check, CHECK_MS);
   const foreground = AppState.addEventListener('change', check);
   return () => {

@@ -1,4 +1,4 @@
-import { localDay, monthOfDay } from '@hanekumi/shared';
+import { monthOfDay } from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddEventButton } from '../../../components/calendar/AddEventButton';
@@ -11,12 +11,12 @@ import { Button, Card, MonthStepper, Screen, Section } from '../../../components
 import { useHolidays } from '../../../hooks/events/useHolidays';
 import { useMonthEvents } from '../../../hooks/events/useMonthEvents';
 import { useFormat } from '../../../hooks/useFormat';
-import { useNow } from '../../../hooks/useNow';
+import { useToday } from '../../../hooks/useToday';
 
 export default function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = localDay(useNow());
+  const today = useToday();
   const [picked, setPicked] = useState<string>();
   const day = picked ?? today;
   const month = monthOfDay(day);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextEventSection } from '../../../components/events/NextEventSection';
+import { NextEventSection } from '../../../components/events/NextEventSection';
 import { QuickActionTiles } from '../../../components/home/QuickActionTiles';
 import { RacketsSection } from '../../../components/home/RacketsSection';
 import { RecentActivity } from '../../../components/home/RecentActivity';
@@ -18,6 +19,7 @@ export default function HomeScreen(): ReactElement {
   return (
     <Screen tab title={t('greeting', { name: displayName })} subtitle={day(today)}>
       <RefusedWritesNotice />
+      <NextEventSection />
       <NextEventSection />
       <QuickActionTiles />
       <RacketsSection />
