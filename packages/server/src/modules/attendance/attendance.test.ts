@@ -1,0 +1,187 @@
+import { attendanceSheet } from '@hanekumi/shared';
+import {
+  addEvent,
+  addRosterPerson,
+  answer,
+  editEvent,
+  hoursFromNow,
+  noticesOf,
+} from '@hanekumi/test/api/addEvent';
+import { useTestServer } from '@hanekumi/test/api/testServer';
+import { twoClubs } from '@hanekumi/test/api/twoClubs';
+import { sendDueReminders } from './reminders.service';
+
+const server = useTestServer();
+
+async function namesBy(user, event) {
+  const { people, answers } = await user.api.getEvent({ params: { eventId: event.id } });
+  const lists = Object.entries(attendanceSheet(people, answers));
+  return Object.fromEntries(
+    lists.map(([status, list]) => [status, list.map(({ displayName }) => displayName)]),
+  );
+}
+
+const answerFor = (admin, event, person, given) =>
+  admin.api.answerEventFor({
+    params: { eventId: event.id, personId: person.id },
+    body: { answer: given },
+  });
+
+const timesTold = async (user, kind) =>
+  (await noticesOf(user)).filter((notice) => notice.kind === kind).length;
+
+async function clubOf(names) {
+  const [owner, ...members] = await Promise.all(
+    names.map((displayName) => server.addUser({ displayName })),
+  );
+  return { owner, members, group: await server.addGroup(owner, { members }) };
+}
+
+test('"undecided" is kept apart from no answer, also in what phones keep offline', async () => {
+  const { admin, member, outsider, group } = await twoClubs(server);
+  const event = await addEvent(admin, group);
+  await answer(admin, event, 'undecided');
+  await answer(member, event, 'no');
+  await answer(member, event, 'yes', '30 minutes late');
+
+  expect(await namesBy(member, event)).toEqual({
+    attending: ['Member'],
+    waiting: [],
+    undecided: ['Admin'],
+    absent: [],
+    unanswered: ['Owner'],
+  });
+  const detail = await member.api.getEvent({ params: { eventId: event.id } });
+  expect(detail.event).toMatchObject({
+    attendingCount: 1,
+    canEdit: false,
+    myAnswer: { note: '30 minutes late' },
+  });
+  expect(await member.api.getUpcomingAnswers()).toEqual({
+    groups: [{ id: group.id, people: detail.people }],
+    events: [{ id: event.id, answers: detail.answers }],
+  });
+  expect((await outsider.api.getUpcomingAnswers()).events).toEqual([]);
+});
+
+test('the waiting list moves up in order, however a place comes free', async () => {
+  const { owner, members, group } = await clubOf([...'OABCDEF']);
+  const [a, b, c, d] = members;
+  const event = await addEvent(owner, group, { capacity: 1 });
+  const line = async () => {
+    const { attending, waiting } = await namesBy(owner, event);
+    return `${attending.join('')}|${waiting.join('')}`;
+  };
+  for (const member of members) await answer(member, event, 'yes');
+  await answer(b, event, 'yes', 'A new note keeps my turn');
+  expect(await line()).toBe('A|BCDEF');
+
+  await answer(a, event, 'no');
+  await answer(a, event, 'yes');
+  expect(await line()).toBe('B|CDEFA');
+  await editEvent(owner, event, { capacity: 2 });
+  expect(await line()).toBe('BC|DEFA');
+  await owner.api.removeMember({ params: { groupId: group.id, userId: b.id } });
+  expect(await line()).toBe('CD|EFA');
+  const told = await Promise.all([a, c, d].map((user) => timesTold(user, 'waitlist_promoted')));
+  expect(told).toEqual([0, 1, 1]);
+
+  await editEvent(owner, event, { capacity: 1 });
+  expect(await line()).toBe('CD|EFA');
+  await answer(c, event, 'undecided');
+  expect(await line()).toBe('D|EFA');
+  await editEvent(owner, event, { capacity: null });
+  expect(await line()).toBe('DEFA|');
+});
+
+test('simultaneous answers neither overfill an event nor leave a place empty', async () => {
+  const { owner, members, group } = await clubOf([...'ABCDEFGHIJKLMNOPQRSTUVWXY']);
+  const event = await addEvent(owner, group, { capacity: 5 });
+  const [early, late] = [members.slice(0, 16), members.slice(16)];
+  await Promise.all(early.map((member) => answer(member, event, 'yes')));
+  const before = await namesBy(owner, event);
+  expect([before.attending.length, before.waiting.length]).toEqual([5, 11]);
+
+  const leaving = early.filter(({ displayName }) => before.attending.includes(displayName));
+  await Promise.all([
+    ...late.map((member) => answer(member, event, 'yes')),
+    editEvent(owner, event, { capacity: 7 }),
+    ...leaving.map((member) => answer(member, event, 'no')),
+  ]);
+  const after = await namesBy(owner, event);
+  expect(after.attending).toEqual(before.waiting.slice(0, 7));
+  expect(after.waiting).toHaveLength(12);
+});
+
+test('after the deadline a member can only drop out or change their note', async () => {
+  const { admin, member, group } = await twoClubs(server);
+  const event = await addEvent(admin, group, { answerBy: hoursFromNow(-1) });
+  await expect(answer(member, event, 'yes')).rejects.toMatchObject({ code: 'answers_closed' });
+  await answerFor(admin, event, member, 'yes');
+  expect(await answer(member, event, 'yes', 'Late')).toMatchObject({ note: 'Late' });
+  expect(await answer(member, event, 'no')).toMatchObject({ answer: 'no' });
+});
+
+test('those who have not answered are reminded once, a day before the deadline', async () => {
+  const { owner, admin, member, group } = await twoClubs(server);
+  const times = { answerBy: hoursFromNow(72), start: hoursFromNow(96), end: hoursFromNow(98) };
+  const event = await addEvent(owner, group, times);
+  const { id: eventId } = await addEvent(owner, group, times);
+  await owner.api.setEventCancelled({ params: { eventId }, body: { cancelled: true } });
+  await answer(admin, event, 'undecided');
+  async function remindersAfter(hours) {
+    await server.query("update events set remind_at = remind_at - $1 * interval '1 hour'", [hours]);
+    await Promise.all([sendDueReminders(server.db), sendDueReminders(server.db)]);
+    return Promise.all([admin, member].map((user) => timesTold(user, 'answer_reminder')));
+  }
+
+  expect(await remindersAfter(47)).toEqual([0, 0]);
+  expect(await remindersAfter(2)).toEqual([0, 1]);
+  await editEvent(owner, event, { notes: 'The deadline stays' });
+  expect(await remindersAfter(99)).toEqual([0, 1]);
+});
+
+test('roster people take places like members, and belong to one group', async () => {
+  const { admin, member, outsider, group, otherGroup } = await twoClubs(server);
+  const { id: personId, ...body } = await addRosterPerson(admin, group);
+  const event = await addEvent(admin, group, { capacity: 1 });
+  await answerFor(admin, event, { id: personId }, 'yes');
+  await answer(member, event, 'yes');
+
+  const theirs = { groupId: otherGroup.id, personId };
+  await outsider.api.deleteRosterPerson({ params: theirs });
+  for (const params of [theirs, { ...theirs, personId: member.id }]) {
+    await expect(outsider.api.saveRosterPerson({ params, body })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  }
+  await expect(answerFor(admin, event, outsider, 'yes')).rejects.toMatchObject({
+    code: 'not_found',
+  });
+  expect(await namesBy(admin, event)).toMatchObject({ attending: ['Pupil'], waiting: ['Member'] });
+
+  await admin.api.deleteRosterPerson({ params: { groupId: group.id, personId } });
+  expect(await namesBy(admin, event)).toMatchObject({ attending: ['Member'], waiting: [] });
+});
+
+test('the CSV covers the local month, opens in Excel and runs no formula', async () => {
+  const { owner, members, group } = await clubOf(['佐藤', '=1+1']);
+  const on = (start, title) =>
+    addEvent(owner, group, { title, start: `${start}:00:00+09:00`, end: `${start}:30:00+09:00` });
+  await answer(members[0], await on('2026-03-01T00', '朝練'), 'yes');
+  await answer(owner, await on('2026-03-31T23', '夜, 練'), 'no');
+  await on('2026-04-01T00', '翌月');
+  const { id: eventId } = await on('2026-03-15T10', '中止');
+  await owner.api.setEventCancelled({ params: { eventId }, body: { cancelled: true } });
+
+  const { csv } = await owner.api.exportMonthAttendance({
+    params: { groupId: group.id },
+    query: { month: '2026-03', utcOffset: 540, language: 'ja' },
+  });
+  expect(csv.split('\r\n')).toEqual([
+    '\ufeff名前,参加回数,2026-03-01 朝練,"2026-03-31 夜, 練"',
+    "'=1+1,1,参加,",
+    '佐藤,0,,欠席',
+    '',
+  ]);
+});

@@ -1,0 +1,57 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { renderApp, wait } from '../app/renderApp';
+
+async function press(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await wait(100);
+}
+
+const homeWithPractice = () => renderApp('/', { arrange: ({ world }) => world.addEvent() });
+
+test('a refused calendar permission shows its banner once, and answers still count', async () => {
+  const app = await homeWithPractice();
+  app.recorders.calendar.reply = 'denied';
+  await press('radio', 'Attending');
+  expect(screen.getByText(/Calendar access is off/)).toBeOnTheScreen();
+
+  await app.restart();
+  await press('radio', 'Absent');
+  await press('radio', 'Attending');
+  expect(screen.queryByText(/Calendar access is off/)).toBeNull();
+  expect(app.recorders.calendar.entries).toEqual([]);
+  expect(app.fake.world.events[0].answers).toMatchObject([{ answer: 'yes' }]);
+});
+
+test('a "yes" given offline to an event since cancelled is explained, and leaves the calendar', async () => {
+  const app = await homeWithPractice();
+  await screen.findByText('Practice');
+  await app.setOffline(true);
+  await press('radio', 'Attending');
+  expect(app.recorders.calendar.entries).toHaveLength(1);
+
+  const [event] = app.fake.world.events;
+  event.cancelled = true;
+  await app.restart(`/events/${event.id}`);
+  await app.setOffline(false);
+  expect(await screen.findByText(/^Not accepted/)).toBeOnTheScreen();
+  await wait(100);
+  expect(app.recorders.calendar.entries).toEqual([]);
+});
+
+test('an edit needs the network, and its draft outlives a restart', async () => {
+  const id = '3f2c1a9e-7b4d-4c1e-9a55-0123456789ab';
+  const app = await renderApp(`/events/${id}/edit`, {
+    arrange: ({ world }) => world.addEvent({ id }),
+  });
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Match day');
+  await app.setOffline(true);
+  await press('button', 'Save');
+  expect(screen.getByText(/Saving needs the network/)).toBeOnTheScreen();
+
+  await app.restart();
+  await app.setOffline(false);
+  await wait(100);
+  expect(app.fake.world.events[0].title).toBe('Practice');
+  await press('button', 'Save');
+  expect(app.fake.world.events[0].title).toBe('Match day');
+});
