@@ -36,3 +36,8 @@ export async function addRosterPerson(admin, group, fields = {}) {
   await admin.api.saveRosterPerson({ params: { groupId: group.id, personId: id }, body });
   return { id, ...body };
 }
+
+/** What someone has been told, oldest first. */
+export async function noticesOf(user) {
+  return (await user.api.listNotifications()).map(({ notice }) => notice).reverse();
+}

@@ -39,7 +39,7 @@ test('the device calendar follows my answer and the event @acceptance-5', async 
   const afterReturning = () => returnToApp(page).then(entries);
   await editEvent(owner, event, { venueName: 'West Gym' });
   await expect.poll(afterReturning).toMatchObject([{ location: 'West Gym' }]);
-  await owner.api.removeMember({ params: { groupId: group.id, userId: member.id } });
+  await owner.api.removeMember({ params: { groupId: group.id, memberId: member.id } });
   await expect.poll(afterReturning).toEqual([]);
 });
 

@@ -81,7 +81,7 @@ test('the waiting list moves up in order, however a place comes free', async () 
   expect(await line()).toBe('B|CDEFA');
   await editEvent(owner, event, { capacity: 2 });
   expect(await line()).toBe('BC|DEFA');
-  await owner.api.removeMember({ params: { groupId: group.id, userId: b.id } });
+  await owner.api.removeMember({ params: { groupId: group.id, memberId: b.id } });
   expect(await line()).toBe('CD|EFA');
   const told = await Promise.all([a, c, d].map((user) => timesTold(user, 'waitlist_promoted')));
   expect(told).toEqual([0, 1, 1]);

@@ -3,9 +3,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { firstRow } from '../../db/queries';
 import { groups, memberships } from '../groups/groups.tables';
-
-const notify = (_tx: Database, _userIds: string[], _notice: object): Promise<void> =>
-  Promise.resolve();
+import { notify } from '../notifications/notifications.service';
 
 export type NoticedEvent = Pick<ClubEvent, 'id' | 'groupId' | 'title' | 'start' | 'end'>;
 
