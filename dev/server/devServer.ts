@@ -10,6 +10,7 @@ import { API_PORT, apiUrl, appUrl, MAILBOX_PORT } from '../addresses';
 import { SAMPLE_LOGINS } from '../sample/people';
 import { loadSampleClub } from '../sample/sampleClub';
 import { localDependencies } from './localDependencies';
+import { startLocalIssuer } from './localIssuer';
 import { createMailbox } from './mailbox';
 import { formatMail, mailboxPage } from './mailboxPage';
 
@@ -41,6 +42,7 @@ export async function startDevServer(databaseUrl: string): Promise<void> {
     { MEDIA_DIR, ...process.env, DATABASE_URL: databaseUrl, PUBLIC_URL: apiUrl, APP_URL: appUrl },
     mailbox,
   );
+  dependencies.identityProviders.push((await startLocalIssuer(SAMPLE_LOGINS.member)).provider);
   // Taken first, so that a second `npm run dev` stops before it touches the database.
   await once(mailboxPage(mailbox).listen(MAILBOX_PORT, '127.0.0.1'), 'listening');
 

@@ -26,6 +26,7 @@ export function localDependencies(
     settings,
     logger,
     db: connectDatabase(settings.DATABASE_URL, logger),
+    identityProviders: [],
     mailer: mailbox,
     weather: seasonalWeather,
   };

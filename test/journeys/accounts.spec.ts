@@ -1,3 +1,4 @@
+import { startLocalIssuer } from '@hanekumi/dev/server/localIssuer';
 import { fillFirstProfile, signInByMail } from './support/accounts';
 import { expect, test } from './support/fixtures';
 
@@ -39,4 +40,21 @@ test('a newcomer signs in, sets a profile and preferences, and signs out', async
     .poll(() => server.query('select from sessions where user_id = $1', [id]))
     .toEqual([]);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(id);
+});
+
+test('social sign-in reaches the account that has the same verified address', async ({
+  openApp,
+  server,
+}) => {
+  const { email } = await server.addUser({ displayName: 'Chie' });
+  const issuer = await startLocalIssuer(email);
+  server.dependencies.identityProviders.push(issuer.provider);
+
+  const page = await openApp(null);
+  await page.getByRole('button', { name: 'Continue with Local ID' }).click();
+  await expect(page.getByRole('heading', { name: 'Chie' })).toBeVisible();
+
+  server.dependencies.identityProviders.pop();
+  await page.close();
+  await issuer.server.stop();
 });

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import * as Notifications from 'expo-notifications';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { defineTask } from 'expo-task-manager';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderApp, wait } from '../app/renderApp';
 
@@ -80,4 +82,26 @@ test('a full device says that nothing was saved, and keeps what was typed', asyn
   expect(screen.getByText(/out of space/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Ai-chan');
   expect(app.fake.world.me.displayName).toBe('Aiko');
+});
+
+test('the background task shows what it may, and a tap on the alert opens its screen', async () => {
+  const { world } = (await renderApp('/settings')).fake;
+  const [, runTask] = defineTask.mock.calls.find(([name]) => name === 'collect-notifications');
+  const notice = { kind: 'friend_request', name: 'Ben' };
+  world.pushMessages = [
+    { id: world.me.id, notice, createdAt: new Date().toISOString(), read: false },
+  ];
+
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', granted: false });
+  await act(runTask);
+  expect(world.pushMessages).toHaveLength(1);
+
+  await act(runTask);
+  expect(world.pushMessages).toEqual([]);
+  const [[request]] = Notifications.scheduleNotificationAsync.mock.calls;
+  expect(request.content).toMatchObject({ title: 'Friend request', body: 'Ben' });
+
+  const [tap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  await act(async () => tap({ notification: { request } }));
+  expect(screen).toHavePathname('/friends');
 });

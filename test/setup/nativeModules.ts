@@ -50,3 +50,22 @@ jest.mock('expo-audio', () => {
   const player = { seekTo: async () => {}, play: jest.fn() };
   return { useAudioPlayer: () => player, setAudioModeAsync: async () => {} };
 });
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  PermissionStatus: { UNDETERMINED: 'undetermined' },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../components/accounts/CodeForm';
 import { EmailForm } from '../components/accounts/EmailForm';
 import { SignedOutLinks } from '../components/accounts/SignedOutLinks';
+import { SocialButtons } from '../components/accounts/SocialButtons';
 import { Card, Logo, Notice, Screen, Stack, Text } from '../components/ui';
 import { useSession } from '../store/session';
 
@@ -22,6 +23,7 @@ export default function SignInScreen(): ReactElement {
         </Text>
       </Stack>
       {expired && <Notice tone="caution" message={t('signIn.expired')} />}
+      {!codeSent && <SocialButtons />}
       <Card gap="lg">
         {codeSent ? (
           <CodeForm email={email} onChangeAddress={() => setStep({ email, codeSent: false })} />

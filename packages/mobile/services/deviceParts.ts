@@ -2,6 +2,7 @@ import { createHttpBackend } from './api/httpBackend';
 import { serverUrl } from './api/serverUrl';
 import { systemCalendar } from './calendar/systemCalendar';
 import { deviceLocation } from './location/deviceLocation';
+import { feedPushChannel } from './notifications/feedPushChannel';
 import type { AppParts } from './parts';
 import { tokenStore } from './session/tokenStore';
 
@@ -9,5 +10,6 @@ export const deviceParts: AppParts = {
   backend: createHttpBackend(serverUrl),
   calendar: systemCalendar,
   location: deviceLocation,
+  pushChannel: feedPushChannel,
   tokenStore,
 };

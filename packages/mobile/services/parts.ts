@@ -1,6 +1,7 @@
 import type { Backend } from './api/backend';
 import type { DeviceCalendar } from './calendar/deviceCalendar';
 import type { DeviceLocation } from './location/deviceLocation';
+import type { PushChannel } from './notifications/pushChannel';
 
 export interface TokenStore {
   read(): Promise<string | null>;
@@ -13,6 +14,7 @@ export interface AppParts {
   backend: Backend;
   calendar: DeviceCalendar | null;
   location: DeviceLocation;
+  pushChannel: PushChannel;
   tokenStore: TokenStore;
 }
 

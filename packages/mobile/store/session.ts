@@ -16,6 +16,19 @@ export const useSession = create<SessionState>(() => ({
   expired: false,
 }));
 
+/** The session once storage has been read, for code that runs without a screen. */
+export function restoredSession(): Promise<Session | null> {
+  return new Promise((resolve) => {
+    const check = ({ restored, session }: SessionState): void => {
+      if (!restored) return;
+      unsubscribe();
+      resolve(session);
+    };
+    const unsubscribe = useSession.subscribe(check);
+    check(useSession.getState());
+  });
+}
+
 /** A context, so that a screen keeps its account through the render in which it is signed out. */
 export const AccountContext = createContext<Account | null>(null);
 

@@ -5,6 +5,7 @@ import express, { type Express } from 'express';
 import { consoleRoutes } from './admin/consoleRoutes';
 import type { Dependencies } from './dependencies';
 import { apiRoutes } from './http/apiRoutes';
+import { signInCallback } from './http/signInCallback';
 import { webApp } from './http/webApp';
 import { answerErrors } from './middleware/answerErrors';
 import { securityHeaders } from './middleware/securityHeaders';
@@ -20,6 +21,7 @@ export function createApp(dependencies: Dependencies): Express {
   // Any origin may call: the API takes bearer tokens, which a browser never sends by itself.
   app.use(API_PREFIX, cors({ maxAge: 7200 }), apiRoutes(dependencies));
   app.use(consoleRoutes(dependencies));
+  app.use(signInCallback(settings));
   if (settings.WEB_DIR) app.use(webApp(settings.WEB_DIR));
 
   app.use(() => {

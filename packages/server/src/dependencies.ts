@@ -1,4 +1,5 @@
 import type { Logger } from 'winston';
+import type { IdentityProvider } from './adapters/identityProvider';
 import type { Mailer } from './adapters/mailer';
 import type { Weather } from './adapters/weather';
 import type { PooledDatabase } from './db/connection';
@@ -6,6 +7,7 @@ import type { Settings } from './settings';
 
 /** The outside parts that an entry point chooses. */
 export interface Adapters {
+  identityProviders: IdentityProvider[];
   mailer: Mailer;
   weather: Weather | null;
 }

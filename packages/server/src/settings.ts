@@ -1,5 +1,6 @@
 import { webUrlSchema } from '@hanekumi/shared';
 import { z } from 'zod';
+import { providerSettingsSchema } from './adapters/identityProvider';
 
 const origin = webUrlSchema.transform((url) => new URL(url).origin);
 
@@ -9,6 +10,14 @@ const secret = z
     (value) => value.length >= 32 && new Set(value).size >= 10,
     'too weak; make one with `openssl rand -hex 32`',
   );
+
+const json = z.string().transform((text, context): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return context.addIssue('must be JSON');
+  }
+});
 
 export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -21,6 +30,7 @@ export const settingsSchema = z.object({
   WEB_DIR: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  OIDC_PROVIDERS: json.pipe(z.array(providerSettingsSchema)).default([]),
   WEATHER_URL: webUrlSchema.optional(),
   MAP_TILE_URL: z
     .string()

@@ -4,6 +4,7 @@ export const accountExamples = {
     await server.apiAs().requestSignInCode({ body: { email } });
     return { body: { email, code: server.lastCodeFor(email) } };
   },
+  listSignInProviders: () => ({}),
   deleteSession: () => ({}),
   getAccount: () => ({}),
   saveProfile: () => ({

@@ -3,6 +3,7 @@ import { ApiError } from '@hanekumi/shared';
 export const accountsFake = (world) => ({
   getHealth: () => ({ status: 'ok' }),
   getConfig: () => ({ mapTiles: null }),
+  listSignInProviders: () => [],
   reportCrash: () => {},
   requestSignInCode: () => {
     world.mailedCode = String(100000 + Math.floor(Math.random() * 900000));

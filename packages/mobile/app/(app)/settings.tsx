@@ -1,4 +1,5 @@
 import { languageSchema } from '@hanekumi/shared';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List, ListRow, Screen, Section, Segments } from '../../components/ui';
@@ -9,7 +10,7 @@ import { setPreferences, usePreferences } from '../../store/preferences';
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export default function SettingsScreen(): ReactElement {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'notifications']);
   const preferences = usePreferences();
   return (
     <Screen title={t('settings.title')}>
@@ -33,6 +34,11 @@ export default function SettingsScreen(): ReactElement {
         />
       </Section>
       <List>
+        <ListRow
+          icon="bell-outline"
+          title={t('notifications:settings')}
+          onPress={() => router.push('/notification-settings')}
+        />
         <ListRow icon="shield-lock-outline" title={t('privacy')} onPress={openPrivacyPage} />
       </List>
     </Screen>

@@ -3,6 +3,8 @@ export const accounts = {
   signIn: {
     tagline: 'Practices, fair pairings and records for your badminton club',
     expired: 'Please sign in again. Your unsent changes are kept on this device.',
+    withProvider: 'Continue with {{name}}',
+    orByMail: 'or with your e-mail address',
     email: 'E-mail address',
     emailHint: 'New here? The same step makes your account.',
     sendCode: 'Send me a code',
@@ -68,5 +70,6 @@ export const accountErrorTexts = {
   code_malformed: 'Enter the 6 digits from the e-mail.',
   code_wrong: 'That code is not right. Check the newest e-mail.',
   code_expired: 'That code no longer works. Send a new one.',
+  social_sign_in_failed: 'That sign-in could not be confirmed. Try again, or use your e-mail.',
   mail_failed: 'The e-mail could not be sent. Check the address, or try again later.',
 };

@@ -14,6 +14,7 @@ import { handbook } from './handbook';
 import { home } from './home';
 import { matches } from './matches';
 import { more } from './more';
+import { notifications } from './notifications';
 import { rackets } from './rackets';
 import { records, recordsErrorTexts } from './records';
 import { roster } from './roster';
@@ -45,6 +46,7 @@ export const en = {
   home,
   matches,
   more,
+  notifications,
   rackets,
   records,
   roster,

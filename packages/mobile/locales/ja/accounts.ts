@@ -5,6 +5,8 @@ export const accounts: typeof english = {
   signIn: {
     tagline: '出欠も、組み合わせも、記録も。\nバドミントンクラブのためのアプリ',
     expired: 'もう一度ログインしてください。未送信の変更はこの端末に残っています。',
+    withProvider: '{{name}}でログイン',
+    orByMail: 'またはメールアドレスで',
     email: 'メールアドレス',
     emailHint: 'はじめての方も、このまま登録できます。',
     sendCode: '確認コードを送る',
@@ -70,5 +72,7 @@ export const accountErrorTexts = {
   code_malformed: 'メールに届いた6桁の数字を入力してください。',
   code_wrong: 'コードが違います。最新のメールを確認してください。',
   code_expired: 'このコードは使えなくなりました。再送してください。',
+  social_sign_in_failed:
+    'ログインを確認できませんでした。やり直すか、メールでログインしてください。',
   mail_failed: 'メールを送れませんでした。アドレスを確認するか、あとでお試しください。',
 };

@@ -14,6 +14,8 @@ export function securityHeaders({ MAP_TILE_URL }: Settings): RequestHandler {
         upgradeInsecureRequests: null,
       },
     },
+    // It would cut the sign-in pop-up off from the page that opened it.
+    crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: { policy: 'same-site' },
     // Tile servers ask for the origin; an invite's token is in the path, which stays private.
     referrerPolicy: { policy: 'strict-origin' },

@@ -54,7 +54,37 @@ export const signInCodeSchema = z
 const sessionSchema = z.object({ token: z.string(), account: accountSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
+const signInProviderSchema = z.object({
+  name: z.string(),
+  issuer: z.string(),
+  clientId: z.string(),
+  authorizationEndpoint: z.string(),
+  redirectUri: z.string(),
+});
+export type SignInProvider = z.infer<typeof signInProviderSchema>;
+
+const emailProofSchema = z.strictObject({
+  method: z.literal('email').optional(),
+  email: emailSchema,
+  code: signInCodeSchema,
+});
+
+const socialProofSchema = z.strictObject({
+  method: z.literal('social'),
+  issuer: z.string().max(2000),
+  code: z.string().min(1).max(4000),
+  codeVerifier: z.string().min(43).max(128),
+  nonce: z.string().min(16).max(128),
+});
+export type SocialProof = z.infer<typeof socialProofSchema>;
+
 export const accountEndpoints = {
+  listSignInProviders: endpoint({
+    method: 'GET',
+    path: '/auth/providers',
+    access: 'public',
+    response: z.array(signInProviderSchema),
+  }),
   requestSignInCode: endpoint({
     method: 'POST',
     path: '/auth/codes',
@@ -67,7 +97,7 @@ export const accountEndpoints = {
     method: 'POST',
     path: '/auth/session',
     access: 'public',
-    body: z.strictObject({ email: emailSchema, code: signInCodeSchema }),
+    body: z.discriminatedUnion('method', [emailProofSchema, socialProofSchema]),
     response: sessionSchema,
     limit: { calls: 600, seconds: 900 },
   }),
@@ -92,5 +122,6 @@ export const accountErrors = {
   code_malformed: { status: 400, message: 'A sign-in code has 6 digits' },
   code_wrong: { status: 400, message: 'That code is not right' },
   code_expired: { status: 400, message: 'That code has expired; ask for a new one' },
+  social_sign_in_failed: { status: 400, message: 'The provider did not confirm the sign-in' },
   mail_failed: { status: 503, message: 'The e-mail could not be sent' },
 };

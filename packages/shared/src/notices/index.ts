@@ -29,5 +29,5 @@ export function noticePath(notice: Notice): string {
   if ('eventId' in notice) return `/events/${notice.eventId}`;
   if ('videoJobId' in notice) return `/videos/${notice.videoJobId}`;
   if (notice.kind === 'friend_request') return '/friends';
-  return `/groups/${notice.groupId}${notice.kind === 'message_reported' ? '?tab=chat' : ''}`;
+  return `/groups/${notice.groupId}${notice.kind === 'message_reported' ? '/reports' : ''}`;
 }

@@ -5,6 +5,7 @@ import { NextEventSection } from '../../../components/events/NextEventSection';
 import { QuickActionTiles } from '../../../components/home/QuickActionTiles';
 import { RacketsSection } from '../../../components/home/RacketsSection';
 import { RecentActivity } from '../../../components/home/RecentActivity';
+import { InboxButton } from '../../../components/notifications/InboxButton';
 import { RefusedWritesNotice } from '../../../components/outbox/RefusedWritesNotice';
 import { Screen } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
@@ -17,7 +18,12 @@ export default function HomeScreen(): ReactElement {
   const today = useToday();
   const { displayName } = useAccount();
   return (
-    <Screen tab title={t('greeting', { name: displayName })} subtitle={day(today)}>
+    <Screen
+      tab
+      title={t('greeting', { name: displayName })}
+      subtitle={day(today)}
+      actions={<InboxButton />}
+    >
       <RefusedWritesNotice />
       <NextEventSection />
       <NextEventSection />

@@ -1,5 +1,5 @@
 import type { Gender, Language, Profile } from '@hanekumi/shared';
-import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, now } from '../../db/columns';
 
 export const users = pgTable('users', {
@@ -34,6 +34,18 @@ export const sessions = pgTable(
     lastUsedAt: instant().notNull().default(now),
   },
   (table) => [index().on(table.userId)],
+);
+
+export const identities = pgTable(
+  'identities',
+  {
+    issuer: text().notNull(),
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.issuer, table.subject] }), index().on(table.userId)],
 );
 
 export const signInCodes = pgTable('sign_in_codes', {

@@ -1,0 +1,47 @@
+import { noticePath, type InboxItem } from '@hanekumi/shared';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/data/QueryView';
+import { AlertPermissionNotice } from '../../components/notifications/AlertPermissionNotice';
+import { InboxRow } from '../../components/notifications/InboxRow';
+import { EmptyState, IconButton, Screen, VirtualList } from '../../components/ui';
+import { useInbox } from '../../hooks/useInbox';
+
+export default function InboxScreen(): ReactElement {
+  const { t } = useTranslation('notifications');
+  const { query, unread, markRead } = useInbox();
+
+  function open(item: InboxItem): void {
+    markRead([item]);
+    router.push(noticePath(item.notice));
+  }
+
+  const actions = (
+    <>
+      {unread.length > 0 && (
+        <IconButton icon="check-all" label={t('markAllRead')} onPress={() => markRead(unread)} />
+      )}
+      <IconButton
+        icon="cog-outline"
+        label={t('settings')}
+        onPress={() => router.push('/notification-settings')}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('title')} actions={actions} fill>
+      <QueryView query={query}>
+        {(items) => (
+          <VirtualList
+            items={items}
+            keyOf={({ id }) => id}
+            header={<AlertPermissionNotice />}
+            renderItem={(item) => <InboxRow item={item} onPress={() => open(item)} />}
+            empty={<EmptyState icon="bell-outline" title={t('empty')} message={t('emptyHint')} />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

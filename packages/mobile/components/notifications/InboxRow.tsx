@@ -1,0 +1,34 @@
+import type { InboxItem } from '@hanekumi/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { describeNotice } from '../../services/notifications/describeNotice';
+import { ListRow, Tag, Text } from '../ui';
+import { noticeLooks } from './noticeLooks';
+
+export function InboxRow({
+  item,
+  onPress,
+}: {
+  item: InboxItem;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation('notifications');
+  const format = useFormat();
+  const { title, body } = describeNotice(item.notice);
+  const { icon, tone } = noticeLooks[item.notice.kind];
+  return (
+    <ListRow
+      icon={icon}
+      tone={item.read ? 'neutral' : tone}
+      title={title}
+      badges={!item.read && <Tag label={t('unread')} tone="brand" />}
+      onPress={onPress}
+    >
+      <Text variant="small">{body}</Text>
+      <Text variant="caption" tone="faint">
+        {format.dayTime(item.createdAt)}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,25 @@
+import type { InboxItem } from '@hanekumi/shared';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { api } from '../services/api/api';
+import { setCached } from '../services/api/queries';
+import { inBackground } from '../services/background';
+import { useApiQuery } from './useApiQuery';
+
+interface Inbox {
+  query: UseQueryResult<InboxItem[]>;
+  unread: InboxItem[];
+  markRead: (items: InboxItem[]) => void;
+}
+
+function markRead(items: InboxItem[]): void {
+  const ids = items.map(({ id }) => id);
+  setCached('listNotifications', undefined, (inbox) =>
+    inbox?.map((item) => (ids.includes(item.id) ? { ...item, read: true } : item)),
+  );
+  inBackground(api.markNotificationsRead({ body: { ids } }));
+}
+
+export function useInbox(): Inbox {
+  const query = useApiQuery('listNotifications');
+  return { query, unread: query.data?.filter(({ read }) => !read) ?? [], markRead };
+}
