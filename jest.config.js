@@ -4,7 +4,7 @@ const onNode = {
     '\\.(tsx?|m?js)$': ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }],
   },
   // These ship as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!(jose|@tus|srvx|oauth2-mock-server)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(jose|@tus|srvx|oauth2-mock-server|is-plain-obj)/)'],
 };
 
 function screensOn(platform) {
