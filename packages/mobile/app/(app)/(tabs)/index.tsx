@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextEventSection } from '../../../components/events/NextEventSection';
-import { NextEventSection } from '../../../components/events/NextEventSection';
 import { QuickActionTiles } from '../../../components/home/QuickActionTiles';
 import { RacketsSection } from '../../../components/home/RacketsSection';
 import { RecentActivity } from '../../../components/home/RecentActivity';
@@ -25,7 +24,6 @@ export default function HomeScreen(): ReactElement {
       actions={<InboxButton />}
     >
       <RefusedWritesNotice />
-      <NextEventSection />
       <NextEventSection />
       <QuickActionTiles />
       <RacketsSection />
