@@ -6,6 +6,7 @@ import type { Dependencies } from '@hanekumi/server/src/dependencies';
 import { createLogger } from '@hanekumi/server/src/logger';
 import { readSettings } from '@hanekumi/server/src/settings';
 import { randomToken } from '@hanekumi/server/src/utils/secrets';
+import { approvingGateway } from './approvingGateway';
 import type { Mailbox } from './mailbox';
 import { seasonalWeather } from './seasonalWeather';
 
@@ -28,6 +29,7 @@ export function localDependencies(
     db: connectDatabase(settings.DATABASE_URL, logger),
     identityProviders: [],
     mailer: mailbox,
+    paymentGateway: approvingGateway,
     weather: seasonalWeather,
   };
 }

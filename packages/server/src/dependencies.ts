@@ -1,6 +1,7 @@
 import type { Logger } from 'winston';
 import type { IdentityProvider } from './adapters/identityProvider';
 import type { Mailer } from './adapters/mailer';
+import type { PaymentGateway } from './adapters/paymentGateway';
 import type { Weather } from './adapters/weather';
 import type { PooledDatabase } from './db/connection';
 import type { Settings } from './settings';
@@ -9,6 +10,8 @@ import type { Settings } from './settings';
 export interface Adapters {
   identityProviders: IdentityProvider[];
   mailer: Mailer;
+  /** Without one, players pay as the organiser says, and the operator records it. */
+  paymentGateway: PaymentGateway | null;
   weather: Weather | null;
 }
 

@@ -5,6 +5,7 @@ import { notificationExamples } from './notifications';
 import { recordExamples } from './records';
 import { resultExamples } from './results';
 import { systemExamples } from './system';
+import { tournamentExamples } from './tournaments';
 import { venueExamples } from './venues';
 import { weatherExamples } from './weather';
 
@@ -17,6 +18,7 @@ export const examples = {
   ...recordExamples,
   ...resultExamples,
   ...systemExamples,
+  ...tournamentExamples,
   ...venueExamples,
   ...weatherExamples,
 };

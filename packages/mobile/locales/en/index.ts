@@ -22,6 +22,7 @@ import { scoreboard } from './scoreboard';
 import { shuttle } from './shuttle';
 import { system, systemErrorTexts } from './system';
 import { timer } from './timer';
+import { tournaments, tournamentErrorTexts } from './tournaments';
 
 const errors = {
   ...accountErrorTexts,
@@ -29,6 +30,7 @@ const errors = {
   ...groupErrorTexts,
   ...recordsErrorTexts,
   ...systemErrorTexts,
+  ...tournamentErrorTexts,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -54,5 +56,6 @@ export const en = {
   shuttle,
   system,
   timer,
+  tournaments,
   errors,
 };

@@ -8,6 +8,7 @@ export function realAdapters(settings: Settings): Adapters {
   return {
     identityProviders: settings.OIDC_PROVIDERS.map(createOidcProvider),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    paymentGateway: null,
     weather: settings.WEATHER_URL ? createHttpWeather(settings.WEATHER_URL) : null,
   };
 }

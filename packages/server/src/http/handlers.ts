@@ -10,6 +10,7 @@ import { recordRouter } from '../modules/records/records.router';
 import { resultRouter } from '../modules/results/results.router';
 import { rosterRouter } from '../modules/roster/roster.router';
 import { systemRouter } from '../modules/system/system.router';
+import { tournamentRouter } from '../modules/tournaments/tournaments.router';
 import { venueRouter } from '../modules/venues/venues.router';
 import { weatherRouter } from '../modules/weather/weather.router';
 import type { Router } from './router';
@@ -26,6 +27,7 @@ export const handlers: Router<Contract> = {
   ...resultRouter,
   ...rosterRouter,
   ...systemRouter,
+  ...tournamentRouter,
   ...venueRouter,
   ...weatherRouter,
 };

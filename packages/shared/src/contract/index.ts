@@ -9,6 +9,7 @@ import { recordEndpoints, recordErrors } from './records';
 import { resultEndpoints } from './results';
 import { rosterEndpoints, rosterErrors } from './roster';
 import { systemEndpoints, systemErrors } from './system';
+import { tournamentEndpoints, tournamentErrors } from './tournaments';
 import { venueEndpoints } from './venues';
 import { weatherEndpoints } from './weather';
 
@@ -23,6 +24,7 @@ export * from './records';
 export * from './results';
 export * from './roster';
 export * from './system';
+export * from './tournaments';
 export * from './venues';
 export * from './weather';
 
@@ -39,6 +41,7 @@ export const contract = {
   ...resultEndpoints,
   ...rosterEndpoints,
   ...systemEndpoints,
+  ...tournamentEndpoints,
   ...venueEndpoints,
   ...weatherEndpoints,
 };
@@ -52,4 +55,5 @@ export const errorCatalog = {
   ...recordErrors,
   ...rosterErrors,
   ...systemErrors,
+  ...tournamentErrors,
 };

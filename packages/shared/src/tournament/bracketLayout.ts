@@ -7,6 +7,12 @@ export interface BracketMetrics {
   rowGap: number;
 }
 
+/** Leaves out the rounds before `firstRound`, and whatever does not lead to `lastMatch`. */
+export interface BracketPart {
+  firstRound?: DrawRound;
+  lastMatch?: LiveMatch;
+}
+
 export interface BracketBox {
   match: LiveMatch;
   x: number;
@@ -23,16 +29,19 @@ export interface BracketLayout {
 }
 
 /**
- * Places the knockout from `firstRound` on, left to right. Byes take no room: a match that no
- * shown match feeds gets a row of its own, and every other sits midway between its feeders.
+ * Places a knockout's matches from left to right. Byes take no room: a match that no shown match
+ * feeds gets a row of its own, and every other sits midway between its feeders.
  */
 export function layOutBracket(
   draw: Draw,
   { boxWidth, boxHeight, columnGap, rowGap }: BracketMetrics,
-  firstRound?: DrawRound,
+  { firstRound, lastMatch = draw.matches.at(-1) }: BracketPart = {},
 ): BracketLayout {
   const allRounds = knockoutRounds(draw);
-  const rounds = firstRound ? allRounds.slice(allRounds.indexOf(firstRound)) : allRounds;
+  const rounds = allRounds.slice(
+    firstRound && allRounds.indexOf(firstRound),
+    lastMatch && allRounds.indexOf(lastMatch.round) + 1,
+  );
   const columnX = (round: DrawRound): number => rounds.indexOf(round) * (boxWidth + columnGap);
   const boxes: BracketBox[] = [];
   const links: BracketLayout['links'] = [];
@@ -60,7 +69,7 @@ export function layOutBracket(
     return box;
   }
 
-  draw.matches.filter(({ round }) => round === 'final').forEach(place);
+  if (lastMatch) place(lastMatch);
   return {
     width: rounds.length * (boxWidth + columnGap) - columnGap,
     height: rows * (boxHeight + rowGap) - rowGap,

@@ -14,7 +14,7 @@ export interface DivisionMatch<Division> {
 export type CourtCallProblem = 'courtBusy' | 'playerBusy';
 
 /** People go by name, because one person may be in the doubles and the mixed under two entries. */
-function peopleIn({ division, match }: DivisionMatch<DrawnDivision>): string[] {
+export function peopleInMatch({ division, match }: DivisionMatch<DrawnDivision>): string[] {
   return entrantsOfMatch(match)
     .flatMap((entrantId) => division.entrants[entrantId]?.players ?? [])
     .map(nameKey);
@@ -39,6 +39,13 @@ export function matchesOnCourt<Division extends DrawnDivision>(
     .sort((a, b) => (a.match.court ?? 0) - (b.match.court ?? 0));
 }
 
+export function freeCourts(divisions: readonly DrawnDivision[], courts: number): number[] {
+  const taken = matchesOnCourt(divisions).map(({ match }) => match.court);
+  return Array.from({ length: courts }, (_, index) => index + 1).filter(
+    (court) => !taken.includes(court),
+  );
+}
+
 export function waitingMatches<Division extends DrawnDivision>(
   divisions: readonly Division[],
 ): DivisionMatch<Division>[] {
@@ -51,10 +58,10 @@ export function waitingMatches<Division extends DrawnDivision>(
 export function callableMatches<Division extends DrawnDivision>(
   divisions: readonly Division[],
 ): DivisionMatch<Division>[] {
-  const busy = new Set(matchesOnCourt(divisions).flatMap(peopleIn));
+  const busy = new Set(matchesOnCourt(divisions).flatMap(peopleInMatch));
   const callable: DivisionMatch<Division>[] = [];
   for (const waiting of waitingMatches(divisions)) {
-    const people = peopleIn(waiting);
+    const people = peopleInMatch(waiting);
     if (people.some((person) => busy.has(person))) continue;
     people.forEach((person) => busy.add(person));
     callable.push(waiting);
@@ -69,8 +76,8 @@ export function courtCallProblem(
 ): CourtCallProblem | null {
   const others = matchesOnCourt(divisions).filter(({ match }) => match !== called.match);
   if (others.some(({ match }) => match.court === court)) return 'courtBusy';
-  const busy = others.flatMap(peopleIn);
-  return peopleIn(called).some((person) => busy.includes(person)) ? 'playerBusy' : null;
+  const busy = others.flatMap(peopleInMatch);
+  return peopleInMatch(called).some((person) => busy.includes(person)) ? 'playerBusy' : null;
 }
 
 /** The match that one of these entrants is playing, or else the first still ahead of them. */

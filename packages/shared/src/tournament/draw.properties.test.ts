@@ -10,6 +10,7 @@ import {
   drawFormatProblem,
   drawPlacings,
   entrantsOfMatch,
+  freeCourts,
   hasBothSides,
   layOutBracket,
   loserOfMatch,
@@ -182,10 +183,7 @@ test('nobody is on two courts, even when the same people are in two divisions', 
       ];
 
       for (let turn = 0; !divisions.every(({ draw }) => allFinished(draw.matches)); turn++) {
-        const taken = matchesOnCourt(divisions).map(({ match }) => match.court);
-        const free = Array.from({ length: courts }, (_, index) => index + 1).filter(
-          (court) => !taken.includes(court),
-        );
+        const free = freeCourts(divisions, courts);
         for (const [index, called] of callableMatches(divisions).slice(0, free.length).entries()) {
           const call = { type: 'call', match: called.match.number, court: free[index]! } as const;
           const problem =

@@ -24,6 +24,13 @@ export type DrawChange =
 
 export type DrawChangeProblem = 'notInDraw' | 'matchNotReady' | 'alreadyStarted' | 'needsWinner';
 
+export function unstartedEntrants(draw: Draw): string[] {
+  const started = new Set(
+    draw.matches.filter(({ status }) => status !== 'scheduled').flatMap(entrantsOfMatch),
+  );
+  return entrantsOfDraw(draw).filter((id) => !started.has(id));
+}
+
 export function drawChangeProblem(draw: Draw, change: DrawChange): DrawChangeProblem | null {
   if (change.type === 'winLot') {
     return entrantsOfDraw(draw).includes(change.entrantId) ? null : 'notInDraw';
@@ -31,10 +38,8 @@ export function drawChangeProblem(draw: Draw, change: DrawChange): DrawChangePro
   if (change.type === 'swap') {
     const drawn = entrantsOfDraw(draw);
     if (!change.entrantIds.every((id) => drawn.includes(id))) return 'notInDraw';
-    const started = draw.matches
-      .filter((match) => match.status !== 'scheduled')
-      .flatMap(entrantsOfMatch);
-    return change.entrantIds.some((id) => started.includes(id)) ? 'alreadyStarted' : null;
+    const unstarted = unstartedEntrants(draw);
+    return change.entrantIds.every((id) => unstarted.includes(id)) ? null : 'alreadyStarted';
   }
 
   const match = draw.matches[change.match - 1];

@@ -3,6 +3,7 @@ export * from './courts';
 export * from './createDraw';
 export * from './draw';
 export * from './drawChange';
+export * from './drawLabels';
 export * from './drawScore';
 export * from './entries';
 export * from './placings';

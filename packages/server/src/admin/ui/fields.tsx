@@ -26,6 +26,27 @@ function useFieldState(name: string): { value: unknown; error: string | undefine
   return { value: (values as FormValues)[name], error: errors[name] };
 }
 
+/** A control's attributes from the form's state, and the error or hint that goes under it. */
+function useControl(name: string, hint?: string): { control: ControlProps; remark: ReactNode } {
+  const id = useId();
+  const { value, error } = useFieldState(name);
+  const text = error ?? hint;
+  return {
+    control: {
+      id,
+      name,
+      defaultValue: typeof value === 'string' || typeof value === 'number' ? value : '',
+      'aria-invalid': error ? true : undefined,
+      'aria-describedby': text ? `${id}-remark` : undefined,
+    },
+    remark: text && (
+      <small id={`${id}-remark`} className={error ? 'error' : undefined}>
+        {text}
+      </small>
+    ),
+  };
+}
+
 function Field({
   name,
   label,
@@ -33,29 +54,30 @@ function Field({
   optional,
   children,
 }: FieldProps & { children: (control: ControlProps) => ReactNode }): ReactElement {
-  const id = useId();
   const t = useTexts(commonTexts);
-  const { value, error } = useFieldState(name);
-  const remark = error ?? hint;
+  const { control, remark } = useControl(name, hint);
   return (
     <div className="field">
       <div className="label">
-        <label htmlFor={id}>{label}</label>
+        <label htmlFor={control.id}>{label}</label>
         {optional && <small>{t.optional}</small>}
       </div>
-      {children({
-        id,
-        name,
-        required: !optional,
-        defaultValue: typeof value === 'string' || typeof value === 'number' ? value : '',
-        'aria-invalid': error ? true : undefined,
-        'aria-describedby': remark ? `${id}-remark` : undefined,
-      })}
-      {remark && (
-        <small id={`${id}-remark`} className={error ? 'error' : undefined}>
-          {remark}
-        </small>
-      )}
+      {children({ ...control, required: !optional })}
+      {remark}
+    </div>
+  );
+}
+
+/** An optional input in a grid or a table, where its neighbours say what it is for. */
+export function BareInput({
+  name,
+  ...input
+}: { name: string; 'aria-label': string } & ComponentProps<'input'>): ReactElement {
+  const { control, remark } = useControl(name);
+  return (
+    <div className="field">
+      <input {...control} {...input} />
+      {remark}
     </div>
   );
 }

@@ -3,6 +3,7 @@ import { eventPrivacy } from '../events/events.privacy';
 import { notificationsPrivacy } from '../notifications/notifications.privacy';
 import { recordPrivacy } from '../records/records.privacy';
 import { resultPrivacy } from '../results/results.privacy';
+import { entriesPrivacy } from '../tournaments/tournaments.privacy';
 import type { PersonalData } from './personalData';
 
 export const personalDataSources: PersonalData[] = [
@@ -11,4 +12,5 @@ export const personalDataSources: PersonalData[] = [
   notificationsPrivacy,
   recordPrivacy,
   resultPrivacy,
+  entriesPrivacy,
 ];

@@ -22,6 +22,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, now } from '../../db/columns';
 import { users } from '../accounts/accounts.tables';
+import { venues } from '../venues/venues.tables';
 
 export const tournaments = pgTable(
   'tournaments',
@@ -33,7 +34,7 @@ export const tournaments = pgTable(
     region: text().$type<Prefecture>(),
     kinds: text().array().$type<PlayKind[]>().notNull(),
     date: date().notNull(),
-    venueId: uuid(),
+    venueId: uuid().references(() => venues.id, { onDelete: 'set null' }),
     notes: text().notNull().default(''),
     entryUrl: text(),
     inAppEntry: boolean().notNull().default(false),

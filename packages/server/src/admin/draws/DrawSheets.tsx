@@ -1,0 +1,61 @@
+import { sideLabel, unstartedEntrants } from '@hanekumi/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { tournamentPath, type DrawProps } from '../tournaments/requested';
+import {
+  Button,
+  Card,
+  Columns,
+  Form,
+  Hidden,
+  Muted,
+  Row,
+  SelectField,
+  useTexts,
+  useViewer,
+} from '../ui';
+import { drawTexts } from './drawTexts';
+import { KnockoutSheets } from './KnockoutSheets';
+import { LeagueTable } from './LeagueTable';
+
+function SwapForm({ tournament, division }: DrawProps): ReactNode {
+  const { language } = useViewer();
+  const t = useTexts(drawTexts);
+  const options = unstartedEntrants(division.draw).map((entrantId) => ({
+    value: entrantId,
+    label: sideLabel(division, { entrantId }, language),
+  }));
+  if (options.length < 2) return null;
+
+  return (
+    <div className="no-print">
+      <Card title={t.swap}>
+        <Muted>{t.swapHint}</Muted>
+        <Form action={tournamentPath(tournament, 'draws', division.id, 'change')}>
+          <Hidden values={{ type: 'swap' }} />
+          <Columns>
+            <SelectField name="entrantIds" label={t.swapFirst} options={options} />
+            <SelectField name="entrantIds" label={t.swapSecond} options={options} />
+          </Columns>
+          <Row>
+            <Button variant="outline">{t.swap}</Button>
+          </Row>
+        </Form>
+      </Card>
+    </div>
+  );
+}
+
+export function DrawSheets(page: DrawProps): ReactElement {
+  const { leagues, matches } = page.division.draw;
+  const leaguesAreOver = matches.every(({ league, score }) => league === null || score);
+  return (
+    <>
+      {leaguesAreOver && <KnockoutSheets {...page} />}
+      {leagues.map((league) => (
+        <LeagueTable key={league.name} {...page} league={league} />
+      ))}
+      {!leaguesAreOver && <KnockoutSheets {...page} />}
+      <SwapForm {...page} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+export const playStyles = /* CSS */ `
+.courts { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(210px, 100%), 1fr)); gap: 12px; }
+.courts .card { grid-template-rows: auto 1fr; gap: 8px; padding: 12px; }
+.courts .card.free { min-height: 96px; background: none; border: 1px dashed var(--edge); }
+.courts .free p { place-self: center; }
+.courts a { display: grid; color: inherit; text-decoration: none; }
+.courts a h2 { color: var(--brand); }
+.courts small { font-size: 0.75rem; }
+.sides { display: grid; align-content: center; font-weight: 600; overflow-wrap: anywhere; }
+.sides > div { padding-block: 4px; }
+.sides > div + div { border-top: 1px dashed var(--line); }
+.table input { min-width: 180px; }
+`;

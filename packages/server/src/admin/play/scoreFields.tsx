@@ -1,0 +1,31 @@
+import { liveMatchLabel, type DivisionMatch, type LiveDivision } from '@hanekumi/shared';
+import type { ReactElement } from 'react';
+import type { TypedScore } from '../../modules/tournaments/play.service';
+import type { FormValues } from '../readForm';
+import { BareInput, useViewer } from '../ui';
+import { playTexts } from './playTexts';
+
+export function scoreFieldName({ divisionId, match }: Omit<TypedScore, 'games'>): string {
+  return `score:${divisionId}:${match}`;
+}
+
+export function typedScores(body: FormValues): TypedScore[] {
+  return Object.entries(body).flatMap(([name, games]) => {
+    const [, divisionId, match] = /^score:([\w-]+):(\d+)$/.exec(name) ?? [];
+    const isFilled = divisionId && typeof games === 'string' && games.trim();
+    return isFilled ? { divisionId, match: Number(match), games } : [];
+  });
+}
+
+export function ScoreField({ division, match }: DivisionMatch<LiveDivision>): ReactElement {
+  const { language } = useViewer();
+  const t = playTexts[language];
+  return (
+    <BareInput
+      name={scoreFieldName({ divisionId: division.id, match: match.number })}
+      aria-label={t.scoreOf(`${division.name} ${liveMatchLabel(match, language)}`)}
+      placeholder={t.score}
+      autoComplete="off"
+    />
+  );
+}

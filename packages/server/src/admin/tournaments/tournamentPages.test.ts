@@ -1,0 +1,163 @@
+import { daysFromToday, playMatches, stageTournament } from '@hanekumi/dev/sample/stageTournament';
+import { entrantsOfMatch, winnerOfMatch } from '@hanekumi/shared';
+import { operatorBrowser } from '@hanekumi/test/api/consoleBrowser';
+import { enterAs } from '@hanekumi/test/api/enterTournament';
+import { useTestServer } from '@hanekumi/test/api/testServer';
+import { loadDraws } from '../../modules/tournaments/draws.service';
+import { listEntries } from '../../modules/tournaments/entryList.service';
+
+const server = useTestServer();
+let browser;
+beforeAll(async () => (browser = await operatorBrowser(server)));
+
+async function organise(staging, format?) {
+  const staged = await stageTournament(server.db, staging);
+  const { tournamentId, divisionId } = staged;
+  const address = (page) => `/admin/tournaments/${tournamentId}/${page.replace('*', divisionId)}`;
+  const post = async (page, fields?) => (await browser.post(address(page), fields)).text;
+  if (format) await post('draws/*', format);
+  return {
+    ...staged,
+    post,
+    get: async (page) => (await browser.get(address(page))).text,
+    onMatch: (number, fields) => post(`draws/*/match?number=${number}`, fields),
+    matches: async () => (await loadDraws(server.db, tournamentId))[0].draw.matches,
+    entries: () => listEntries(server.db, tournamentId),
+  };
+}
+
+const approvalIn = (preview) => /name="approval" value="([^"]+)"/.exec(preview)[1];
+
+test('a tournament form names each mistake and keeps what was typed', async () => {
+  const sound = {
+    name: '<b>Cup</b>',
+    date: daysFromToday(9),
+    region: 'nara',
+    kinds: 'mixed',
+    courts: '８',
+  };
+  const refusal = async (fields) =>
+    (await browser.post('/admin/tournaments/new', { ...sound, ...fields })).text;
+
+  expect(await refusal({ entryUrl: 'javascript:alert(1)' })).toContain('starts with https://');
+  expect(await refusal({ deadline: daysFromToday(9) })).toContain('a day before the tournament');
+  const page = await refusal({ inAppEntry: 'on', feeYen: '3,000' });
+  expect(page).toContain('Say how the fee is to be paid');
+  expect(page).toContain('value="&lt;b&gt;Cup&lt;/b&gt;"');
+});
+
+test('pasted entries go in whole or not at all, and come out safe for a spreadsheet', async () => {
+  const cup = await organise({ division: { capacity: 3 } });
+  const paste = (lines) => cup.post('divisions/*/entries', { lines });
+
+  expect(await paste('Ann, Bo\n\nCy')).toContain('Line 3: a name is missing');
+  expect(await paste('Ann, Bo\nBo、Ann')).toContain('Line 2: this entrant is already');
+  expect(await paste('a,b\nc,d\ne,f\ng,h')).toContain('not enough places');
+  expect(await paste(',,')).toContain('a name is missing');
+  expect(await cup.entries()).toEqual([]);
+
+  expect(await paste('=1+1\tBo\tSmash, Inc.\t\r\n佐藤 愛子，伊藤 由美\r\n')).toContain(
+    'Added 2 entries',
+  );
+  expect(await cup.get('entries.csv')).toContain(`Open doubles,'=1+1,Bo,"Smash, Inc.",Entered`);
+});
+
+test('the operator records a transfer, and sees a refund due once the player cancels', async () => {
+  const [cup, user] = await Promise.all([organise({ feeYen: 3000 }), server.addUser()]);
+  const entry = await enterAs(user, cup);
+  await cup.post(`entries/${entry.params.entryId}/payment`, { paidBy: 'transfer' });
+  expect(await user.api.listMyEntries()).toMatchObject([{ status: 'paid' }]);
+  expect(await cup.post('delete')).toContain('Players have entered through the app');
+
+  await user.api.cancelEntry(entry);
+  expect(await cup.get('entries')).toContain('Cancelled, refund due');
+  expect(await cup.post(`entries/${entry.params.entryId}/payment`)).not.toContain('refund due');
+  expect(await user.api.listMyEntries()).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('seeds get the byes, and a draw can be rearranged or discarded only before play', async () => {
+  const cup = await organise({ pairs: 3 });
+  const [first, second, third] = (await cup.entries()).map(({ id }) => id);
+  expect(await cup.post('draws/*', { type: 'knockout', [first]: 1, [third]: 1 })).toContain(
+    'a different whole number',
+  );
+  expect(await cup.post('draws/*', { type: 'leagues', leagues: 2 })).toContain('Use fewer leagues');
+
+  await cup.post('draws/*', { type: 'knockout', [third]: '１' });
+  expect(entrantsOfMatch((await cup.matches())[1])).toEqual([third]);
+  await cup.post('draws/*/change', { type: 'swap', entrantIds: [third, second] });
+  expect(entrantsOfMatch((await cup.matches())[1])).toEqual([second]);
+
+  await cup.onMatch(1, { type: 'score', ending: 'walkover1' });
+  expect(await cup.post('draws/*/change', { type: 'swap', entrantIds: [third, second] })).toContain(
+    'once a match has started',
+  );
+  expect(await cup.post('draws/*/discard')).toContain('Matches have results');
+  expect(await cup.post(`entries/${first}/cancel`)).toContain('This entry is in the draw');
+});
+
+test('the desk refuses a busy court, a busy player and scores that the rule does not allow', async () => {
+  const rule = { points: 15, cap: 21, bestOf: 1 };
+  const cup = await organise({ pairs: 4, division: { rule } }, { type: 'leagues', leagues: 1 });
+  const score = (...typed) =>
+    cup.post(
+      'courts',
+      Object.fromEntries(
+        typed.map((games, index) => [`score:${cup.divisionId}:${index + 1}`, games]),
+      ),
+    );
+
+  await cup.onMatch(1, { type: 'call', court: 1 });
+  expect(await cup.onMatch(2, { type: 'call', court: 1 })).toContain(
+    'Another match is on that court',
+  );
+  expect(await cup.onMatch(3, { type: 'call', court: 2 })).toContain('is on another court');
+
+  const refused = await score('15-9', '21-9');
+  expect(refused).toContain('Nothing was saved. Match 2: A game cannot reach');
+  expect(await score('１５ー９', '20-21')).toContain('Saved 2 scores');
+  expect(await score('9-15')).toContain('already has a result');
+  await cup.onMatch(3, { type: 'score', ending: 'retired1', games: '9-3' });
+  expect((await cup.matches()).map((match) => match.score?.winner)).toEqual([0, 1, 1, ...Array(3)]);
+});
+
+test('a correction shows what it erases before it applies, and withdraws "published"', async () => {
+  const cup = await organise({ pairs: 4 }, { type: 'knockout' });
+  await playMatches(server.db, cup.tournamentId, 2);
+  const correction = { type: 'score', ending: 'played', games: '9-21 9-21' };
+  const early = approvalIn(await cup.onMatch(1, correction));
+  expect(await cup.post('placings')).toContain('1 match is still to finish');
+  await playMatches(server.db, cup.tournamentId);
+  expect(await cup.post('placings')).toContain('The placings are published');
+  const before = await cup.matches();
+
+  const preview = await cup.onMatch(1, { ...correction, approval: early });
+  expect(preview).toMatch(/Final · Match 3.*Its result is erased/);
+  expect(await cup.matches()).toEqual(before);
+
+  await cup.onMatch(1, { ...correction, approval: approvalIn(preview) });
+  const [corrected, untouched, final] = await cup.matches();
+  expect(untouched).toEqual(before[1]);
+  expect([final.score, ...entrantsOfMatch(final)]).toEqual([
+    null,
+    winnerOfMatch(corrected),
+    winnerOfMatch(untouched),
+  ]);
+  expect(await cup.get('placings')).not.toContain('The placings are published');
+});
+
+test('a league level on everything goes to whoever wins the lot', async () => {
+  const cup = await organise(
+    { pairs: 4 },
+    { type: 'leaguesThenKnockout', leagues: 2, qualifiers: 1 },
+  );
+  await cup.onMatch(1, { type: 'score', ending: 'cancelled' });
+  expect(await cup.get('draws/*')).toContain('By lot');
+
+  const lot = { type: 'winLot', entrantId: entrantsOfMatch((await cup.matches())[0])[1] };
+  await cup.post('draws/*/change', {
+    ...lot,
+    approval: approvalIn(await cup.post('draws/*/change', lot)),
+  });
+  expect(entrantsOfMatch((await cup.matches())[2])).toEqual([lot.entrantId]);
+});

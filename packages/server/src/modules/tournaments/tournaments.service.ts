@@ -1,0 +1,108 @@
+import {
+  nameKey,
+  TOURNAMENT_PAGE_SIZE,
+  type Tournament,
+  type TournamentSearch,
+  type TournamentSummary,
+} from '@hanekumi/shared';
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { firstRow, prepared } from '../../db/queries';
+import type { Dependencies } from '../../dependencies';
+import { dayInJapan } from '../../utils/japanTime';
+import { venues } from '../venues/venues.tables';
+import { tournamentPhase } from './phase';
+import { divisionColumns, isActiveEntry } from './tournamentQueries';
+import { divisions, entries, tournaments } from './tournaments.tables';
+
+const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
+
+type Found = Omit<TournamentSummary, 'phase'> & Pick<Tournament, 'inAppEntry' | 'entryUrl'>;
+
+function searchStatement(
+  statementName: string,
+  scope?: SQL,
+): (db: Database) => { execute(values: Record<string, unknown>): Promise<Found[]> } {
+  const { id, name, region, kinds, date, deadline, feeYen, live, inAppEntry, entryUrl } =
+    tournaments;
+  const columns = { id, name, region, kinds, date, deadline, feeYen, live, inAppEntry, entryUrl };
+  return prepared(statementName, (db) =>
+    db
+      .select({ ...columns, venueName: venues.name })
+      .from(tournaments)
+      .leftJoin(venues, eq(venues.id, tournaments.venueId))
+      .where(
+        and(
+          scope,
+          sql`(${date}, ${id}) > (${sql.placeholder('from')}, ${sql.placeholder('after')})`,
+          lte(date, sql.placeholder('to')),
+          sql`${kinds} @> ${sql.placeholder('kinds')}`,
+          sql`strpos(${tournaments.nameKey}, ${sql.placeholder('name')}) > 0`,
+        ),
+      )
+      .orderBy(date, id)
+      .limit(TOURNAMENT_PAGE_SIZE),
+  );
+}
+
+// Two statements, so that each is planned on its own index.
+const searchEverywhere = searchStatement('search_tournaments');
+const searchRegion = searchStatement(
+  'search_region_tournaments',
+  eq(tournaments.region, sql.placeholder('region')),
+);
+
+export async function searchTournaments(
+  db: Database,
+  { from, to = 'infinity', after = BEFORE_EVERY_ID, region, kind, name = '' }: TournamentSearch,
+): Promise<TournamentSummary[]> {
+  const search = region ? searchRegion : searchEverywhere;
+  const kinds = kind ? [kind] : [];
+  const found = await search(db).execute({ from, to, after, region, kinds, name: nameKey(name) });
+  const today = dayInJapan();
+  return found.map((tournament) => ({ ...tournament, phase: tournamentPhase(tournament, today) }));
+}
+
+const tournamentForUser = prepared('tournament_for_user', (db) =>
+  db
+    .select({
+      tournament: tournaments,
+      venue: venues,
+      division: divisions,
+      entered: divisionColumns.entered,
+      drawn: divisionColumns.drawn,
+      myEntry: entries,
+    })
+    .from(tournaments)
+    .leftJoin(venues, eq(venues.id, tournaments.venueId))
+    .leftJoin(divisions, eq(divisions.tournamentId, tournaments.id))
+    .leftJoin(
+      entries,
+      and(
+        eq(entries.divisionId, divisions.id),
+        eq(entries.userId, sql.placeholder('userId')),
+        isActiveEntry,
+      ),
+    )
+    .where(eq(tournaments.id, sql.placeholder('tournamentId')))
+    .orderBy(divisions.createdAt),
+);
+
+export async function getTournament(
+  { db, paymentGateway }: Dependencies,
+  userId: string,
+  tournamentId: string,
+): Promise<Tournament> {
+  const rows = await tournamentForUser(db).execute({ userId, tournamentId });
+  const { tournament, venue } = firstRow(rows);
+  return {
+    ...tournament,
+    venue,
+    venueName: venue?.name ?? null,
+    phase: tournamentPhase(tournament, dayInJapan()),
+    payableInApp: paymentGateway !== null,
+    divisions: rows.flatMap(({ division, entered, drawn, myEntry }) =>
+      division ? { ...division, entered, drawn, myEntry } : [],
+    ),
+  };
+}
