@@ -29,3 +29,18 @@ export const memberships = pgTable(
   },
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
 );
+
+/** When someone was last removed, so that an invite from before then cannot bring them back. */
+export const removals = pgTable(
+  'removals',
+  {
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    removedAt: instant().notNull().default(now),
+  },
+  (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);

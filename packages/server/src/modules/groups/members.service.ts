@@ -1,8 +1,9 @@
 import { ApiError, MAX_GROUP_MEMBERS, MAX_GROUPS_PER_USER, type GroupRole } from '@hanekumi/shared';
 import { count, eq, gt, inArray } from 'drizzle-orm';
+import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
 import { firstRow } from '../../db/queries';
-import { groups, memberships } from './groups.tables';
+import { groups, memberships, removals } from './groups.tables';
 import {
   isMembership,
   lockGroup,
@@ -50,8 +51,10 @@ async function writeRole(tx: Database, member: MemberKey, role: GroupRole): Prom
   firstRow(await tx.update(memberships).set({ role }).where(isMember).returning());
 }
 
-export async function endMembership(tx: Database, groupId: string, userId: string): Promise<void> {
-  await tx.delete(memberships).where(isMembership(groupId, userId));
+/** Says whether there was a membership to end. */
+export async function endMembership(tx: Database, groupId: string, userId: string): Promise<boolean> {
+  const ended = await tx.delete(memberships).where(isMembership(groupId, userId)).returning();
+  return ended.length > 0;
 }
 
 export function setMemberRole(
@@ -81,7 +84,11 @@ export function removeMember(db: Database, userId: string, member: MemberKey): P
     const group = await lockGroup(tx, member.groupId);
     await requireAdmin(tx, group.id, userId);
     protectOwner(group, member.memberId);
-    await endMembership(tx, group.id, member.memberId);
+    if (!(await endMembership(tx, group.id, member.memberId))) return;
+    await tx
+      .insert(removals)
+      .values({ groupId: group.id, userId: member.memberId })
+      .onConflictDoUpdate({ target: [removals.groupId, removals.userId], set: { removedAt: now } });
   });
 }
 

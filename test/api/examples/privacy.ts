@@ -1,0 +1,5 @@
+export const privacyExamples = {
+  exportMyData: () => ({}),
+  previewAccountDeletion: () => ({}),
+  deleteAccount: () => ({}),
+};
