@@ -10,6 +10,7 @@ const groupRoleSchema = z.enum(['admin', 'member']);
 export type GroupRole = z.infer<typeof groupRoleSchema>;
 
 export const groupNameSchema = z.strictObject({ name: requiredTextSchema(60) });
+export const newGroupSchema = groupNameSchema.extend({ id: idSchema });
 
 /** `role` is the caller's own. */
 const groupSummarySchema = z.object({
@@ -45,7 +46,7 @@ export const groupEndpoints = {
     method: 'POST',
     path: '/groups',
     access: 'user',
-    body: groupNameSchema.extend({ id: idSchema }),
+    body: newGroupSchema,
     response: groupSchema,
     limit: { calls: 60, seconds: 3600 },
   }),

@@ -5,7 +5,7 @@ import { linkParamsSchema } from '../links/joinLinks';
 import { groupParamsSchema } from './groups';
 
 export const INVITE_DAYS = 7;
-export const MAX_INVITE_PLACES = 500;
+const MAX_INVITE_PLACES = 500;
 
 const inviteSchema = z.object({
   id: idSchema,
@@ -17,11 +17,12 @@ const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-export const invitePlacesSchema = z.int().min(1).max(MAX_INVITE_PLACES);
+const placesSchema = z.int().min(1).max(MAX_INVITE_PLACES);
+export const invitePlacesSchema = z.object({ places: placesSchema });
 
 const newInviteSchema = groupParamsSchema.extend({
   id: idSchema.optional(),
-  places: invitePlacesSchema.default(1),
+  places: placesSchema.default(1),
 });
 export type NewInvite = z.infer<typeof newInviteSchema>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const TOKEN = '[\\w-]{1,64}';
-const JOIN_LINK = new RegExp(`^[a-z]+://(?:[^/\\s]*/)?(invite|friend)/(${TOKEN})/?(?:[?#].*)?$`);
+const JOIN_LINK = new RegExp(`://(?:[^/\\s]*/)?(invite|friend)/(${TOKEN})`);
 
 export const linkParamsSchema = z.strictObject({
   token: z.string().regex(new RegExp(`^${TOKEN}$`)),
@@ -11,8 +11,8 @@ export function joinLinkUrl(appUrl: string, kind: 'invite' | 'friend', token: st
   return `${appUrl}/${kind}/${token}`;
 }
 
-/** The app's own route for a scanned or pasted link. The link's host is never visited. */
+/** The app's own route for a link in scanned or pasted text. The link's host is never visited. */
 export function joinLinkRoute(text: string): string | null {
-  const match = JOIN_LINK.exec(text.trim());
+  const match = JOIN_LINK.exec(text);
   return match && `/${match[1]}/${match[2]}`;
 }

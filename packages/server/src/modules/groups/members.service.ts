@@ -3,6 +3,7 @@ import { count, eq, gt, inArray } from 'drizzle-orm';
 import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
 import { firstRow } from '../../db/queries';
+import { releasePlaces } from '../attendance/waitingList.service';
 import { groups, memberships, removals } from './groups.tables';
 import {
   isMembership,
@@ -54,6 +55,7 @@ async function writeRole(tx: Database, member: MemberKey, role: GroupRole): Prom
 /** Says whether there was a membership to end. */
 export async function endMembership(tx: Database, groupId: string, userId: string): Promise<boolean> {
   const ended = await tx.delete(memberships).where(isMembership(groupId, userId)).returning();
+  await releasePlaces(tx, groupId, userId);
   return ended.length > 0;
 }
 

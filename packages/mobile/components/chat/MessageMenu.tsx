@@ -1,0 +1,48 @@
+import type { ChatMessage } from '@hanekumi/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import type { MenuState } from '../../hooks/useMenuSubject';
+import { useModeration } from '../../hooks/useModeration';
+import { copyText } from '../../services/copyText';
+import { toastError } from '../../services/errorText';
+import { useAccount } from '../../store/session';
+import { usePersonActions } from '../friends/usePersonActions';
+import { ActionSheet, type MenuAction } from '../ui';
+
+/** Printable ASCII only, since Japanese text follows a link with no space between. */
+const WEB_LINK = /https?:\/\/[!-~]*[\w/=]/g;
+
+interface MessageMenuProps extends MenuState {
+  groupId: string;
+  isAdmin: boolean;
+  message: ChatMessage;
+}
+
+export function MessageMenu({ groupId, isAdmin, message, ...menu }: MessageMenuProps): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const { id, author } = message;
+  const text = message.body ?? '';
+  const mine = useAccount().id === author?.id;
+  const moderation = useModeration(groupId);
+  const { blocking } = usePersonActions();
+
+  const links = [...new Set(text.match(WEB_LINK))].map((url): MenuAction => ({
+    label: url,
+    icon: 'open-in-new',
+    onPress: () => Linking.openURL(url).catch(toastError),
+  }));
+  return (
+    <ActionSheet
+      {...menu}
+      title={author?.displayName ?? t('deletedAccount')}
+      actions={[
+        ...links,
+        { label: t('common:copy'), icon: 'content-copy', onPress: () => copyText(text) },
+        !mine && { label: t('report.action'), icon: 'flag-outline', onPress: () => moderation.report(id) },
+        (mine || isAdmin) && { label: t('delete.action'), icon: 'trash-can-outline', destructive: true, onPress: () => moderation.delete(id) },
+        !mine && author !== null && blocking(author),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { Group } from '@hanekumi/shared';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUnreadChats } from '../../hooks/useUnreadChats';
+import { ChatComposer } from '../chat/ChatComposer';
+import { ChatTab } from '../chat/ChatTab';
+import { GroupEventsTab } from '../events/GroupEventsTab';
+import { RosterSection } from '../roster/RosterSection';
+import { Button, IconButton, Notice, Screen, SectionTabs } from '../ui';
+import { GroupMenu } from './GroupMenu';
+import { MemberList } from './MemberList';
+
+const TABS = ['events', 'members', 'chat'] as const;
+
+interface GroupTabsProps {
+  group: Group;
+  tab?: string;
+  onTabChange: (tab: string) => void;
+}
+
+export function GroupTabs({ group, tab: asked, onTabChange }: GroupTabsProps): ReactElement {
+  const { t } = useTranslation('groups');
+  const tab = TABS.find((each) => each === asked) ?? 'events';
+  const inChat = tab === 'chat';
+  const unread = useUnreadChats().get(group.id);
+  const isAdmin = group.role === 'admin';
+  const invite = {
+    label: t('inviteMembers'),
+    icon: 'account-plus-outline',
+    onPress: () => router.push(`/groups/${group.id}/invite`),
+  } as const;
+
+  return (
+    <Screen
+      title={group.name}
+      subtitle={t('memberCount', { count: group.members.length })}
+      actions={
+        <>
+          {isAdmin && <IconButton {...invite} label={t('invite')} />}
+          <GroupMenu group={group} />
+        </>
+      }
+      top={
+        <SectionTabs
+          label={t('group')}
+          options={TABS.map((value) => ({
+            value,
+            label: t(`tabs.${value}`),
+            count: value === 'chat' && !inChat ? unread : 0,
+            tone: 'danger',
+          }))}
+          value={tab}
+          onChange={onTabChange}
+        />
+      }
+      fill={inChat}
+      footer={inChat && <ChatComposer groupId={group.id} />}
+    >
+      {tab === 'events' && (
+        <>
+          {group.members.length === 1 && <Notice tone="brand" icon={invite.icon} message={t('aloneHint')} action={invite} />}
+          <GroupEventsTab groupId={group.id} isAdmin={isAdmin} />
+        </>
+      )}
+      {tab === 'members' && (
+        <>
+          {isAdmin && <Button {...invite} variant="tinted" />}
+          <MemberList group={group} />
+          <RosterSection groupId={group.id} isAdmin={isAdmin} />
+        </>
+      )}
+      {inChat && <ChatTab groupId={group.id} isAdmin={isAdmin} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Startup } from '../session/startup';
+import { onSyncMoment } from '../syncMoments';
+import { keepGroupsOffline } from './groupCache';
+
+export const groupStartup: Startup = () => onSyncMoment(keepGroupsOffline);
