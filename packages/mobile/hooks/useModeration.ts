@@ -13,7 +13,10 @@ export function useModeration(groupId: string): Moderation {
   const dismissal = useApiMutation('dismissReport', { refresh });
   const mutations = {
     delete: useApiMutation('deleteMessage', { refresh }),
-    report: useApiMutation('reportMessage', { refresh, onSuccess: () => toast.success(t('report.done')) }),
+    report: useApiMutation('reportMessage', {
+      refresh,
+      onSuccess: () => toast.success(t('report.done')),
+    }),
   };
 
   const onceConfirmed = (act: keyof typeof mutations) => async (messageId: string) => {

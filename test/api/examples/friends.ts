@@ -1,7 +1,9 @@
 import { befriend } from '../befriend';
 
 const ofOwner = ({ owner }) => ({ params: { personId: owner.id } });
-const ofLink = async ({ owner }) => ({ params: { token: (await owner.api.getFriendLink()).token } });
+const ofLink = async ({ owner }) => ({
+  params: { token: (await owner.api.getFriendLink()).token },
+});
 
 export const friendExamples = {
   listFriends: () => ({}),

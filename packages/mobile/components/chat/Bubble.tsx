@@ -31,7 +31,9 @@ const styles = StyleSheet.create({
 export function Bubble({ text, mine, aside, onPress }: BubbleProps): ReactElement {
   const { colors } = useTheme();
   const shape = [styles.bubble, mine ? styles.mine : styles.theirs, { borderColor: colors.line }];
-  const fill = mine ? { backgroundColor: colors.brand, borderColor: colors.brand } : { backgroundColor: colors.card };
+  const fill = mine
+    ? { backgroundColor: colors.brand, borderColor: colors.brand }
+    : { backgroundColor: colors.card };
   return (
     <View style={[styles.line, mine && styles.myLine]}>
       {onPress ? (
@@ -40,7 +42,9 @@ export function Bubble({ text, mine, aside, onPress }: BubbleProps): ReactElemen
         </Touchable>
       ) : (
         <View style={shape}>
-          <Text variant="small" tone="secondary">{text}</Text>
+          <Text variant="small" tone="secondary">
+            {text}
+          </Text>
         </View>
       )}
       <View style={{ alignItems: mine ? 'flex-end' : 'flex-start' }}>{aside}</View>

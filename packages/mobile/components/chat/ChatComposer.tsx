@@ -31,7 +31,11 @@ export function ChatComposer({ groupId }: { groupId: string }): ReactElement {
     const messageId = randomUUID();
     change('');
     try {
-      await queueWrite('sendMessage', { params: { groupId, messageId }, body: { body } }, { key: `message:${messageId}`, label: body });
+      await queueWrite(
+        'sendMessage',
+        { params: { groupId, messageId }, body: { body } },
+        { key: `message:${messageId}`, label: body },
+      );
     } catch (error) {
       setText(body);
       toastError(error);
@@ -46,8 +50,21 @@ export function ChatComposer({ groupId }: { groupId: string }): ReactElement {
         </Text>
       )}
       <Row align="flex-end">
-        <GrowingInput label={t('message')} placeholder={t(offline ? 'needsNetwork' : 'message')} editable={!offline} value={text} onChange={change} />
-        <IconButton icon="send" label={t('send')} variant="filled" tone="brand" disabled={offline || !body} onPress={send} />
+        <GrowingInput
+          label={t('message')}
+          placeholder={t(offline ? 'needsNetwork' : 'message')}
+          editable={!offline}
+          value={text}
+          onChange={change}
+        />
+        <IconButton
+          icon="send"
+          label={t('send')}
+          variant="filled"
+          tone="brand"
+          disabled={offline || !body}
+          onPress={send}
+        />
       </Row>
     </>
   );

@@ -15,9 +15,18 @@ export function ChatTab({ groupId, isAdmin }: { groupId: string; isAdmin: boolea
   useOfflineToast();
   return (
     <>
-      {isAdmin && <ReportsNotice groupId={groupId} />}
-      <QueryView query={query} skeleton={<Stack grow justify="center"><Spinner /></Stack>}>
-        {({ messages, hasMore }) => <MessageList groupId={groupId} messages={messages} hasOlder={hasMore} onSelect={show} />}
+      {isAdmin && query.data && <ReportsNotice groupId={groupId} revision={query.data.cursor} />}
+      <QueryView
+        query={query}
+        skeleton={
+          <Stack grow justify="center">
+            <Spinner />
+          </Stack>
+        }
+      >
+        {({ messages, hasMore }) => (
+          <MessageList groupId={groupId} messages={messages} hasOlder={hasMore} onSelect={show} />
+        )}
       </QueryView>
       {subject && <MessageMenu {...menu} groupId={groupId} isAdmin={isAdmin} message={subject} />}
     </>

@@ -24,7 +24,12 @@ export function GrowingInput({ label, ...input }: GrowingInputProps): ReactEleme
   return (
     <Stack grow background="inset" rounded="sheet" style={styles.frame}>
       <Text aria-hidden style={[styles.text, styles.unseen]}>{`${input.value} `}</Text>
-      <BareInput {...input} multiline aria-label={label} style={[StyleSheet.absoluteFill, styles.text]} />
+      <BareInput
+        {...input}
+        multiline
+        aria-label={label}
+        style={[StyleSheet.absoluteFill, styles.text]}
+      />
     </Stack>
   );
 }

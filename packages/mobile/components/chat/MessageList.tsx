@@ -21,13 +21,19 @@ interface MessageListProps {
 /** New messages move the list only for a reader who is at its end. */
 const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 
-export function MessageList({ groupId, messages, hasOlder, onSelect }: MessageListProps): ReactElement {
+export function MessageList({
+  groupId,
+  messages,
+  hasOlder,
+  onSelect,
+}: MessageListProps): ReactElement {
   const { t } = useTranslation('chat');
   const list = useRef<FlatList<ChatMessage>>(null);
   const older = useMutation({ mutationFn: () => loadOlderMessages(groupId) });
   // A poll can bring a message before the answer to sending it arrives.
   const outgoing = useQueuedWrites('sendMessage').filter(
-    ({ request: { params } }) => params.groupId === groupId && !messages.some(({ id }) => id === params.messageId),
+    ({ request: { params } }) =>
+      params.groupId === groupId && !messages.some(({ id }) => id === params.messageId),
   );
 
   const lastOutgoingId = outgoing.at(-1)?.id;
@@ -46,12 +52,24 @@ export function MessageList({ groupId, messages, hasOlder, onSelect }: MessageLi
       inverted
       data={messages}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => <MessageRow message={item} previous={messages[index + 1]} onSelect={onSelect} />}
-      ListHeaderComponent={<>{outgoing.map((write) => <OutgoingMessage key={write.id} write={write} />)}</>}
+      renderItem={({ item, index }) => (
+        <MessageRow message={item} previous={messages[index + 1]} onSelect={onSelect} />
+      )}
+      ListHeaderComponent={
+        <>
+          {outgoing.map((write) => (
+            <OutgoingMessage key={write.id} write={write} />
+          ))}
+        </>
+      }
       ListFooterComponent={
         hasOlder ? (
           <Stack padding="md">
-            {older.isError ? <Button variant="text" label={t('loadOlder')} onPress={() => older.mutate()} /> : <Spinner />}
+            {older.isError ? (
+              <Button variant="text" label={t('loadOlder')} onPress={() => older.mutate()} />
+            ) : (
+              <Spinner />
+            )}
           </Stack>
         ) : null
       }

@@ -19,7 +19,12 @@ interface MessageMenuProps extends MenuState {
   message: ChatMessage;
 }
 
-export function MessageMenu({ groupId, isAdmin, message, ...menu }: MessageMenuProps): ReactElement {
+export function MessageMenu({
+  groupId,
+  isAdmin,
+  message,
+  ...menu
+}: MessageMenuProps): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { id, author } = message;
   const text = message.body ?? '';
@@ -39,8 +44,17 @@ export function MessageMenu({ groupId, isAdmin, message, ...menu }: MessageMenuP
       actions={[
         ...links,
         { label: t('common:copy'), icon: 'content-copy', onPress: () => copyText(text) },
-        !mine && { label: t('report.action'), icon: 'flag-outline', onPress: () => moderation.report(id) },
-        (mine || isAdmin) && { label: t('delete.action'), icon: 'trash-can-outline', destructive: true, onPress: () => moderation.delete(id) },
+        !mine && {
+          label: t('report.action'),
+          icon: 'flag-outline',
+          onPress: () => moderation.report(id),
+        },
+        (mine || isAdmin) && {
+          label: t('delete.action'),
+          icon: 'trash-can-outline',
+          destructive: true,
+          onPress: () => moderation.delete(id),
+        },
         !mine && author !== null && blocking(author),
       ]}
     />

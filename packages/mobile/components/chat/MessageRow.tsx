@@ -30,7 +30,11 @@ function DayMark({ instant }: { instant: string }): ReactElement {
   );
 }
 
-export const MessageRow = memo(function MessageRow({ message, previous, onSelect }: MessageRowProps): ReactElement {
+export const MessageRow = memo(function MessageRow({
+  message,
+  previous,
+  onSelect,
+}: MessageRowProps): ReactElement {
   const { t } = useTranslation('chat');
   const format = useFormat();
   const { author, body, sentAt, reported } = message;
@@ -45,12 +49,19 @@ export const MessageRow = memo(function MessageRow({ message, previous, onSelect
       <Row align="flex-start">
         {!mine && (
           <View style={{ width: AVATAR_SIZE }}>
-            {startsTurn && (author ? <Avatar name={author.displayName} {...tile} /> : <IconTile icon="account-outline" {...tile} />)}
+            {startsTurn &&
+              (author ? (
+                <Avatar name={author.displayName} {...tile} />
+              ) : (
+                <IconTile icon="account-outline" {...tile} />
+              ))}
           </View>
         )}
         <Stack gap="xs" grow>
           {startsTurn && !mine && (
-            <Text variant="tag" tone="secondary" numberOfLines={1}>{author?.displayName ?? t('deletedAccount')}</Text>
+            <Text variant="tag" tone="secondary" numberOfLines={1}>
+              {author?.displayName ?? t('deletedAccount')}
+            </Text>
           )}
           <Bubble
             text={body ?? t('deletedMessage')}
@@ -59,7 +70,9 @@ export const MessageRow = memo(function MessageRow({ message, previous, onSelect
             aside={
               <>
                 {reported && <Icon name="flag" size={16} tone="caution" label={t('reported')} />}
-                <Text variant="caption" tone="faint" digits>{format.time(sentAt)}</Text>
+                <Text variant="caption" tone="faint" digits>
+                  {format.time(sentAt)}
+                </Text>
               </>
             }
           />

@@ -18,7 +18,11 @@ export function OutgoingMessage({ write }: { write: QueuedWrite<'sendMessage'> }
         mine
         text={write.request.body.body}
         onPress={() => setMenuOpen(true)}
-        aside={<Text variant="caption" tone={write.refusal ? 'danger' : 'faint'}>{state}</Text>}
+        aside={
+          <Text variant="caption" tone={write.refusal ? 'danger' : 'faint'}>
+            {state}
+          </Text>
+        }
       />
       <ActionSheet
         title={state}
@@ -26,7 +30,12 @@ export function OutgoingMessage({ write }: { write: QueuedWrite<'sendMessage'> }
         onClose={() => setMenuOpen(false)}
         actions={[
           { label: t('common:retry'), icon: 'refresh', onPress: () => retryWrite(write.id) },
-          { label: t('common:discard'), icon: 'trash-can-outline', destructive: true, onPress: () => discardWrite(write.id) },
+          {
+            label: t('common:discard'),
+            icon: 'trash-can-outline',
+            destructive: true,
+            onPress: () => discardWrite(write.id),
+          },
         ]}
       />
     </View>

@@ -18,12 +18,26 @@ export function ReportedMessage({ groupId, message }: ReportedMessageProps): Rea
     <Card>
       <Stack gap="none">
         <Text variant="strong">{message.author?.displayName ?? t('deletedAccount')}</Text>
-        <Text variant="small" tone="secondary">{format.dayTime(message.sentAt)}</Text>
+        <Text variant="small" tone="secondary">
+          {format.dayTime(message.sentAt)}
+        </Text>
       </Stack>
       <Text selectable>{message.body}</Text>
       <Row>
-        <Button grow compact variant="outline" label={t('reports.keep')} onPress={() => moderation.keep(message.id)} />
-        <Button grow compact variant="danger" label={t('common:delete')} onPress={() => moderation.delete(message.id)} />
+        <Button
+          grow
+          compact
+          variant="outline"
+          label={t('reports.keep')}
+          onPress={() => moderation.keep(message.id)}
+        />
+        <Button
+          grow
+          compact
+          variant="danger"
+          label={t('common:delete')}
+          onPress={() => moderation.delete(message.id)}
+        />
       </Row>
     </Card>
   );

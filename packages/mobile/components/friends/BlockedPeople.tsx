@@ -14,7 +14,14 @@ export function BlockedPeople(): ReactElement | null {
     <Section title={t('sections.blocked')}>
       <PeopleList people={people}>
         {(person) => (
-          <ListRow icon="cancel" tone="neutral" title={person.displayName} actions={<Button compact variant="text" label={t('unblock')} onPress={() => unblock(person)} />} />
+          <ListRow
+            icon="cancel"
+            tone="neutral"
+            title={person.displayName}
+            actions={
+              <Button compact variant="text" label={t('unblock')} onPress={() => unblock(person)} />
+            }
+          />
         )}
       </PeopleList>
     </Section>

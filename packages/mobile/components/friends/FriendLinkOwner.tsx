@@ -16,7 +16,8 @@ export function FriendLinkOwner({ token }: { token: string }): ReactElement {
   const { data: friends = [] } = useApiQuery('listFriends');
   const request = useApiMutation('requestFriendByLink', { refresh: ['listFriends'] });
 
-  if (isDeadLink(query.error)) return <DeadLink title={t('link.dead')} message={t('link.deadHint')} />;
+  if (isDeadLink(query.error))
+    return <DeadLink title={t('link.dead')} message={t('link.deadHint')} />;
   return (
     <QueryView query={query}>
       {({ id, displayName }) => {
@@ -26,13 +27,26 @@ export function FriendLinkOwner({ token }: { token: string }): ReactElement {
           <Stack gap="xxl" justify="center" style={{ flexGrow: 1 }}>
             <Stack align="center">
               <Avatar name={displayName} size={80} round />
-              <Text variant="title" align="center">{displayName}</Text>
-              <Text tone="secondary" align="center" aria-live="polite">{t(`standing.${standing}`)}</Text>
+              <Text variant="title" align="center">
+                {displayName}
+              </Text>
+              <Text tone="secondary" align="center" aria-live="polite">
+                {t(`standing.${standing}`)}
+              </Text>
             </Stack>
             {standing === 'none' || standing === 'received' ? (
-              <Button icon="account-plus-outline" label={t(standing === 'none' ? 'request' : 'acceptRequest')} busy={request.isPending} onPress={() => request.mutate({ params: { token } })} />
+              <Button
+                icon="account-plus-outline"
+                label={t(standing === 'none' ? 'request' : 'acceptRequest')}
+                busy={request.isPending}
+                onPress={() => request.mutate({ params: { token } })}
+              />
             ) : (
-              <Button variant="tinted" label={t('toFriends')} onPress={() => router.dismissTo('/friends')} />
+              <Button
+                variant="tinted"
+                label={t('toFriends')}
+                onPress={() => router.dismissTo('/friends')}
+              />
             )}
           </Stack>
         );

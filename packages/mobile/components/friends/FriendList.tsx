@@ -4,7 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useFriendActions } from '../../hooks/useFriendActions';
 import { useMenuSubject } from '../../hooks/useMenuSubject';
 import { PeopleList } from '../people/PeopleList';
-import { ActionSheet, Avatar, Button, EmptyState, GenderMarker, IconButton, LevelBadge, ListRow, Section } from '../ui';
+import {
+  ActionSheet,
+  Avatar,
+  Button,
+  EmptyState,
+  GenderMarker,
+  IconButton,
+  LevelBadge,
+  ListRow,
+  Section,
+} from '../ui';
 import { usePersonActions } from './usePersonActions';
 
 const SECTIONS = ['received', 'accepted', 'sent'] as const;
@@ -35,7 +45,9 @@ export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
 
   return (
     <>
-      {friends.length === 0 && <EmptyState icon="account-heart-outline" title={t('empty')} message={t('emptyHint')} />}
+      {friends.length === 0 && (
+        <EmptyState icon="account-heart-outline" title={t('empty')} message={t('emptyHint')} />
+      )}
       {SECTIONS.map((status) => {
         const people = friends.filter((friend) => friend.status === status);
         return (
@@ -46,7 +58,13 @@ export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
           )
         );
       })}
-      {subject && <ActionSheet {...menu} title={subject.displayName} actions={[friendship(subject), blocking(subject)]} />}
+      {subject && (
+        <ActionSheet
+          {...menu}
+          title={subject.displayName}
+          actions={[friendship(subject), blocking(subject)]}
+        />
+      )}
     </>
   );
 }

@@ -28,16 +28,37 @@ export function usePersonActions(): { friendship: EntryFor; blocking: EntryFor }
     friendship(person) {
       const status = friends.find(({ id }) => id === person.id)?.status ?? 'none';
       const entries: Record<typeof status, MenuAction> = {
-        none: { label: t('request'), icon: 'account-plus-outline', onPress: () => actions.request(person) },
-        sent: { label: t('withdraw'), icon: 'account-clock-outline', onPress: () => actions.remove(person) },
-        received: { label: t('acceptRequest'), icon: 'account-check-outline', onPress: () => actions.accept(person) },
-        accepted: { label: t('remove'), icon: 'account-minus-outline', onPress: () => unfriend(person) },
+        none: {
+          label: t('request'),
+          icon: 'account-plus-outline',
+          onPress: () => actions.request(person),
+        },
+        sent: {
+          label: t('withdraw'),
+          icon: 'account-clock-outline',
+          onPress: () => actions.remove(person),
+        },
+        received: {
+          label: t('acceptRequest'),
+          icon: 'account-check-outline',
+          onPress: () => actions.accept(person),
+        },
+        accepted: {
+          label: t('remove'),
+          icon: 'account-minus-outline',
+          onPress: () => unfriend(person),
+        },
       };
       return !isBlocked(person) && entries[status];
     },
     blocking: (person) =>
       isBlocked(person)
         ? { label: t('unblock'), icon: 'cancel', onPress: () => actions.unblock(person) }
-        : { label: t('block'), icon: 'cancel', destructive: true, onPress: () => actions.block(person) },
+        : {
+            label: t('block'),
+            icon: 'cancel',
+            destructive: true,
+            onPress: () => actions.block(person),
+          },
   };
 }

@@ -20,11 +20,18 @@ export function GroupList({ groups }: { groups: GroupSummary[] }): ReactElement 
           title={name}
           onPress={() => router.push(`/groups/${id}`)}
           actions={
-            <IconButton icon="message-text-outline" label={t('openChat', { name })} count={unread.get(id)} onPress={() => router.push(`/groups/${id}?tab=chat`)} />
+            <IconButton
+              icon="message-text-outline"
+              label={t('openChat', { name })}
+              count={unread.get(id)}
+              onPress={() => router.push(`/groups/${id}?tab=chat`)}
+            />
           }
         >
           <Row wrap>
-            <Text variant="small" tone="secondary">{t('memberCount', { count: memberCount })}</Text>
+            <Text variant="small" tone="secondary">
+              {t('memberCount', { count: memberCount })}
+            </Text>
             <RoleTag role={role} isOwner={ownerId === me.id} />
           </Row>
         </ListRow>

@@ -39,14 +39,23 @@ export function GroupMenu({ group }: { group: Group }): ReactElement {
       <MenuButton
         title={group.name}
         actions={[
-          group.role === 'admin' && { label: t('rename'), icon: 'pencil-outline', onPress: () => setRenaming(true) },
+          group.role === 'admin' && {
+            label: t('rename'),
+            icon: 'pencil-outline',
+            onPress: () => setRenaming(true),
+          },
           group.members.length > 1 && {
             label: t('leave.action'),
             icon: 'exit-to-app',
             description: isOwner ? t('leave.handOverFirst') : undefined,
             onPress: () => (isOwner ? router.setParams({ tab: 'members' }) : end('leave')),
           },
-          isOwner && { label: t('delete.action'), icon: 'trash-can-outline', destructive: true, onPress: () => end('delete') },
+          isOwner && {
+            label: t('delete.action'),
+            icon: 'trash-can-outline',
+            destructive: true,
+            onPress: () => end('delete'),
+          },
         ]}
       />
       <Sheet title={t('rename')} open={renaming} onClose={() => setRenaming(false)}>

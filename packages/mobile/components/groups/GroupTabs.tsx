@@ -59,7 +59,9 @@ export function GroupTabs({ group, tab: asked, onTabChange }: GroupTabsProps): R
     >
       {tab === 'events' && (
         <>
-          {group.members.length === 1 && <Notice tone="brand" icon={invite.icon} message={t('aloneHint')} action={invite} />}
+          {group.members.length === 1 && (
+            <Notice tone="brand" icon={invite.icon} message={t('aloneHint')} action={invite} />
+          )}
           <GroupEventsTab groupId={group.id} isAdmin={isAdmin} />
         </>
       )}

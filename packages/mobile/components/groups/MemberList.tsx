@@ -39,7 +39,11 @@ export function MemberList({ group }: { group: Group }): ReactElement {
         )}
       </PeopleList>
       {subject && (
-        <ActionSheet {...menu} title={subject.displayName} actions={[friendship(subject), ...adminActions(subject), blocking(subject)]} />
+        <ActionSheet
+          {...menu}
+          title={subject.displayName}
+          actions={[friendship(subject), ...adminActions(subject), blocking(subject)]}
+        />
       )}
     </>
   );

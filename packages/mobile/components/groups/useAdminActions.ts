@@ -34,13 +34,15 @@ export function useAdminActions(group: Group): (member: GroupMember) => (MenuAct
       me.id === group.ownerId && {
         label: t('handOver.action'),
         icon: 'account-switch-outline',
-        onPress: async () => (await ask('handOver')) && handOver.mutate({ params: { groupId }, body: { memberId } }),
+        onPress: async () =>
+          (await ask('handOver')) && handOver.mutate({ params: { groupId }, body: { memberId } }),
       },
       {
         label: t('remove.action'),
         icon: 'account-remove-outline',
         destructive: true,
-        onPress: async () => (await ask('remove')) && remove.mutate({ params: { groupId, memberId } }),
+        onPress: async () =>
+          (await ask('remove')) && remove.mutate({ params: { groupId, memberId } }),
       },
     ];
   };

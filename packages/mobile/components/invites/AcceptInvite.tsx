@@ -20,5 +20,9 @@ export function AcceptInvite({ token }: { token: string }): ReactElement {
   }, [data, t]);
 
   if (isDeadLink(query.error)) return <DeadLink title={t('expired')} message={t('expiredHint')} />;
-  return <QueryView query={query} skeleton={<Spinner />}>{() => <Spinner />}</QueryView>;
+  return (
+    <QueryView query={query} skeleton={<Spinner />}>
+      {() => <Spinner />}
+    </QueryView>
+  );
 }

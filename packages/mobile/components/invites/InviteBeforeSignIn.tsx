@@ -12,11 +12,19 @@ interface InviteBeforeSignInProps {
 /** Stops at an expired invite, so that nobody signs up for nothing. Any other failure lets them on. */
 export function InviteBeforeSignIn({ token, children }: InviteBeforeSignInProps): ReactNode {
   const { t } = useTranslation('invites');
-  const { data, error, isLoading } = useApiQuery('previewInvite', { params: { token } }, { gcTime: 0 });
+  const { data, error, isLoading } = useApiQuery(
+    'previewInvite',
+    { params: { token } },
+    { gcTime: 0 },
+  );
   useEffect(() => {
     if (data) toast.info(t('signInToJoin', data));
   }, [data, t]);
 
   if (isLoading) return <Spinner />;
-  return isDeadLink(error) ? <DeadLink title={t('expired')} message={t('expiredHint')} /> : children;
+  return isDeadLink(error) ? (
+    <DeadLink title={t('expired')} message={t('expiredHint')} />
+  ) : (
+    children
+  );
 }

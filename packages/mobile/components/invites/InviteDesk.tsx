@@ -7,7 +7,19 @@ import { useFormat } from '../../hooks/useFormat';
 import { useShownInvite } from '../../hooks/useShownInvite';
 import { errorText } from '../../services/errorText';
 import { LINK_CARD_HEIGHT, LinkCard } from '../people/LinkCard';
-import { Button, Card, confirm, EmptyState, ErrorState, List, ListRow, Section, Sheet, Skeleton, Tag } from '../ui';
+import {
+  Button,
+  Card,
+  confirm,
+  EmptyState,
+  ErrorState,
+  List,
+  ListRow,
+  Section,
+  Sheet,
+  Skeleton,
+  Tag,
+} from '../ui';
 import { PlacesForm } from './PlacesForm';
 
 interface InviteDeskProps {
@@ -25,10 +37,16 @@ export function InviteDesk({ groupId, groupName, open }: InviteDeskProps): React
 
   const placesText = ({ places, placesLeft }: Invite): string =>
     places === 1 ? t('forOne') : t('placesLeft', { places, placesLeft });
-  const expiryText = ({ expiresAt }: Invite): string => t('validUntil', { time: format.dayTime(expiresAt) });
+  const expiryText = ({ expiresAt }: Invite): string =>
+    t('validUntil', { time: format.dayTime(expiresAt) });
 
   async function revoke(inviteId: string): Promise<void> {
-    const sure = await confirm({ title: t('revokeTitle'), message: t('revokeMessage'), confirmLabel: t('revoke'), destructive: true });
+    const sure = await confirm({
+      title: t('revokeTitle'),
+      message: t('revokeMessage'),
+      confirmLabel: t('revoke'),
+      destructive: true,
+    });
     if (sure) revocation.mutate({ params: { groupId, inviteId } });
   }
 
@@ -37,25 +55,57 @@ export function InviteDesk({ groupId, groupName, open }: InviteDeskProps): React
     const skeleton = <Skeleton height={LINK_CARD_HEIGHT} />;
     if (creating) return skeleton;
     if (invite) {
-      return <LinkCard url={invite.url} title={placesText(invite)} caption={expiryText(invite)} greeting={t('greeting', { groupName })} onHandedOut={shown.noteHandedOut} />;
+      return (
+        <LinkCard
+          url={invite.url}
+          title={placesText(invite)}
+          caption={expiryText(invite)}
+          greeting={t('greeting', { groupName })}
+          onHandedOut={shown.noteHandedOut}
+        />
+      );
     }
     if (spent) {
       return (
         <Card style={{ minHeight: LINK_CARD_HEIGHT }}>
-          <EmptyState icon="qrcode-remove" tone="neutral" title={t('expired')} message={t('spentHint')} action={{ label: t('fresh'), icon: 'refresh', onPress: () => shown.create(1) }} />
+          <EmptyState
+            icon="qrcode-remove"
+            tone="neutral"
+            title={t('expired')}
+            message={t('spentHint')}
+            action={{ label: t('fresh'), icon: 'refresh', onPress: () => shown.create(1) }}
+          />
         </Card>
       );
     }
-    return error ? <ErrorState message={errorText(error)} onRetry={() => shown.create(1)} /> : skeleton;
+    return error ? (
+      <ErrorState message={errorText(error)} onRetry={() => shown.create(1)} />
+    ) : (
+      skeleton
+    );
   }
 
   return (
     <>
       {renderShown()}
       <List>
-        <ListRow icon="account-plus-outline" title={t('nextPerson')} subtitle={t('nextPersonHint')} onPress={() => shown.create(1)} />
-        <ListRow icon="account-group-outline" title={t('several')} subtitle={t('severalHint')} onPress={() => setAskingPlaces(true)} />
-        <ListRow icon="account-heart-outline" title={t('fromFriends')} onPress={() => router.push(`/groups/${groupId}/add-friends`)} />
+        <ListRow
+          icon="account-plus-outline"
+          title={t('nextPerson')}
+          subtitle={t('nextPersonHint')}
+          onPress={() => shown.create(1)}
+        />
+        <ListRow
+          icon="account-group-outline"
+          title={t('several')}
+          subtitle={t('severalHint')}
+          onPress={() => setAskingPlaces(true)}
+        />
+        <ListRow
+          icon="account-heart-outline"
+          title={t('fromFriends')}
+          onPress={() => router.push(`/groups/${groupId}/add-friends`)}
+        />
       </List>
       {open.length > 0 && (
         <Section title={t('open')}>
@@ -67,7 +117,14 @@ export function InviteDesk({ groupId, groupName, open }: InviteDeskProps): React
                 subtitle={expiryText(invite)}
                 badges={invite.id === shown.invite?.id && <Tag label={t('shown')} tone="brand" />}
                 onPress={() => shown.show(invite)}
-                actions={<Button compact variant="dangerText" label={t('revoke')} onPress={() => revoke(invite.id)} />}
+                actions={
+                  <Button
+                    compact
+                    variant="dangerText"
+                    label={t('revoke')}
+                    onPress={() => revoke(invite.id)}
+                  />
+                }
               />
             ))}
           </List>

@@ -10,7 +10,12 @@ export function PlacesForm({ onSubmit }: { onSubmit: (places: number) => void })
   const form = useSchemaForm(invitePlacesSchema, { places: 20 });
   return (
     <Stack gap="xl">
-      <FormNumberField control={form.control} name="places" label={t('places')} hint={t('placesHint', { days: INVITE_DAYS })} />
+      <FormNumberField
+        control={form.control}
+        name="places"
+        label={t('places')}
+        hint={t('placesHint', { days: INVITE_DAYS })}
+      />
       <Button label={t('create')} onPress={form.submit(({ places }) => onSubmit(places))} />
     </Stack>
   );

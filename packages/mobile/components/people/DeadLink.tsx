@@ -16,5 +16,13 @@ export function DeadLink({ title, message }: { title: string; message: string })
   const action = signedIn
     ? { label: t('toHome'), onPress: () => router.dismissTo('/') }
     : { label: t('toSignIn'), onPress: () => router.dismissTo('/sign-in') };
-  return <EmptyState icon="link-variant-off" tone="caution" title={title} message={message} action={action} />;
+  return (
+    <EmptyState
+      icon="link-variant-off"
+      tone="caution"
+      title={title}
+      message={message}
+      action={action}
+    />
+  );
 }

@@ -17,19 +17,42 @@ interface LinkCardProps {
 }
 
 /** A link to scan, share or copy. */
-export function LinkCard({ url, title, caption, greeting, onHandedOut }: LinkCardProps): ReactElement {
+export function LinkCard({
+  url,
+  title,
+  caption,
+  greeting,
+  onHandedOut,
+}: LinkCardProps): ReactElement {
   const { t } = useTranslation(['invites', 'common']);
   return (
     <Card gap="lg">
       <Stack gap="xs">
-        <Text variant="subheading" align="center" aria-live="polite">{title}</Text>
-        <Text variant="small" tone="secondary" align="center">{caption}</Text>
+        <Text variant="subheading" align="center" aria-live="polite">
+          {title}
+        </Text>
+        <Text variant="small" tone="secondary" align="center">
+          {caption}
+        </Text>
       </Stack>
       <QrCard value={url} label={t('qrCode')} />
-      <Text variant="caption" tone="secondary" align="center" selectable>{url}</Text>
+      <Text variant="caption" tone="secondary" align="center" selectable>
+        {url}
+      </Text>
       <Row>
-        <Button grow variant="outline" icon="content-copy" label={t('common:copy')} onPress={() => copyText(url).then(onHandedOut, toastError)} />
-        <Button grow icon="share-variant-outline" label={t('common:share')} onPress={() => shareText(`${greeting}\n${url}`).then(onHandedOut, toastError)} />
+        <Button
+          grow
+          variant="outline"
+          icon="content-copy"
+          label={t('common:copy')}
+          onPress={() => copyText(url).then(onHandedOut, toastError)}
+        />
+        <Button
+          grow
+          icon="share-variant-outline"
+          label={t('common:share')}
+          onPress={() => shareText(`${greeting}\n${url}`).then(onHandedOut, toastError)}
+        />
       </Row>
     </Card>
   );

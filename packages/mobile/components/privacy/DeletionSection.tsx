@@ -36,7 +36,12 @@ export function DeletionSection(): ReactElement {
   });
 
   async function deleteAccount(): Promise<void> {
-    const sure = await confirm({ title: t('deletion.confirmTitle'), message: t('deletion.confirmMessage'), confirmLabel: t('deletion.confirm'), destructive: true });
+    const sure = await confirm({
+      title: t('deletion.confirmTitle'),
+      message: t('deletion.confirmMessage'),
+      confirmLabel: t('deletion.confirm'),
+      destructive: true,
+    });
     if (sure) deletion.mutate();
   }
 
@@ -47,8 +52,16 @@ export function DeletionSection(): ReactElement {
           <Card gap="lg">
             <Text tone="secondary">{t('deletion.erased')}</Text>
             <Text tone="secondary">{t('deletion.kept')}</Text>
-            {groups.map((group) => <GroupOutcome key={group.id} group={group} />)}
-            <Button variant="danger" label={t('deletion.action')} disabled={groups.some(({ outcome }) => outcome === 'needs_admin')} busy={deletion.isPending} onPress={deleteAccount} />
+            {groups.map((group) => (
+              <GroupOutcome key={group.id} group={group} />
+            ))}
+            <Button
+              variant="danger"
+              label={t('deletion.action')}
+              disabled={groups.some(({ outcome }) => outcome === 'needs_admin')}
+              busy={deletion.isPending}
+              onPress={deleteAccount}
+            />
           </Card>
         )}
       </QueryView>

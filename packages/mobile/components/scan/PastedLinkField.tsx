@@ -21,7 +21,9 @@ export function PastedLinkField({ onOpen }: { onOpen: (text: string) => boolean 
       autoCorrect={false}
       enterKeyHint="go"
       onSubmitEditing={open}
-      trailing={<IconButton icon="arrow-right" tone="brand" label={t('scan.open')} onPress={open} />}
+      trailing={
+        <IconButton icon="arrow-right" tone="brand" label={t('scan.open')} onPress={open} />
+      }
     />
   );
 }

@@ -29,5 +29,7 @@ export function QrCamera({ onScan, onFailure }: QrCameraProps): ReactElement {
     return () => void watching.then((stop) => stop?.());
   }, []);
 
-  return <video ref={video} aria-hidden style={{ width: '100%', height: '100%', objectFit: 'cover' }} />;
+  return (
+    <video ref={video} aria-hidden style={{ width: '100%', height: '100%', objectFit: 'cover' }} />
+  );
 }

@@ -16,16 +16,26 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
         : { label: t('common:retry'), onPress: () => setFailed(false) };
     return (
       <Card>
-        <EmptyState icon="camera-off-outline" tone="neutral" title={t('scan.noCamera')} message={t('scan.noCameraHint')} action={action} />
+        <EmptyState
+          icon="camera-off-outline"
+          tone="neutral"
+          title={t('scan.noCamera')}
+          message={t('scan.noCameraHint')}
+          action={action}
+        />
       </Card>
     );
   }
   return (
     <Stack>
       <Stack background="inset" rounded="sheet" style={{ aspectRatio: 1, overflow: 'hidden' }}>
-        {access.state === 'granted' && <QrCamera onScan={onScan} onFailure={() => setFailed(true)} />}
+        {access.state === 'granted' && (
+          <QrCamera onScan={onScan} onFailure={() => setFailed(true)} />
+        )}
       </Stack>
-      <Text tone="secondary" align="center">{t('scan.hint')}</Text>
+      <Text tone="secondary" align="center">
+        {t('scan.hint')}
+      </Text>
     </Stack>
   );
 }

@@ -4,4 +4,5 @@ export interface QrCameraProps {
   onFailure: () => void;
 }
 
-export type CameraAccess = { state: 'asking' | 'granted' } | { state: 'refused'; allow: () => unknown };
+export type CameraAccess =
+  { state: 'asking' | 'granted' } | { state: 'refused'; allow: () => unknown };

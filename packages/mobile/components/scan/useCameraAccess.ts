@@ -15,5 +15,8 @@ export function useCameraAccess(): CameraAccess {
 
   if (!permission) return { state: 'asking' };
   if (permission.granted) return { state: 'granted' };
-  return { state: 'refused', allow: permission.canAskAgain ? request : () => Linking.openSettings() };
+  return {
+    state: 'refused',
+    allow: permission.canAskAgain ? request : () => Linking.openSettings(),
+  };
 }

@@ -4,7 +4,12 @@ export const friends = {
   toFriends: 'See my friends',
   empty: 'No friends yet',
   emptyHint: 'Swap QR codes or links, or send a request from a group’s member list.',
-  sections: { received: 'Friend requests', accepted: 'My friends', sent: 'Waiting for an answer', blocked: 'Blocked' },
+  sections: {
+    received: 'Friend requests',
+    accepted: 'My friends',
+    sent: 'Waiting for an answer',
+    blocked: 'Blocked',
+  },
   request: 'Send friend request',
   requestSent: 'Friend request sent',
   withdraw: 'Withdraw friend request',

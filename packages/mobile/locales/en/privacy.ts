@@ -7,7 +7,8 @@ export const privacy = {
   },
   deletion: {
     title: 'Deleting your account',
-    erased: 'Your profile, records, answers, friends and videos are erased, and you leave every group.',
+    erased:
+      'Your profile, records, answers, friends and videos are erased, and you leave every group.',
     kept: 'Your chat messages stay in their groups, without your name.',
     outcomes: {
       needs_admin: 'You are its only admin. Hand it over before you delete your account.',
@@ -17,7 +18,8 @@ export const privacy = {
     handOver: 'Choose who takes over',
     action: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirmMessage: 'Your data is erased at once, and you are signed out on every device. This cannot be undone.',
+    confirmMessage:
+      'Your data is erased at once, and you are signed out on every device. This cannot be undone.',
     confirm: 'Delete for good',
     done: 'Your account has been deleted',
   },

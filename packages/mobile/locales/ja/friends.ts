@@ -6,7 +6,12 @@ export const friends: typeof english = {
   toFriends: '友だち一覧へ',
   empty: 'まだ友だちが登録されていません',
   emptyHint: 'QRコードやリンクを交換するか、グループのメンバー一覧から申請しましょう。',
-  sections: { received: '届いた申請', accepted: '友だち一覧', sent: '申請中', blocked: 'ブロック中' },
+  sections: {
+    received: '届いた申請',
+    accepted: '友だち一覧',
+    sent: '申請中',
+    blocked: 'ブロック中',
+  },
   request: '友だち申請を送る',
   requestSent: '友だち申請を送りました',
   withdraw: '友だち申請を取り消す',

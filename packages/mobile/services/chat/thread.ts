@@ -41,9 +41,11 @@ export function addToThread(
 /** The thread with what has changed. One that is more than a page behind starts afresh. */
 export async function advanceThread(groupId: string): Promise<ChatPage> {
   const after = cachedThread(groupId)?.cursor;
-  const changes = after === undefined ? null : await api.pollChat({ params: { groupId }, query: { after } });
+  const changes =
+    after === undefined ? null : await api.pollChat({ params: { groupId }, query: { after } });
   const thread = cachedThread(groupId);
   if (!thread || !changes || changes.hasMore) return api.listMessages(threadRequest(groupId));
+  if (changes.cursor === thread.cursor) return thread;
 
   // A change from before the loaded pages would open a gap that paging then skips.
   const oldest = thread.hasMore ? (thread.messages.at(-1)?.position ?? 0) : 0;

@@ -9,14 +9,28 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 export default function GroupsScreen(): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const query = useApiQuery('listGroups');
-  const create: Action = { label: t('create'), icon: 'plus', onPress: () => router.push('/groups/new') };
-  const join: Action = { label: t('join'), icon: 'qrcode-scan', onPress: () => router.push('/scan') };
+  const create: Action = {
+    label: t('create'),
+    icon: 'plus',
+    onPress: () => router.push('/groups/new'),
+  };
+  const join: Action = {
+    label: t('join'),
+    icon: 'qrcode-scan',
+    onPress: () => router.push('/scan'),
+  };
   return (
     <Screen tab title={t('common:tabs.groups')}>
       <QueryView query={query}>
         {(groups) =>
           groups.length === 0 ? (
-            <EmptyState icon="account-group-outline" title={t('empty')} message={t('emptyHint')} action={create} secondaryAction={join} />
+            <EmptyState
+              icon="account-group-outline"
+              title={t('empty')}
+              message={t('emptyHint')}
+              action={create}
+              secondaryAction={join}
+            />
           ) : (
             <>
               <GroupList groups={groups} />

@@ -16,8 +16,16 @@ export default function FriendsScreen(): ReactElement {
   return (
     <Screen title={t('title')}>
       <List>
-        <ListRow icon="qrcode" title={t('link.title')} onPress={() => router.push('/friends/link')} />
-        <ListRow icon="qrcode-scan" title={t('invites:scan.title')} onPress={() => router.push('/scan')} />
+        <ListRow
+          icon="qrcode"
+          title={t('link.title')}
+          onPress={() => router.push('/friends/link')}
+        />
+        <ListRow
+          icon="qrcode-scan"
+          title={t('invites:scan.title')}
+          onPress={() => router.push('/scan')}
+        />
       </List>
       <QueryView query={query}>{(friends) => <FriendList friends={friends} />}</QueryView>
       <BlockedPeople />

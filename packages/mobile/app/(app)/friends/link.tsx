@@ -14,7 +14,11 @@ export default function MyFriendLinkScreen(): ReactElement {
   const renewal = useApiMutation('renewFriendLink', { refresh: ['getFriendLink'] });
 
   async function renew(): Promise<void> {
-    const sure = await confirm({ title: t('link.renewTitle'), message: t('link.renewMessage'), confirmLabel: t('link.renewConfirm') });
+    const sure = await confirm({
+      title: t('link.renewTitle'),
+      message: t('link.renewMessage'),
+      confirmLabel: t('link.renewConfirm'),
+    });
     if (sure) renewal.mutate();
   }
 
@@ -23,8 +27,19 @@ export default function MyFriendLinkScreen(): ReactElement {
       <QueryView query={query} skeleton={<Skeleton height={LINK_CARD_HEIGHT} />}>
         {({ url }) => (
           <>
-            <LinkCard url={url} title={name} caption={t('link.hint')} greeting={t('link.greeting', { name })} />
-            <Button variant="text" icon="refresh" label={t('link.renew')} busy={renewal.isPending} onPress={renew} />
+            <LinkCard
+              url={url}
+              title={name}
+              caption={t('link.hint')}
+              greeting={t('link.greeting', { name })}
+            />
+            <Button
+              variant="text"
+              icon="refresh"
+              label={t('link.renew')}
+              busy={renewal.isPending}
+              onPress={renew}
+            />
           </>
         )}
       </QueryView>

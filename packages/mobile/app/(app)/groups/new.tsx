@@ -21,9 +21,24 @@ export default function NewGroupScreen(): ReactElement {
     router.replace(`/groups/${group.id}`);
   });
   return (
-    <Screen title={t('newTitle')} width="narrow" footer={<Button label={t('createConfirm')} busy={form.formState.isSubmitting} onPress={create} />}>
+    <Screen
+      title={t('newTitle')}
+      width="narrow"
+      footer={
+        <Button label={t('createConfirm')} busy={form.formState.isSubmitting} onPress={create} />
+      }
+    >
       <DraftNotice form={form} />
-      <FormTextField control={form.control} name="name" label={t('name')} placeholder={t('namePlaceholder')} hint={t('newHint')} autoFocus enterKeyHint="done" onSubmitEditing={() => void create()} />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('name')}
+        placeholder={t('namePlaceholder')}
+        hint={t('newHint')}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={() => void create()}
+      />
     </Screen>
   );
 }

@@ -5,13 +5,17 @@ import { listMessages, listReportedMessages, pollChat } from './reading.service'
 import { listUnreadChats, markChatRead } from './unread.service';
 
 export const chatRouter: Router<typeof chatEndpoints> = {
-  listMessages: ({ db }, { userId, params, query }) => listMessages(db, userId, params.groupId, query.before),
-  pollChat: ({ db }, { userId, params, query }) => pollChat(db, userId, params.groupId, query.after),
+  listMessages: ({ db }, { userId, params, query }) =>
+    listMessages(db, userId, params.groupId, query.before),
+  pollChat: ({ db }, { userId, params, query }) =>
+    pollChat(db, userId, params.groupId, query.after),
   sendMessage: ({ db }, { userId, params, body }) => sendMessage(db, userId, params, body.body),
   deleteMessage: ({ db }, { userId, params }) => deleteMessage(db, userId, params),
-  markChatRead: ({ db }, { userId, params, body }) => markChatRead(db, userId, params.groupId, body.position),
+  markChatRead: ({ db }, { userId, params, body }) =>
+    markChatRead(db, userId, params.groupId, body.position),
   listUnreadChats: ({ db }, { userId }) => listUnreadChats(db, userId),
   reportMessage: ({ db }, { userId, params }) => reportMessage(db, userId, params),
-  listReportedMessages: ({ db }, { userId, params }) => listReportedMessages(db, userId, params.groupId),
+  listReportedMessages: ({ db }, { userId, params }) =>
+    listReportedMessages(db, userId, params.groupId),
   dismissReport: ({ db }, { userId, params }) => dismissReport(db, userId, params),
 };

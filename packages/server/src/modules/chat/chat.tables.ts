@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, foreignKey, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, now } from '../../db/columns';
 import { users } from '../accounts/accounts.tables';
 import { groups, memberships } from '../groups/groups.tables';
@@ -31,7 +40,9 @@ export const chatMessages = pgTable(
     index().on(table.groupId, table.position),
     index().on(table.groupId, table.revision),
     index().on(table.userId),
-    index('chat_messages_reported_index').on(table.groupId).where(sql`${table.reported}`),
+    index('chat_messages_reported_index')
+      .on(table.groupId)
+      .where(sql`${table.reported}`),
   ],
 );
 

@@ -14,7 +14,8 @@ async function chatRoom() {
     ...world,
     params,
     about,
-    say: (user, body, id = randomUUID()) => user.api.sendMessage({ ...about({ id }), body: { body } }),
+    say: (user, body, id = randomUUID()) =>
+      user.api.sendMessage({ ...about({ id }), body: { body } }),
     read: (user, before?) => user.api.listMessages({ params, query: { before } }),
     poll: (user, after) => user.api.pollChat({ params, query: { after } }),
   };
@@ -47,11 +48,20 @@ test('history and polls page through simultaneous messages in one order', async 
   const oldest = await read(member, newest.messages.at(-1).position);
   const first = await poll(member, 0);
   const second = await poll(member, first.cursor);
-  expect([newest, oldest, first, second].map(({ hasMore }) => hasMore)).toEqual([true, false, true, false]);
+  expect([newest, oldest, first, second].map(({ hasMore }) => hasMore)).toEqual([
+    true,
+    false,
+    true,
+    false,
+  ]);
   const polled = [first, second].flatMap(bodies);
   expect(new Set(polled).size).toBe(total);
   expect([newest, oldest].flatMap(bodies).reverse()).toEqual(polled);
-  expect(await poll(member, second.cursor)).toEqual({ messages: [], cursor: newest.cursor, hasMore: false });
+  expect(await poll(member, second.cursor)).toEqual({
+    messages: [],
+    cursor: newest.cursor,
+    hasMore: false,
+  });
 });
 
 test('a poll with nothing new costs one prepared query after the token look-up', async () => {
@@ -86,7 +96,9 @@ test('authors and admins delete, and open chats hear of it', async () => {
   const { owner, admin, member, about, say, read, poll } = await chatRoom();
   const message = await say(owner, 'Wrong gym');
   const { cursor } = await read(member);
-  await expect(member.api.deleteMessage(about(message))).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(member.api.deleteMessage(about(message))).rejects.toMatchObject({
+    code: 'forbidden',
+  });
 
   await admin.api.deleteMessage(about(message));
   expect((await poll(member, cursor)).messages).toMatchObject([
@@ -147,7 +159,9 @@ test('a report reaches each admin once, and only they see it', async () => {
   ]);
   expect(notified.map((row) => row.user_id).sort()).toEqual([owner.id, admin.id].sort());
   expect((await read(member)).messages).toMatchObject([{ reported: false }]);
-  expect(await admin.api.listReportedMessages({ params })).toMatchObject([{ id: message.id, reported: true }]);
+  expect(await admin.api.listReportedMessages({ params })).toMatchObject([
+    { id: message.id, reported: true },
+  ]);
 
   await admin.api.dismissReport(about(message));
   expect(await admin.api.listReportedMessages({ params })).toEqual([]);

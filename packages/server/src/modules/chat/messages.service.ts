@@ -84,7 +84,11 @@ export function reportMessage(db: Database, userId: string, key: ChatMessageKey)
     const adminIds = group.members
       .filter(({ id, role }) => role === 'admin' && id !== userId)
       .map(({ id }) => id);
-    await notify(tx, adminIds, { kind: 'message_reported', groupId: group.id, groupName: group.name });
+    await notify(tx, adminIds, {
+      kind: 'message_reported',
+      groupId: group.id,
+      groupName: group.name,
+    });
   });
 }
 

@@ -49,9 +49,11 @@ function pageReader(name: string, { filter, sortBy, direction }: PageShape): Pag
   return async (db, values) => {
     const rows = await query(db).execute(values);
     const { role, chatRevision } = firstRow(rows);
-    const messages = rows.slice(0, CHAT_PAGE_SIZE).flatMap(({ message, author }) =>
-      message ? { ...message, author, reported: message.reported && role === 'admin' } : [],
-    );
+    const messages = rows
+      .slice(0, CHAT_PAGE_SIZE)
+      .flatMap(({ message, author }) =>
+        message ? { ...message, author, reported: message.reported && role === 'admin' } : [],
+      );
     return { messages, cursor: chatRevision ?? 0, hasMore: rows.length > CHAT_PAGE_SIZE };
   };
 }

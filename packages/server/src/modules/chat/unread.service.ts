@@ -17,7 +17,10 @@ const unreadByGroup = prepared('unread_chats', (db) => {
     .where(
       and(
         eq(chatMessages.groupId, memberships.groupId),
-        gt(chatMessages.position, sql`greatest(${chatReads.position}, ${chats.revision} - ${COUNTED_REVISIONS})`),
+        gt(
+          chatMessages.position,
+          sql`greatest(${chatReads.position}, ${chats.revision} - ${COUNTED_REVISIONS})`,
+        ),
         gt(chatMessages.sentAt, memberships.joinedAt),
         sql`${chatMessages.userId} is distinct from ${memberships.userId}`,
         isNotNull(chatMessages.body),
@@ -34,7 +37,10 @@ const unreadByGroup = prepared('unread_chats', (db) => {
     .where(eq(memberships.userId, sql.placeholder('userId')));
 });
 
-export function listUnreadChats(db: Database, userId: string): Promise<ResponseOf<'listUnreadChats'>> {
+export function listUnreadChats(
+  db: Database,
+  userId: string,
+): Promise<ResponseOf<'listUnreadChats'>> {
   return unreadByGroup(db).execute({ userId });
 }
 

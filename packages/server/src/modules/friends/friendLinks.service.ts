@@ -1,4 +1,10 @@
-import { ApiError, joinLinkUrl, type FriendStatus, type NamedPerson, type ResponseOf } from '@hanekumi/shared';
+import {
+  ApiError,
+  joinLinkUrl,
+  type FriendStatus,
+  type NamedPerson,
+  type ResponseOf,
+} from '@hanekumi/shared';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { firstRow } from '../../db/queries';

@@ -8,7 +8,10 @@ export const friendPrivacy: PersonalData = {
   // The friend link is only a secret, so it stays out of the export.
   tables: [friendships, blocks, friendLinks],
   export: async (db, userId) => ({
-    people: (await listFriends(db, userId)).map(({ displayName, status }) => ({ displayName, status })),
+    people: (await listFriends(db, userId)).map(({ displayName, status }) => ({
+      displayName,
+      status,
+    })),
     blocked: (await listBlockedPeople(db, userId)).map(({ displayName }) => displayName),
   }),
 };

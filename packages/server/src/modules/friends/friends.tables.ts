@@ -41,5 +41,8 @@ export const blocks = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.blockedId] }), index().on(table.blockedId)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.blockedId] }),
+    index().on(table.blockedId),
+  ],
 );

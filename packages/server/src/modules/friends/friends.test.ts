@@ -15,7 +15,10 @@ test('only the person asked can accept, and either can end the friendship', asyn
   await member.api.requestFriend(about(owner));
   await member.api.requestFriend(about(owner));
   await expect(member.api.acceptFriend(about(owner))).rejects.toMatchObject({ code: 'not_found' });
-  expect([await friendsOf(member), await friendsOf(owner)]).toEqual([['Owner sent'], ['Member received']]);
+  expect([await friendsOf(member), await friendsOf(owner)]).toEqual([
+    ['Owner sent'],
+    ['Member received'],
+  ]);
   expect(await noticeCount(owner)).toBe(1);
 
   await owner.api.acceptFriend(about(member));
@@ -26,8 +29,14 @@ test('only the person asked can accept, and either can end the friendship', asyn
 
 test('requests that cross make one friendship', async () => {
   const { owner, member } = await twoClubs(server);
-  await Promise.all([member.api.requestFriend(about(owner)), owner.api.requestFriend(about(member))]);
-  expect([await friendsOf(member), await friendsOf(owner)]).toEqual([['Owner accepted'], ['Member accepted']]);
+  await Promise.all([
+    member.api.requestFriend(about(owner)),
+    owner.api.requestFriend(about(member)),
+  ]);
+  expect([await friendsOf(member), await friendsOf(owner)]).toEqual([
+    ['Owner accepted'],
+    ['Member accepted'],
+  ]);
 });
 
 test('a personal link stays the same until it is renewed', async () => {
@@ -35,8 +44,13 @@ test('a personal link stays the same until it is renewed', async () => {
   const { token } = await member.api.getFriendLink();
   const link = { params: { token } };
   expect(await member.api.getFriendLink()).toMatchObject({ token });
-  expect(await outsider.api.previewFriendLink(link)).toEqual({ id: member.id, displayName: 'Member' });
-  await expect(member.api.requestFriendByLink(link)).rejects.toMatchObject({ code: 'person_is_you' });
+  expect(await outsider.api.previewFriendLink(link)).toEqual({
+    id: member.id,
+    displayName: 'Member',
+  });
+  await expect(member.api.requestFriendByLink(link)).rejects.toMatchObject({
+    code: 'person_is_you',
+  });
 
   await member.api.renewFriendLink();
   await expect(outsider.api.requestFriendByLink(link)).rejects.toMatchObject({ status: 410 });
@@ -44,7 +58,11 @@ test('a personal link stays the same until it is renewed', async () => {
 
 test('an admin adds accepted friends to a group, and nobody else', async () => {
   const { admin, outsider, group } = await twoClubs(server);
-  const add = () => admin.api.addFriendsToGroup({ params: { groupId: group.id }, body: { friendIds: [outsider.id] } });
+  const add = () =>
+    admin.api.addFriendsToGroup({
+      params: { groupId: group.id },
+      body: { friendIds: [outsider.id] },
+    });
   const { token } = await outsider.api.getFriendLink();
   await admin.api.requestFriendByLink({ params: { token } });
   await expect(add()).rejects.toMatchObject({ code: 'not_a_friend' });
@@ -67,5 +85,7 @@ test('a block ends a friendship, and later requests go unseen', async () => {
   const { token } = await member.api.getFriendLink();
   expect(await outsider.api.requestFriendByLink({ params: { token } })).toEqual({ status: 'sent' });
   expect([await friendsOf(member), await noticeCount(member)]).toEqual([[], before]);
-  expect(await member.api.listBlockedPeople()).toEqual([{ id: outsider.id, displayName: 'Outsider' }]);
+  expect(await member.api.listBlockedPeople()).toEqual([
+    { id: outsider.id, displayName: 'Outsider' },
+  ]);
 });

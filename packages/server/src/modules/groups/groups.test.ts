@@ -42,9 +42,14 @@ test('a demotion takes effect on the next request', async () => {
   const { owner, admin, group } = await twoClubs(server);
   const params = { groupId: group.id };
   await admin.api.renameGroup({ params, body: { name: 'Renamed' } });
-  await owner.api.setMemberRole({ params: { ...params, memberId: admin.id }, body: { role: 'member' } });
+  await owner.api.setMemberRole({
+    params: { ...params, memberId: admin.id },
+    body: { role: 'member' },
+  });
 
-  await expect(admin.api.renameGroup({ params, body: { name: 'Again' } })).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(admin.api.renameGroup({ params, body: { name: 'Again' } })).rejects.toMatchObject({
+    code: 'forbidden',
+  });
   expect(await admin.api.getGroup({ params })).toMatchObject({ name: 'Renamed', role: 'member' });
 });
 
@@ -70,10 +75,14 @@ test('a full group, and a person in too many, are refused with nothing used up',
     [group.id, MAX_GROUP_MEMBERS],
   );
   const { token } = await owner.api.createInvite({ body: { groupId: group.id } });
-  await expect(outsider.api.acceptInvite({ params: { token } })).rejects.toMatchObject({ code: 'group_full' });
+  await expect(outsider.api.acceptInvite({ params: { token } })).rejects.toMatchObject({
+    code: 'group_full',
+  });
   expect(await owner.api.listOpenInvites({ params: { groupId: group.id } })).toHaveLength(1);
 
-  await Promise.all(Array.from({ length: MAX_GROUPS_PER_USER - 1 }, () => server.addGroup(outsider)));
+  await Promise.all(
+    Array.from({ length: MAX_GROUPS_PER_USER - 1 }, () => server.addGroup(outsider)),
+  );
   await expect(
     outsider.api.createGroup({ body: { id: randomUUID(), name: 'One more' } }),
   ).rejects.toMatchObject({ code: 'too_many_groups' });

@@ -53,7 +53,11 @@ async function writeRole(tx: Database, member: MemberKey, role: GroupRole): Prom
 }
 
 /** Says whether there was a membership to end. */
-export async function endMembership(tx: Database, groupId: string, userId: string): Promise<boolean> {
+export async function endMembership(
+  tx: Database,
+  groupId: string,
+  userId: string,
+): Promise<boolean> {
   const ended = await tx.delete(memberships).where(isMembership(groupId, userId)).returning();
   await releasePlaces(tx, groupId, userId);
   return ended.length > 0;

@@ -1,6 +1,12 @@
 import type { inviteEndpoints } from '@hanekumi/shared';
 import type { Router } from '../../http/router';
-import { acceptInvite, createInvite, listOpenInvites, previewInvite, revokeInvite } from './invites.service';
+import {
+  acceptInvite,
+  createInvite,
+  listOpenInvites,
+  previewInvite,
+  revokeInvite,
+} from './invites.service';
 
 export const inviteRouter: Router<typeof inviteEndpoints> = {
   createInvite: (dependencies, { userId, body }) => createInvite(dependencies, userId, body),

@@ -39,8 +39,16 @@ test('a crowd that scans at once takes exactly the places that there are', async
 });
 
 test.each([
-  ['old', ({ invite }) => server.query('update invites set expires_at = now() where id = $1', [invite.id])],
-  ['revoked', ({ owner, groupId, invite }) => owner.api.revokeInvite({ params: { groupId, inviteId: invite.id } })],
+  [
+    'old',
+    ({ invite }) =>
+      server.query('update invites set expires_at = now() where id = $1', [invite.id]),
+  ],
+  [
+    'revoked',
+    ({ owner, groupId, invite }) =>
+      owner.api.revokeInvite({ params: { groupId, inviteId: invite.id } }),
+  ],
   ['for a deleted group', ({ owner, groupId }) => owner.api.deleteGroup({ params: { groupId } })],
 ])('an invite that is %s admits nobody', async (_, end) => {
   const world = await invited(10);

@@ -31,14 +31,24 @@ export default function AddFriendsScreen(): ReactElement {
       subtitle={group?.name}
       footer={
         friends.length > 0 && (
-          <Button label={t('toGroup.add')} disabled={friendIds.length === 0} busy={adding.isPending} onPress={() => adding.mutate({ params: { groupId }, body: { friendIds } })} />
+          <Button
+            label={t('toGroup.add')}
+            disabled={friendIds.length === 0}
+            busy={adding.isPending}
+            onPress={() => adding.mutate({ params: { groupId }, body: { friendIds } })}
+          />
         )
       }
     >
       <QueryView query={query}>
         {() =>
           friends.length === 0 ? (
-            <EmptyState icon="account-heart-outline" title={t('empty')} message={t('emptyHint')} action={{ label: t('add'), onPress: () => router.push('/friends') }} />
+            <EmptyState
+              icon="account-heart-outline"
+              title={t('empty')}
+              message={t('emptyHint')}
+              action={{ label: t('add'), onPress: () => router.push('/friends') }}
+            />
           ) : (
             <PeopleList people={friends}>
               {({ id, displayName }) => (
@@ -48,7 +58,11 @@ export default function AddFriendsScreen(): ReactElement {
                   subtitle={memberIds.has(id) ? t('toGroup.alreadyMember') : undefined}
                   disabled={memberIds.has(id)}
                   checked={memberIds.has(id) || friendIds.includes(id)}
-                  onChange={(checked) => setFriendIds(checked ? [...friendIds, id] : friendIds.filter((each) => each !== id))}
+                  onChange={(checked) =>
+                    setFriendIds(
+                      checked ? [...friendIds, id] : friendIds.filter((each) => each !== id),
+                    )
+                  }
                 />
               )}
             </PeopleList>

@@ -16,12 +16,24 @@ export default function GroupScreen(): ReactElement {
   const gone = hasErrorCode(query.error, 'not_found');
 
   if (query.data && !gone) {
-    return <GroupTabs group={query.data} tab={tab} onTabChange={(next) => router.setParams({ tab: next })} />;
+    return (
+      <GroupTabs
+        group={query.data}
+        tab={tab}
+        onTabChange={(next) => router.setParams({ tab: next })}
+      />
+    );
   }
   return (
     <Screen title={t('group')}>
       {gone ? (
-        <EmptyState icon="account-off-outline" tone="neutral" title={t('gone')} message={t('goneHint')} action={{ label: t('toGroups'), onPress: () => router.dismissTo('/groups') }} />
+        <EmptyState
+          icon="account-off-outline"
+          tone="neutral"
+          title={t('gone')}
+          message={t('goneHint')}
+          action={{ label: t('toGroups'), onPress: () => router.dismissTo('/groups') }}
+        />
       ) : (
         <QueryView query={query}>{() => null}</QueryView>
       )}

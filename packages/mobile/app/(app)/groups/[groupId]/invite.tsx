@@ -15,7 +15,11 @@ export default function InviteScreen(): ReactElement {
   const { t } = useTranslation('invites');
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const groupName = useApiQuery('getGroup', { params: { groupId } }).data?.name ?? '';
-  const query = useApiQuery('listOpenInvites', { params: { groupId } }, { refetchInterval: POLL_MS });
+  const query = useApiQuery(
+    'listOpenInvites',
+    { params: { groupId } },
+    { refetchInterval: POLL_MS },
+  );
   useOfflineToast();
   return (
     <Screen title={t('title')} subtitle={groupName} width="narrow">

@@ -17,9 +17,16 @@ export default function ReportsScreen(): ReactElement {
         <QueryView query={query}>
           {(messages) =>
             messages.length === 0 ? (
-              <EmptyState icon="check" tone="good" title={t('reports.empty')} message={t('reports.emptyHint')} />
+              <EmptyState
+                icon="check"
+                tone="good"
+                title={t('reports.empty')}
+                message={t('reports.emptyHint')}
+              />
             ) : (
-              messages.map((message) => <ReportedMessage key={message.id} groupId={groupId} message={message} />)
+              messages.map((message) => (
+                <ReportedMessage key={message.id} groupId={groupId} message={message} />
+              ))
             )
           }
         </QueryView>

@@ -1,0 +1,18 @@
+/** Makes the page's camera see a picture, such as a screenshot of another phone. */
+export function pointCameraAt(page, picture) {
+  return page.evaluate(
+    async (bytes) => {
+      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
+      const context = canvas.getContext('2d');
+      context.fillStyle = 'silver';
+      setInterval(() => {
+        context.fillRect(0, 0, canvas.width, canvas.height);
+        context.drawImage(image, 150, 70, 340, 340);
+      }, 100);
+      navigator.mediaDevices.getUserMedia = async () =>
+        (window.cameraStream = canvas.captureStream());
+    },
+    [...picture],
+  );
+}
