@@ -27,7 +27,7 @@ export async function keepGroupsOffline(): Promise<void> {
 
 /** Events show their group's name and members, so they go stale along with it. */
 export function refreshGroups(): void {
-  inBackground(
-    Promise.all([refreshQueries('listGroups', 'getGroup'), keepGroupsOffline(), refreshEvents()]),
-  );
+  void refreshQueries('listGroups', 'getGroup');
+  inBackground(keepGroupsOffline());
+  refreshEvents();
 }

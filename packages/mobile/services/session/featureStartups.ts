@@ -1,14 +1,18 @@
 import { accountStartup } from '../accounts/accounts.startup';
 import { calendarStartup } from '../calendar/calendar.startup';
+import { chatStartup } from '../chat/chat.startup';
 import { eventsStartup } from '../events/events.startup';
 import { notificationStartup } from '../notifications/notifications.startup';
+import { groupStartup } from '../groups/groups.startup';
 import { recordsStartup } from '../records/records.startup';
 import type { Startup } from './startup';
 
 export const featureStartups: Startup[] = [
   accountStartup,
   calendarStartup,
+  chatStartup,
   eventsStartup,
   notificationStartup,
+  groupStartup,
   recordsStartup,
 ];

@@ -1,0 +1,16 @@
+import { eq } from 'drizzle-orm';
+import type { PersonalData } from '../privacy/personalData';
+import { getAccount } from './accounts.service';
+import { sessions, users } from './accounts.tables';
+
+export const accountPrivacy: PersonalData = {
+  name: 'account',
+  tables: [users, sessions],
+  export: async (db, userId) => ({
+    ...(await getAccount(db, userId)),
+    sessions: await db
+      .select({ lastUsedAt: sessions.lastUsedAt })
+      .from(sessions)
+      .where(eq(sessions.userId, userId)),
+  }),
+};
