@@ -1,12 +1,15 @@
 import type { SampleLoader } from '../sampleClub';
+import { chatSample, friendSample } from './clubLife';
 import { drillSample } from './drills';
 import { eventsSample } from './events';
 import { recordsSample } from './records';
 import { tournamentsSample } from './tournaments';
 
 export const featureSamples: SampleLoader[] = [
+  chatSample,
   drillSample,
   eventsSample,
+  friendSample,
   recordsSample,
   tournamentsSample,
 ];

@@ -5,6 +5,7 @@ export * from './court';
 export * from './days';
 export * from './drills';
 export * from './japan';
+export * from './links';
 export * from './notices';
 export * from './pairing';
 export * from './ranking';

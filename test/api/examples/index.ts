@@ -1,7 +1,11 @@
 import { accountExamples } from './accounts';
+import { chatExamples } from './chat';
 import { eventExamples } from './events';
+import { friendExamples } from './friends';
 import { groupExamples } from './groups';
+import { inviteExamples } from './invites';
 import { notificationExamples } from './notifications';
+import { privacyExamples } from './privacy';
 import { recordExamples } from './records';
 import { resultExamples } from './results';
 import { systemExamples } from './system';
@@ -12,9 +16,13 @@ import { weatherExamples } from './weather';
 /** For each endpoint, a function that makes a valid request in the two-club world. */
 export const examples = {
   ...accountExamples,
+  ...chatExamples,
   ...eventExamples,
+  ...friendExamples,
   ...groupExamples,
+  ...inviteExamples,
   ...notificationExamples,
+  ...privacyExamples,
   ...recordExamples,
   ...resultExamples,
   ...systemExamples,

@@ -1,7 +1,21 @@
 import { accountsFake } from './accounts';
+import { chatFake } from './chat';
 import { eventsFake } from './events';
+import { friendsFake } from './friends';
+import { groupsFake } from './groups';
+import { invitesFake } from './invites';
 import { notificationsFake } from './notifications';
 import { recordsFake } from './records';
 import { weatherFake } from './weather';
 
-export const features = [accountsFake, eventsFake, notificationsFake, recordsFake, weatherFake];
+export const features = [
+  accountsFake,
+  chatFake,
+  eventsFake,
+  friendsFake,
+  groupsFake,
+  invitesFake,
+  notificationsFake,
+  recordsFake,
+  weatherFake,
+];

@@ -4,17 +4,21 @@ import { accounts, accountErrorTexts } from './accounts';
 import { attendance } from './attendance';
 import { board } from './board';
 import { calendar } from './calendar';
+import { chat } from './chat';
 import { common } from './common';
 import { costs } from './costs';
 import { drills } from './drills';
 import { eventEditor } from './eventEditor';
 import { events, eventsErrorTexts } from './events';
-import { groupErrorTexts } from './groups';
+import { friends, friendErrorTexts } from './friends';
+import { groups, groupErrorTexts } from './groups';
 import { handbook } from './handbook';
 import { home } from './home';
+import { invites, inviteErrorTexts } from './invites';
 import { matches } from './matches';
 import { more } from './more';
 import { notifications } from './notifications';
+import { privacy, privacyErrorTexts } from './privacy';
 import { rackets } from './rackets';
 import { records, recordsErrorTexts } from './records';
 import { roster } from './roster';
@@ -27,7 +31,10 @@ import { tournaments, tournamentErrorTexts } from './tournaments';
 const errors = {
   ...accountErrorTexts,
   ...eventsErrorTexts,
+  ...friendErrorTexts,
   ...groupErrorTexts,
+  ...inviteErrorTexts,
+  ...privacyErrorTexts,
   ...recordsErrorTexts,
   ...systemErrorTexts,
   ...tournamentErrorTexts,
@@ -39,16 +46,21 @@ export const ja = {
   attendance,
   board,
   calendar,
+  chat,
   common,
   costs,
   drills,
   eventEditor,
   events,
+  friends,
+  groups,
   handbook,
   home,
+  invites,
   matches,
   more,
   notifications,
+  privacy,
   rackets,
   records,
   roster,

@@ -2,8 +2,8 @@ import { accountStartup } from '../accounts/accounts.startup';
 import { calendarStartup } from '../calendar/calendar.startup';
 import { chatStartup } from '../chat/chat.startup';
 import { eventsStartup } from '../events/events.startup';
-import { notificationStartup } from '../notifications/notifications.startup';
 import { groupStartup } from '../groups/groups.startup';
+import { notificationStartup } from '../notifications/notifications.startup';
 import { recordsStartup } from '../records/records.startup';
 import type { Startup } from './startup';
 
@@ -12,7 +12,7 @@ export const featureStartups: Startup[] = [
   calendarStartup,
   chatStartup,
   eventsStartup,
-  notificationStartup,
   groupStartup,
+  notificationStartup,
   recordsStartup,
 ];

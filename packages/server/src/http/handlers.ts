@@ -1,10 +1,14 @@
 import type { Contract } from '@hanekumi/shared';
 import { accountRouter } from '../modules/accounts/accounts.router';
 import { attendanceRouter } from '../modules/attendance/attendance.router';
+import { chatRouter } from '../modules/chat/chat.router';
 import { eventRouter } from '../modules/events/events.router';
+import { friendRouter } from '../modules/friends/friends.router';
 import { groupRouter } from '../modules/groups/groups.router';
 import { holidayRouter } from '../modules/holidays/holidays.router';
+import { inviteRouter } from '../modules/invites/invites.router';
 import { notificationRouter } from '../modules/notifications/notifications.router';
+import { privacyRouter } from '../modules/privacy/privacy.router';
 import { rankingRouter } from '../modules/ranking/ranking.router';
 import { recordRouter } from '../modules/records/records.router';
 import { resultRouter } from '../modules/results/results.router';
@@ -18,10 +22,14 @@ import type { Router } from './router';
 export const handlers: Router<Contract> = {
   ...accountRouter,
   ...attendanceRouter,
+  ...chatRouter,
   ...eventRouter,
+  ...friendRouter,
   ...groupRouter,
   ...holidayRouter,
+  ...inviteRouter,
   ...notificationRouter,
+  ...privacyRouter,
   ...rankingRouter,
   ...recordRouter,
   ...resultRouter,

@@ -1,6 +1,7 @@
 import { accountJobs } from '../modules/accounts/accounts.jobs';
 import { attendanceJobs } from '../modules/attendance/attendance.jobs';
 import { importJobs } from '../modules/imports/imports.jobs';
+import { inviteJobs } from '../modules/invites/invites.jobs';
 import { limitJobs } from '../modules/limits/limits.jobs';
 import { notificationJobs } from '../modules/notifications/notifications.jobs';
 import type { JobHandler } from './job';
@@ -9,6 +10,7 @@ export const allJobs: JobHandler[] = [
   ...accountJobs,
   ...attendanceJobs,
   ...importJobs,
+  ...inviteJobs,
   ...limitJobs,
   ...notificationJobs,
 ];

@@ -1,9 +1,13 @@
 import { accountEndpoints, accountErrors } from './accounts';
 import { attendanceEndpoints, attendanceErrors } from './attendance';
+import { chatEndpoints } from './chat';
 import { eventEndpoints, eventErrors } from './events';
+import { friendEndpoints, friendErrors } from './friends';
 import { groupEndpoints, groupErrors } from './groups';
 import { holidayEndpoints } from './holidays';
+import { inviteEndpoints, inviteErrors } from './invites';
 import { notificationEndpoints } from './notifications';
+import { privacyEndpoints, privacyErrors } from './privacy';
 import { rankingEndpoints } from './ranking';
 import { recordEndpoints, recordErrors } from './records';
 import { resultEndpoints } from './results';
@@ -15,10 +19,14 @@ import { weatherEndpoints } from './weather';
 
 export * from './accounts';
 export * from './attendance';
+export * from './chat';
 export * from './events';
+export * from './friends';
 export * from './groups';
 export * from './holidays';
+export * from './invites';
 export * from './notifications';
+export * from './privacy';
 export * from './ranking';
 export * from './records';
 export * from './results';
@@ -32,10 +40,14 @@ export * from './weather';
 export const contract = {
   ...accountEndpoints,
   ...attendanceEndpoints,
+  ...chatEndpoints,
   ...eventEndpoints,
+  ...friendEndpoints,
   ...groupEndpoints,
   ...holidayEndpoints,
+  ...inviteEndpoints,
   ...notificationEndpoints,
+  ...privacyEndpoints,
   ...rankingEndpoints,
   ...recordEndpoints,
   ...resultEndpoints,
@@ -51,7 +63,10 @@ export const errorCatalog = {
   ...accountErrors,
   ...attendanceErrors,
   ...eventErrors,
+  ...friendErrors,
   ...groupErrors,
+  ...inviteErrors,
+  ...privacyErrors,
   ...recordErrors,
   ...rosterErrors,
   ...systemErrors,

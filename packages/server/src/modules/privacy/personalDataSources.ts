@@ -1,5 +1,9 @@
+import { accountPrivacy } from '../accounts/accounts.privacy';
 import { attendancePrivacy } from '../attendance/attendance.privacy';
+import { chatPrivacy } from '../chat/chat.privacy';
 import { eventPrivacy } from '../events/events.privacy';
+import { friendPrivacy } from '../friends/friends.privacy';
+import { groupPrivacy } from '../groups/groups.privacy';
 import { notificationsPrivacy } from '../notifications/notifications.privacy';
 import { recordPrivacy } from '../records/records.privacy';
 import { resultPrivacy } from '../results/results.privacy';
@@ -7,10 +11,14 @@ import { entriesPrivacy } from '../tournaments/tournaments.privacy';
 import type { PersonalData } from './personalData';
 
 export const personalDataSources: PersonalData[] = [
+  accountPrivacy,
   attendancePrivacy,
+  chatPrivacy,
+  entriesPrivacy,
   eventPrivacy,
+  friendPrivacy,
+  groupPrivacy,
   notificationsPrivacy,
   recordPrivacy,
   resultPrivacy,
-  entriesPrivacy,
 ];

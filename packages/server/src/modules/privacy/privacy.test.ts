@@ -46,6 +46,7 @@ test('someone who has used every feature can export, and deleting them leaves no
     const stores = !['GET', 'DELETE'].includes(endpoint.method);
     if (stores && rightfulCaller(world, endpoint) === member) {
       await rawCall(server, endpoint, await examples[name](world), member.token);
+      Object.assign(member, await member.api.getAccount());
     }
   }
   const tables = await server.query(`select tablename from pg_tables where schemaname = 'public'`);
