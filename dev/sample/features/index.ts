@@ -2,6 +2,7 @@ import type { SampleLoader } from '../sampleClub';
 import { chatSample, friendSample } from './clubLife';
 import { drillSample } from './drills';
 import { eventsSample } from './events';
+import { pairingsSample } from './pairings';
 import { recordsSample } from './records';
 import { tournamentsSample } from './tournaments';
 
@@ -10,6 +11,7 @@ export const featureSamples: SampleLoader[] = [
   drillSample,
   eventsSample,
   friendSample,
+  pairingsSample,
   recordsSample,
   tournamentsSample,
 ];

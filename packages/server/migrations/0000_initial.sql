@@ -184,6 +184,21 @@ CREATE TABLE "operators" (
 	"user_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pairing_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"event_id" uuid,
+	"session" json NOT NULL,
+	"saved_at" timestamp with time zone NOT NULL,
+	"saved_by_id" uuid,
+	"group_id" uuid,
+	"title" text,
+	"held_at" timestamp with time zone NOT NULL,
+	"players" smallint NOT NULL,
+	"courts" smallint NOT NULL,
+	"member_ids" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "senior_finals" (
 	"is_current" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"name" text NOT NULL,
@@ -429,6 +444,9 @@ ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_token_hash_push_regist
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_token_hash_sessions_token_hash_fk" FOREIGN KEY ("token_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operators" ADD CONSTRAINT "operators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pairing_sessions" ADD CONSTRAINT "pairing_sessions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pairing_sessions" ADD CONSTRAINT "pairing_sessions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pairing_sessions" ADD CONSTRAINT "pairing_sessions_saved_by_id_users_id_fk" FOREIGN KEY ("saved_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "senior_finals" ADD CONSTRAINT "senior_finals_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "costs" ADD CONSTRAINT "costs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drills" ADD CONSTRAINT "drills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -470,6 +488,12 @@ CREATE INDEX "removals_user_id_index" ON "removals" USING btree ("user_id");--> 
 CREATE INDEX "invites_group_id_expires_at_index" ON "invites" USING btree ("group_id","expires_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "push_messages_notification_id_index" ON "push_messages" USING btree ("notification_id");--> statement-breakpoint
+CREATE INDEX "pairing_sessions_event_id_index" ON "pairing_sessions" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "pairing_sessions_group_id_held_at_index" ON "pairing_sessions" USING btree ("group_id","held_at");--> statement-breakpoint
+CREATE INDEX "pairing_sessions_of_person" ON "pairing_sessions" USING btree ("owner_id","held_at") WHERE "pairing_sessions"."event_id" is null;--> statement-breakpoint
+CREATE INDEX "pairing_sessions_owner_id_index" ON "pairing_sessions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "pairing_sessions_saved_by_id_index" ON "pairing_sessions" USING btree ("saved_by_id");--> statement-breakpoint
+CREATE INDEX "pairing_sessions_member_ids_index" ON "pairing_sessions" USING gin ("member_ids");--> statement-breakpoint
 CREATE INDEX "record_states_user_id_version_index" ON "record_states" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "results_tournament_id_index" ON "results" USING btree ("tournament_id");--> statement-breakpoint
 CREATE INDEX "results_user_id_index" ON "results" USING btree ("user_id");--> statement-breakpoint

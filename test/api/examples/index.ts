@@ -5,6 +5,7 @@ import { friendExamples } from './friends';
 import { groupExamples } from './groups';
 import { inviteExamples } from './invites';
 import { notificationExamples } from './notifications';
+import { pairingExamples } from './pairings';
 import { privacyExamples } from './privacy';
 import { recordExamples } from './records';
 import { resultExamples } from './results';
@@ -22,6 +23,7 @@ export const examples = {
   ...groupExamples,
   ...inviteExamples,
   ...notificationExamples,
+  ...pairingExamples,
   ...privacyExamples,
   ...recordExamples,
   ...resultExamples,

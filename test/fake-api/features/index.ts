@@ -5,6 +5,7 @@ import { friendsFake } from './friends';
 import { groupsFake } from './groups';
 import { invitesFake } from './invites';
 import { notificationsFake } from './notifications';
+import { pairingsFake } from './pairings';
 import { recordsFake } from './records';
 import { weatherFake } from './weather';
 
@@ -16,6 +17,7 @@ export const features = [
   groupsFake,
   invitesFake,
   notificationsFake,
+  pairingsFake,
   recordsFake,
   weatherFake,
 ];

@@ -8,6 +8,7 @@ import { groupRouter } from '../modules/groups/groups.router';
 import { holidayRouter } from '../modules/holidays/holidays.router';
 import { inviteRouter } from '../modules/invites/invites.router';
 import { notificationRouter } from '../modules/notifications/notifications.router';
+import { pairingRouter } from '../modules/pairings/pairings.router';
 import { privacyRouter } from '../modules/privacy/privacy.router';
 import { rankingRouter } from '../modules/ranking/ranking.router';
 import { recordRouter } from '../modules/records/records.router';
@@ -29,6 +30,7 @@ export const handlers: Router<Contract> = {
   ...holidayRouter,
   ...inviteRouter,
   ...notificationRouter,
+  ...pairingRouter,
   ...privacyRouter,
   ...rankingRouter,
   ...recordRouter,

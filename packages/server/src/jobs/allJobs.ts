@@ -4,6 +4,7 @@ import { importJobs } from '../modules/imports/imports.jobs';
 import { inviteJobs } from '../modules/invites/invites.jobs';
 import { limitJobs } from '../modules/limits/limits.jobs';
 import { notificationJobs } from '../modules/notifications/notifications.jobs';
+import { pairingJobs } from '../modules/pairings/pairings.jobs';
 import type { JobHandler } from './job';
 
 export const allJobs: JobHandler[] = [
@@ -13,4 +14,5 @@ export const allJobs: JobHandler[] = [
   ...inviteJobs,
   ...limitJobs,
   ...notificationJobs,
+  ...pairingJobs,
 ];

@@ -7,6 +7,7 @@ import { groupEndpoints, groupErrors } from './groups';
 import { holidayEndpoints } from './holidays';
 import { inviteEndpoints, inviteErrors } from './invites';
 import { notificationEndpoints } from './notifications';
+import { pairingEndpoints, pairingErrors } from './pairings';
 import { privacyEndpoints, privacyErrors } from './privacy';
 import { rankingEndpoints } from './ranking';
 import { recordEndpoints, recordErrors } from './records';
@@ -26,6 +27,7 @@ export * from './groups';
 export * from './holidays';
 export * from './invites';
 export * from './notifications';
+export * from './pairings';
 export * from './privacy';
 export * from './ranking';
 export * from './records';
@@ -47,6 +49,7 @@ export const contract = {
   ...holidayEndpoints,
   ...inviteEndpoints,
   ...notificationEndpoints,
+  ...pairingEndpoints,
   ...privacyEndpoints,
   ...rankingEndpoints,
   ...recordEndpoints,
@@ -66,6 +69,7 @@ export const errorCatalog = {
   ...friendErrors,
   ...groupErrors,
   ...inviteErrors,
+  ...pairingErrors,
   ...privacyErrors,
   ...recordErrors,
   ...rosterErrors,

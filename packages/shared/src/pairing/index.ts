@@ -1,10 +1,14 @@
 export { pairingCost } from './cost';
 export * from './engine/generate';
-export { haveSameGames, playersOfGames, teamsOfGames } from './games';
+export { haveSameGames, teamsOfGames } from './games';
+export * from './guestList';
 export * from './night/changeNight';
 export * from './night/edits';
 export * from './night/fairness';
 export * from './night/nightSetup';
 export * from './night/presence';
+export * from './night/rollCall';
+export * from './revisions';
 export { PAIRING_LIMITS, PAIRING_MODES } from './schemas';
+export * from './summary';
 export type * from './types';

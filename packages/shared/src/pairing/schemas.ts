@@ -18,14 +18,15 @@ export const PAIRING_MODES = ['any', 'same-gender', 'mixed'] as const;
 
 const playerIdSchema = z.string().min(1).max(64);
 const roundSchema = z.int().min(0).max(PAIRING_LIMITS.rounds);
-export const pairingTeamSchema = z.tuple([playerIdSchema, playerIdSchema]);
+const teamSchema = z.tuple([playerIdSchema, playerIdSchema]);
 
 const playerFields = { id: playerIdSchema, gender: genderSchema, level: levelSchema };
 
-export const pairingParticipantSchema = z.strictObject({
+const participantSchema = z.strictObject({
   ...playerFields,
   name: requiredTextSchema(PAIRING_LIMITS.nameLength),
   guest: z.boolean(),
+  profileLevel: levelSchema.optional(),
 });
 
 const wishFields = {
@@ -34,7 +35,7 @@ const wishFields = {
   mode: z.enum(PAIRING_MODES),
   mayRestTwice: z.boolean().default(false),
   fixedPairs: z
-    .array(pairingTeamSchema)
+    .array(teamSchema)
     .max(PAIRING_LIMITS.players / 2)
     .default([]),
   rests: z
@@ -53,13 +54,13 @@ export const pairingSetupSchema = z
   .object({ participants: playersSchema(z.object(playerFields)), ...wishFields })
   .superRefine(checkSetup);
 
-export const pairingGameSchema = z.strictObject({
-  teamA: pairingTeamSchema,
-  teamB: pairingTeamSchema,
+const gameSchema = z.strictObject({
+  teamA: teamSchema,
+  teamB: teamSchema,
 });
 
 export const pairingNightFields = {
-  participants: playersSchema(pairingParticipantSchema),
+  participants: playersSchema(participantSchema),
   ...wishFields,
   absences: z
     .array(
@@ -72,7 +73,7 @@ export const pairingNightFields = {
     .max(PAIRING_LIMITS.absences)
     .default([]),
   playedRounds: roundSchema.default(0),
-  result: z.array(z.array(pairingGameSchema).max(PAIRING_LIMITS.courts)).max(PAIRING_LIMITS.rounds),
+  result: z.array(z.array(gameSchema).max(PAIRING_LIMITS.courts)).max(PAIRING_LIMITS.rounds),
 };
 
 const hasRepeats = (ids: string[]): boolean => new Set(ids).size < ids.length;

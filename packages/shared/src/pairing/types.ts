@@ -51,6 +51,8 @@ export interface PairingOptions {
 export interface PairingParticipant extends PairingPlayer {
   name: string;
   guest: boolean;
+  /** A member's own level, where an organiser has set another for pairing. */
+  profileLevel?: number;
 }
 
 /** What an organiser chooses, at the start of a night or in the middle of it. */

@@ -5,6 +5,7 @@ import { eventPrivacy } from '../events/events.privacy';
 import { friendPrivacy } from '../friends/friends.privacy';
 import { groupPrivacy } from '../groups/groups.privacy';
 import { notificationsPrivacy } from '../notifications/notifications.privacy';
+import { pairingPrivacy } from '../pairings/pairings.privacy';
 import { recordPrivacy } from '../records/records.privacy';
 import { resultPrivacy } from '../results/results.privacy';
 import { entriesPrivacy } from '../tournaments/tournaments.privacy';
@@ -19,6 +20,7 @@ export const personalDataSources: PersonalData[] = [
   friendPrivacy,
   groupPrivacy,
   notificationsPrivacy,
+  pairingPrivacy,
   recordPrivacy,
   resultPrivacy,
 ];

@@ -1,0 +1,25 @@
+import { parseGuestList } from './guestList';
+
+test.each([
+  ['\ufeffAiko\r\n\r\n Ben Ito \r\n', [{ name: 'Aiko' }, { name: 'Ben Ito' }]],
+  ['佐藤、鈴木，高橋\u3000一郎', [{ name: '佐藤' }, { name: '鈴木' }, { name: '高橋 一郎' }]],
+  ['1. Aiko\n２）Ben\n・Chie\n④Dai', ['Aiko', 'Ben', 'Chie', 'Dai'].map((name) => ({ name }))],
+  ['12\t佐藤\t女\t４', [{ name: '佐藤', gender: 'f', level: 4 }]],
+  [
+    'Aiko, F, Ben, 2',
+    [
+      { name: 'Aiko', gender: 'f' },
+      { name: 'Ben', level: 2 },
+    ],
+  ],
+  [
+    '佐藤（女）\n鈴木 男 3',
+    [
+      { name: '佐藤', gender: 'f' },
+      { name: '鈴木', gender: 'm', level: 3 },
+    ],
+  ],
+  ['Guest 2\n山田 和男\n7', [{ name: 'Guest 2' }, { name: '山田 和男' }, { name: '7' }]],
+])('reads %j', (text, guests) => {
+  expect(parseGuestList(text)).toEqual(guests);
+});
