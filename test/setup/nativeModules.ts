@@ -69,3 +69,10 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+
+jest.mock('react-native-maps', () => {
+  const { createElement } = require('react');
+  const { Pressable, View } = require('react-native');
+  const MapView = (props) => createElement(View, { ...props, testID: 'map' });
+  return { __esModule: true, default: MapView, Marker: Pressable };
+});

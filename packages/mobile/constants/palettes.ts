@@ -48,6 +48,8 @@ const light = {
 
   chartBar: '#0F766E',
   chartBarMuted: '#4FA198',
+
+  mapWater: '#D6E8F5',
 };
 export type Palette = typeof light;
 export type ColorName = keyof Palette;
@@ -89,6 +91,8 @@ const dark: Palette = {
 
   chartBar: '#2DD4BF',
   chartBarMuted: '#1C857D',
+
+  mapWater: '#0A1424',
 };
 
 export const palettes = { light, dark };

@@ -6,6 +6,7 @@ import { groupsFake } from './groups';
 import { invitesFake } from './invites';
 import { notificationsFake } from './notifications';
 import { pairingsFake } from './pairings';
+import { placesFake } from './places';
 import { recordsFake } from './records';
 import { weatherFake } from './weather';
 
@@ -18,6 +19,7 @@ export const features = [
   invitesFake,
   notificationsFake,
   pairingsFake,
+  placesFake,
   recordsFake,
   weatherFake,
 ];

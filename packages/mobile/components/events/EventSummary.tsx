@@ -1,4 +1,5 @@
 import type { ClubEvent } from '@hanekumi/shared';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -11,7 +12,7 @@ import { EventFact } from './EventFact';
 import { EventHeading } from './EventHeading';
 
 export function EventSummary({ event, now }: { event: ClubEvent; now: Date }): ReactElement {
-  const { t } = useTranslation(['events', 'calendar']);
+  const { t } = useTranslation(['events', 'calendar', 'venues']);
   const format = useFormat();
   const { courts, capacity, answerBy } = event;
   const size = [t('courts', { count: courts }), capacity && t('capacity', { capacity })];
@@ -37,6 +38,15 @@ export function EventSummary({ event, now }: { event: ClubEvent; now: Date }): R
           <Divider />
           <Text selectable>{event.notes}</Text>
         </>
+      )}
+      {event.venueId !== null && (
+        <Button
+          variant="tinted"
+          compact
+          icon="directions"
+          label={t('venues:openMap')}
+          onPress={() => router.push(`/map?venueId=${event.venueId}`)}
+        />
       )}
       {Platform.OS === 'web' && !event.cancelled && !hasEnded(event, now) && (
         <Button

@@ -6,6 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { space } from '../../constants/tokens';
 import { Row, Stack } from './Layout';
 import { List } from './List';
 
@@ -13,11 +14,13 @@ interface SkeletonProps {
   rows?: number;
   /** One block of this height, in place of list rows. */
   height?: number;
+  /** Adds the gutter that a `<Screen fill>` lacks. */
+  padded?: boolean;
 }
 
 const FADE_MS = 800;
 
-export function Skeleton({ rows = 3, height }: SkeletonProps): ReactElement {
+export function Skeleton({ rows = 3, height, padded }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -26,7 +29,12 @@ export function Skeleton({ rows = 3, height }: SkeletonProps): ReactElement {
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={pulse}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[pulse, padded && { padding: space.lg }]}
+    >
       {height ? (
         <Stack background="line" rounded="card" style={{ height }} />
       ) : (

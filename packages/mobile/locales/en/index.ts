@@ -13,6 +13,7 @@ import { events, eventsErrorTexts } from './events';
 import { friends, friendErrorTexts } from './friends';
 import { groups, groupErrorTexts } from './groups';
 import { handbook } from './handbook';
+import { history } from './history';
 import { home } from './home';
 import { invites, inviteErrorTexts } from './invites';
 import { matches } from './matches';
@@ -20,6 +21,7 @@ import { more } from './more';
 import { notifications } from './notifications';
 import { privacy, privacyErrorTexts } from './privacy';
 import { rackets } from './rackets';
+import { ranking } from './ranking';
 import { records, recordsErrorTexts } from './records';
 import { roster } from './roster';
 import { scoreboard } from './scoreboard';
@@ -27,6 +29,7 @@ import { shuttle } from './shuttle';
 import { system, systemErrorTexts } from './system';
 import { timer } from './timer';
 import { tournaments, tournamentErrorTexts } from './tournaments';
+import { venues } from './venues';
 
 const errors = {
   ...accountErrorTexts,
@@ -55,6 +58,7 @@ export const en = {
   friends,
   groups,
   handbook,
+  history,
   home,
   invites,
   matches,
@@ -62,6 +66,7 @@ export const en = {
   notifications,
   privacy,
   rackets,
+  ranking,
   records,
   roster,
   scoreboard,
@@ -69,5 +74,6 @@ export const en = {
   system,
   timer,
   tournaments,
+  venues,
   errors,
 };

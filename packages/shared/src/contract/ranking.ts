@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
 import { daySchema, requiredTextSchema, textSchema, webUrlSchema } from '../api/fields';
-import { ageBrackets, disciplineSchema, pointsTableSchema, seniorRankSchema } from '../ranking';
+import { pointsTableSchema, rankingChoiceSchema, seniorRankSchema } from '../ranking';
 import { venuePinSchema } from './venues';
 
 export const finalsDetailsSchema = z.object({
@@ -17,17 +17,12 @@ export type SeniorFinals = z.infer<typeof seniorFinalsSchema>;
 const seniorOverviewSchema = z.object({
   /** From the last season with results back to the first. */
   seasons: z.array(z.int()),
+  /** The rankings of the last season that have results. */
+  latestRankings: z.array(rankingChoiceSchema),
   points: pointsTableSchema,
   finals: seniorFinalsSchema.nullable(),
 });
 export type SeniorOverview = z.infer<typeof seniorOverviewSchema>;
-
-export const rankingChoiceSchema = z.strictObject({
-  season: z.coerce.number<number>().int().min(1900).max(2200),
-  ageBracket: z.coerce.number<number>().pipe(z.literal(ageBrackets)),
-  discipline: disciplineSchema,
-});
-export type RankingChoice = z.infer<typeof rankingChoiceSchema>;
 
 export const rankingEndpoints = {
   getSeniorOverview: endpoint({

@@ -1,2 +1,3 @@
+export * from './closestRanking';
 export * from './seniorDivision';
 export * from './seniorRanking';

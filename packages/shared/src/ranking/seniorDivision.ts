@@ -2,21 +2,23 @@ import { z } from 'zod';
 import type { Language } from '../api/fields';
 import type { PlayKind } from '../tournament/entries';
 
-export const ageBrackets = [30, 35, 40, 45, 50, 55, 60, 65, 70, 75, 80, 85, 90] as const;
+export const ageBrackets = [30, 35, 40, 45, 50, 55, 60, 65, 70, 75, 80, 85] as const;
 export type AgeBracket = (typeof ageBrackets)[number];
 
 export const disciplines = ['ms', 'ws', 'md', 'wd', 'xd'] as const;
-export const disciplineSchema = z.enum(disciplines);
+const disciplineSchema = z.enum(disciplines);
 export type Discipline = z.infer<typeof disciplineSchema>;
+
+export const rankingChoiceSchema = z.strictObject({
+  season: z.coerce.number<number>().int().min(1900).max(2200),
+  ageBracket: z.coerce.number<number>().pipe(z.literal(ageBrackets)),
+  discipline: disciplineSchema,
+});
+export type RankingChoice = z.infer<typeof rankingChoiceSchema>;
 
 /** A season runs from April to March and bears the year in which it starts. */
 export function seasonOf(day: string): number {
   return Number(day.slice(0, 4)) - (day.slice(5, 7) < '04' ? 1 : 0);
-}
-
-/** The oldest bracket that someone of this age may enter. */
-export function ageBracketFor(age: number): AgeBracket {
-  return ageBrackets.filter((bracket) => bracket <= age).pop() ?? ageBrackets[0];
 }
 
 /** Reads the bracket from 45歳以上男子ダブルス, 45MD or 45+. */

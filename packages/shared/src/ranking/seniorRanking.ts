@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { looseNameKey, prefectureSchema, type Prefecture } from '../japan';
-import type { Placement } from '../results';
+import { isWithinTop, type Placement } from '../results';
 
 /** Best finish first. A placing earns the points of the first tier that reaches down to it. */
 export const pointsTableSchema = z.array(z.object({ top: z.int(), points: z.int() }));
@@ -37,11 +37,6 @@ interface Tally extends Omit<SeniorRank, 'rank'> {
   tournamentIds: string[];
 }
 
-function pointsFor({ type, rank }: Placement, table: PointsTable): number {
-  if (type !== 'place' && type !== 'top') return 0;
-  return table.find((tier) => rank <= tier.top)?.points ?? 0;
-}
-
 const agree = (a: Prefecture | null, b: Prefecture | null): boolean => !a || !b || a === b;
 
 /** One name is one player, unless the prefectures differ or it stands twice in one tournament. */
@@ -52,7 +47,7 @@ function tallyPlayers(results: readonly SeniorResult[], table: PointsTable): Tal
     const namesakes = byName.get(key) ?? [];
     byName.set(key, namesakes);
 
-    const points = pointsFor(placement, table);
+    const points = table.find(({ top }) => isWithinTop(placement, top))?.points ?? 0;
     const known = namesakes.find(
       ({ prefecture, tournamentIds }) =>
         agree(prefecture, player.prefecture) && !tournamentIds.includes(tournamentId),

@@ -1,3 +1,4 @@
 export * from './participation';
 export * from './placement';
+export * from './players';
 export * from './splitPlayers';

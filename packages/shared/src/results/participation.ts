@@ -1,21 +1,46 @@
 import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { localDay, monthOfDay } from '../days';
+import { isWithinTop, type Placement } from './placement';
 
-export interface MonthlyParticipation {
-  /** YYYY-MM */
-  month: string;
+interface ParticipationReport {
+  firstMonth: string;
+  lastMonth: string;
+  months: { month: string; tournaments: number }[];
   tournaments: number;
+  topFours: number;
+  titles: number;
 }
 
-/** The twelve months that end with `lastMonth`. Two divisions of one tournament count once. */
-export function monthlyParticipation(
-  results: readonly { tournamentId: string; date: string }[],
-  lastMonth: string,
-): MonthlyParticipation[] {
-  const dates = [...new Map(results.map((result) => [result.tournamentId, result.date])).values()];
-  return Array.from({ length: 12 }, (_, index) => {
-    const month = monthOfDay(localDay(addMonths(parseISO(lastMonth), index - 11)));
-    return { month, tournaments: dates.filter((date) => date.startsWith(month)).length };
+interface Finish {
+  tournamentId: string;
+  date: string;
+  placement: Placement;
+}
+
+/** Two divisions of one tournament count once. */
+const countTournaments = (finishes: Finish[]): number =>
+  new Set(finishes.map(({ tournamentId }) => tournamentId)).size;
+
+/** The twelve months that end `yearsBack` years before `thisMonth`. */
+export function participationReport(
+  finishes: readonly Finish[],
+  thisMonth: string,
+  yearsBack: number,
+): ParticipationReport {
+  const monthAt = (index: number): string =>
+    monthOfDay(localDay(addMonths(parseISO(thisMonth), index - 11 - yearsBack * 12)));
+  const byMonth = Array.from({ length: 12 }, (_, index) => {
+    const month = monthAt(index);
+    return { month, own: finishes.filter(({ date }) => monthOfDay(date) === month) };
   });
+  const inPeriod = byMonth.flatMap(({ own }) => own);
+  return {
+    firstMonth: monthAt(0),
+    lastMonth: monthAt(11),
+    months: byMonth.map(({ month, own }) => ({ month, tournaments: countTournaments(own) })),
+    tournaments: countTournaments(inPeriod),
+    topFours: inPeriod.filter(({ placement }) => isWithinTop(placement, 4)).length,
+    titles: inPeriod.filter(({ placement }) => isWithinTop(placement, 1)).length,
+  };
 }

@@ -12,6 +12,10 @@ export const placementSchema = z.object({
 });
 export type Placement = z.infer<typeof placementSchema>;
 
+export function isWithinTop({ type, rank }: Placement, top: number): boolean {
+  return (type === 'place' || type === 'top') && rank <= top;
+}
+
 function ordinal(rank: number): string {
   const isTeen = Math.floor(rank / 10) % 10 === 1;
   return `${rank}${(!isTeen && ['th', 'st', 'nd', 'rd'][rank % 10]) || 'th'}`;

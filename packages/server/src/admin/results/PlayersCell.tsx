@@ -1,4 +1,4 @@
-import { prefectureName } from '@hanekumi/shared';
+import { affiliationLabel } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import type { ImportedResult } from '../../modules/results/resultFile';
 import { useViewer } from '../ui';
@@ -9,10 +9,7 @@ export function playerNames(players: ImportedResult['players']): string {
 
 export function PlayersCell({ players }: Pick<ImportedResult, 'players'>): ReactElement {
   const { language } = useViewer();
-  const affiliations = players.flatMap(({ club, prefecture }) => [
-    prefecture && prefectureName(prefecture, language),
-    club,
-  ]);
+  const affiliations = players.map((player) => affiliationLabel(player, language));
   return (
     <p>
       {playerNames(players)}

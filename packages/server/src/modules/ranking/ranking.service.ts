@@ -22,6 +22,14 @@ const seasonRange = prepared('senior_season_range', (db) =>
   db.select({ first: min(results.season), last: max(results.season) }).from(results),
 );
 
+const lastSeasonsRankings = prepared('senior_latest_rankings', (db) => {
+  const { season, ageBracket, discipline } = results;
+  return db
+    .selectDistinct({ season, ageBracket, discipline })
+    .from(results)
+    .where(eq(season, db.select({ last: max(season) }).from(results)));
+});
+
 const currentFinals = prepared('senior_finals', (db) => {
   const { name, date, guidelines, url, venueId } = seniorFinals;
   const { id, kind, lat, lng } = venues;
@@ -57,12 +65,13 @@ async function listSeasons(db: Database): Promise<number[]> {
 }
 
 export async function getSeniorOverview(db: Database): Promise<SeniorOverview> {
-  const [seasons, points, [finals = null]] = await Promise.all([
+  const [seasons, latest, points, [finals = null]] = await Promise.all([
     listSeasons(db),
+    lastSeasonsRankings(db).execute(),
     getPointsTable(db),
     currentFinals(db).execute(),
   ]);
-  return { seasons, points, finals };
+  return { seasons, latestRankings: latest as RankingChoice[], points, finals };
 }
 
 /** Computed on reading, so a change to the points or the results shows at once. */

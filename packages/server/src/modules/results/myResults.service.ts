@@ -1,4 +1,4 @@
-import { looseNameKey, type MyResult } from '@hanekumi/shared';
+import { looseNameKey, resultNameKeys, type MyResult } from '@hanekumi/shared';
 import { and, desc, eq, or, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { firstRow, prepared } from '../../db/queries';
@@ -41,8 +41,7 @@ function findPlayer(players: ResultPlayer[], nameKeys: string[]): ResultPlayer |
 
 /** Names are matched on reading, so someone who signs up or renames later still gets theirs. */
 export async function listMyResults(db: Database, userId: string): Promise<MyResult[]> {
-  const { displayName, resultName } = await getAccount(db, userId);
-  const nameKeys = [displayName, resultName].map(looseNameKey).filter(Boolean);
+  const nameKeys = resultNameKeys(await getAccount(db, userId));
   const rows = await matchingResults(db).execute({ userId, nameKeys });
   return rows.map(({ players, answeredAs, ...result }) => {
     const me =

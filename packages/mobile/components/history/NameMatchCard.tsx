@@ -1,0 +1,57 @@
+import { affiliationLabel, type MyResult } from '@hanekumi/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { Button, Card, Row, Stack, Text } from '../ui';
+import { PlacementTag } from './PlacementTag';
+
+interface NameMatchCardProps {
+  result: MyResult;
+  onAnswer: (result: MyResult, confirmed: boolean) => void;
+}
+
+/** A result with what tells namesakes apart: the spelling, the club and the partner. */
+export function NameMatchCard({ result, onAnswer }: NameMatchCardProps): ReactElement {
+  const { t } = useTranslation('history');
+  const format = useFormat();
+  const partners = result.partners.join(' / ');
+  const clues = [
+    affiliationLabel(result, format.language),
+    partners && t('withPartner', { names: partners }),
+  ];
+  return (
+    <Card role="group" aria-label={result.tournamentName}>
+      <Row align="flex-start">
+        <Stack gap="none" grow>
+          <Text variant="strong">{result.tournamentName}</Text>
+          <Text variant="small" tone="secondary">
+            {format.date(result.date)} · {result.division}
+          </Text>
+        </Stack>
+        <PlacementTag placement={result.placement} />
+      </Row>
+      <Stack gap="none" padding="md" background="inset" rounded="field">
+        <Text variant="caption" tone="secondary">
+          {t('listedAs')}
+        </Text>
+        <Text variant="strong">{result.matchedName}</Text>
+        {clues.some(Boolean) && (
+          <Text variant="small" tone="secondary">
+            {clues.filter(Boolean).join(' · ')}
+          </Text>
+        )}
+      </Stack>
+      <Row>
+        {result.confirmed === null && (
+          <Button
+            label={t('reject')}
+            variant="outline"
+            grow
+            onPress={() => onAnswer(result, false)}
+          />
+        )}
+        <Button label={t('confirm')} grow onPress={() => onAnswer(result, true)} />
+      </Row>
+    </Card>
+  );
+}

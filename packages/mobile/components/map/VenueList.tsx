@@ -1,0 +1,95 @@
+import {
+  NEARBY_VENUES_LIMIT,
+  type Position,
+  type VenueKind,
+  type VenuePin,
+} from '@hanekumi/shared';
+import { keepPreviousData } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useLocate } from '../../hooks/useLocate';
+import { QueryView } from '../data/QueryView';
+import { Button, EmptyState, ListRow, Row, Skeleton, Text, VirtualList } from '../ui';
+import { venueKindLooks } from './venueKindLooks';
+
+interface VenueListProps {
+  origin: Position;
+  isFromMe: boolean;
+  kind?: VenueKind;
+  search: string;
+  onLocated: (position: Position) => void;
+  onOpen: (venue: VenuePin) => void;
+}
+
+function distanceText(km: number): string {
+  if (km < 0.995) return `${Math.round(km * 100) * 10} m`;
+  return `${km.toFixed(km < 9.95 ? 1 : 0)} km`;
+}
+
+export function VenueList({
+  origin,
+  isFromMe,
+  kind,
+  search,
+  onLocated,
+  onOpen,
+}: VenueListProps): ReactElement {
+  const { t } = useTranslation('venues');
+  const locate = useLocate(onLocated);
+  const query = useApiQuery(
+    'listNearbyVenues',
+    { query: { ...origin, kind, search } },
+    { placeholderData: keepPreviousData },
+  );
+
+  const header = (
+    <Row>
+      <Text variant="small" tone="secondary" grow>
+        {t(isFromMe ? 'nearestToMe' : 'nearestToCentre')}
+      </Text>
+      {!isFromMe && (
+        <Button
+          label={t('locate')}
+          icon="crosshairs-gps"
+          variant="tinted"
+          compact
+          busy={locate.isPending}
+          onPress={() => locate.mutate()}
+        />
+      )}
+    </Row>
+  );
+  const limitNote = (
+    <Text variant="small" tone="secondary" align="center">
+      {t('listLimit', { total: NEARBY_VENUES_LIMIT })}
+    </Text>
+  );
+  const reason = search || kind ? 'noMatch' : 'noVenues';
+
+  return (
+    <QueryView query={query} skeleton={<Skeleton rows={6} padded />}>
+      {(venues) => (
+        <VirtualList
+          items={venues}
+          keyOf={({ id }) => id}
+          header={venues.length > 0 && header}
+          footer={venues.length === NEARBY_VENUES_LIMIT && limitNote}
+          empty={
+            <EmptyState icon="map-search-outline" title={t(reason)} message={t(`${reason}Hint`)} />
+          }
+          renderItem={(venue) => (
+            <ListRow
+              {...venueKindLooks[venue.kind]}
+              title={venue.name}
+              subtitle={venue.address || t(`kinds.${venue.kind}`)}
+              value={distanceText(venue.distanceKm)}
+              chevron={false}
+              onPress={() => onOpen(venue)}
+            />
+          )}
+        />
+      )}
+    </QueryView>
+  );
+}

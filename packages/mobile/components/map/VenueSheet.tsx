@@ -1,0 +1,83 @@
+import type { Venue, VenuePin } from '@hanekumi/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { openLink } from '../../services/openLink';
+import { directionsUrl } from '../../services/venues/directionsUrl';
+import { QueryView } from '../data/QueryView';
+import { Button, List, ListRow, Row, Sheet, Tag, Text, type Action } from '../ui';
+import { venueKindLooks } from './venueKindLooks';
+
+function VenueFacts({ address, phone, url, note }: Venue): ReactElement {
+  const { t } = useTranslation('venues');
+  const dialled = /0\d{9,10}/.exec(phone.normalize('NFKC').replace(/[-‐ー()]/g, ''))?.[0];
+  return (
+    <>
+      {Boolean(address || phone || url) && (
+        <List>
+          {address !== '' && <ListRow icon="map-marker-outline" tone="neutral" title={address} />}
+          {phone !== '' && (
+            <ListRow
+              icon="phone-outline"
+              tone="neutral"
+              title={phone}
+              onPress={dialled ? () => openLink(`tel:${dialled}`) : undefined}
+            />
+          )}
+          {url !== null && (
+            <ListRow icon="web" tone="neutral" title={t('website')} onPress={() => openLink(url)} />
+          )}
+        </List>
+      )}
+      {note !== '' && <Text selectable>{note}</Text>}
+    </>
+  );
+}
+
+function VenueDetails({ id, kind }: VenuePin): ReactElement {
+  const { t } = useTranslation('venues');
+  const query = useApiQuery('getVenue', { params: { venueId: id } });
+  return (
+    <>
+      <Row>
+        <Tag {...venueKindLooks[kind]} label={t(`kinds.${kind}`)} />
+      </Row>
+      <QueryView query={query} compact>
+        {(venue) => <VenueFacts {...venue} />}
+      </QueryView>
+    </>
+  );
+}
+
+interface VenueSheetProps {
+  /** Null closes the sheet. */
+  venue: VenuePin | null;
+  onClose: () => void;
+  onPick?: (venue: VenuePin) => void;
+  onShowOnMap?: (venue: VenuePin) => void;
+}
+
+export function VenueSheet({ venue, onClose, onPick, onShowOnMap }: VenueSheetProps): ReactElement {
+  const { t } = useTranslation('venues');
+  const mainAction = (shown: VenuePin): Action =>
+    onPick
+      ? { label: t('pick'), icon: 'check', onPress: () => onPick(shown) }
+      : {
+          label: t('directions'),
+          icon: 'directions',
+          onPress: () => openLink(directionsUrl(shown)),
+        };
+  const footer = venue && (
+    <>
+      <Button {...mainAction(venue)} />
+      {onShowOnMap && (
+        <Button label={t('showOnMap')} variant="text" onPress={() => onShowOnMap(venue)} />
+      )}
+    </>
+  );
+  return (
+    <Sheet open={venue !== null} onClose={onClose} title={venue?.name ?? ''} footer={footer}>
+      {venue && <VenueDetails {...venue} />}
+    </Sheet>
+  );
+}

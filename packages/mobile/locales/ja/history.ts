@@ -1,0 +1,27 @@
+import type { history as english } from '../en/history';
+
+export const history: typeof english = {
+  title: '戦績・レポート',
+  waiting: 'あなたの結果ですか？',
+  moreWaiting: 'ほかに{{total}}件の確認があります。',
+  listedAs: '結果に載っている名前',
+  withPartner: 'ペア：{{names}}',
+  confirm: '自分です',
+  reject: '別の人です',
+  confirmed: '戦績に追加しました',
+  rejected: '別の人の結果として記録しました',
+  report: '月別の出場数',
+  earlier: '前の12か月',
+  later: '次の12か月',
+  tournaments: '出場大会',
+  podiums: 'ベスト4以上',
+  titles: '優勝',
+  results: '戦績',
+  openTournament: '大会を見る',
+  recordMatch: 'この大会の試合を記録',
+  names: '照合する名前',
+  rejectedResults: '「別の人」とした結果',
+  empty: '戦績はまだありません',
+  emptyHint: 'あなたの名前がある大会結果が公開されると、ここに確認が表示されます。',
+  setResultName: '大会で使う名前を設定',
+};
