@@ -1,0 +1,63 @@
+import { spansLength, type VideoSpan } from '@hanekumi/shared';
+import { mean } from './statistics';
+
+export const SOUND_RATE = 16_000;
+/** Seconds of sound in each measured level. */
+export const SOUND_STEP = 0.005;
+/** Strings ring above this; voices, footfall and ventilation lie mostly below it. */
+export const HIT_BAND_HZ = 2000;
+
+export interface Hit {
+  time: number;
+  decibels: number;
+}
+
+const SILENCE = 1e-7;
+/** A hit leaps out of the sound before it. Unlike a squeak or a shout, it fades at once. */
+const RISE_DB = 9;
+const FADE_DB = 4;
+const ATTACK_STEPS = 2;
+const SURROUNDING_STEPS = 16;
+/** How many times more often our own court's hits come in play than out of it, at least. */
+const CONTRAST = 2;
+
+/** The level of a block of 32-bit samples, in decibels. */
+export function loudness(samples: Buffer): number {
+  let energy = 0;
+  for (let at = 0; at < samples.length; at += 4) energy += samples.readFloatLE(at) ** 2;
+  return 10 * Math.log10(SILENCE + (4 * energy) / samples.length);
+}
+
+export function findHits(levels: number[]): Hit[] {
+  const hits: Hit[] = [];
+  for (let i = SURROUNDING_STEPS; i < levels.length - SURROUNDING_STEPS; i++) {
+    const decibels = levels[i]!;
+    if (decibels < levels[i - 1]! || decibels < levels[i + 1]!) continue;
+    const before = mean(levels.slice(i - SURROUNDING_STEPS / 2, i - ATTACK_STEPS));
+    if (decibels - before < RISE_DB) continue;
+    const after = mean(levels.slice(i + SURROUNDING_STEPS / 2, i + SURROUNDING_STEPS));
+    if (decibels - after < FADE_DB) continue;
+    hits.push({ time: i * SOUND_STEP, decibels });
+    // The hall's echo is not another hit.
+    i += 2 * SURROUNDING_STEPS;
+  }
+  return hits;
+}
+
+/**
+ * Hits from other courts are fainter, and take no notice of when our players rest. This keeps the
+ * loudest hits, down to the level at which they stop agreeing with the play that was seen.
+ */
+export function hitsOnOurCourt(hits: Hit[], seenPlay: VideoSpan[], durationSec: number): Hit[] {
+  const playSec = spansLength(seenPlay);
+  if (playSec === 0) return hits;
+  const loudestFirst = hits.toSorted((a, b) => b.decibels - a.decibels);
+  let agreement = 0;
+  let best = { agreement, decibels: Infinity };
+  for (const { time, decibels } of loudestFirst) {
+    const seen = seenPlay.some(([start, end]) => time >= start && time <= end);
+    agreement += seen ? 1 / playSec : -CONTRAST / (durationSec - playSec);
+    if (agreement >= best.agreement) best = { agreement, decibels };
+  }
+  return hits.filter((hit) => hit.decibels >= best.decibels);
+}

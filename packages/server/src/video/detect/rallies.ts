@@ -1,0 +1,44 @@
+import { mergeSpans, type VideoSpan } from '@hanekumi/shared';
+import { findFootwork } from './footwork';
+import { findHits, type Hit, hitsOnOurCourt } from './hits';
+import type { Movement } from './movement';
+
+export interface Signals {
+  durationSec: number;
+  movements: Movement[];
+  /** Empty for a silent video. */
+  levels: number[];
+}
+
+const PADDING = 1;
+/** Nobody runs until the serve has crossed the net. */
+const SERVE = 0.8;
+/** The last shot is still in the air after its hit. */
+const LAST_FLIGHT = 0.5;
+/** A high clear, the longest that the shuttle flies between two hits. */
+const LONGEST_FLIGHT = 2.5;
+/** A shorter pause may be a lull in a rally, and is not worth a jump in the picture. */
+const SHORTEST_CUT = 1.5;
+
+/** Runs of hits. One on its own is the shuttle being passed back to the server. */
+const exchanges = (hits: Hit[]): VideoSpan[] =>
+  mergeSpans(
+    hits.map(({ time }) => [time, time]),
+    LONGEST_FLIGHT,
+  ).filter(([first, last]) => last > first);
+
+/** Whatever looks or sounds like play is kept, since a lost rally costs more than a kept pause. */
+export function findRallies({ durationSec, movements, levels }: Signals): VideoSpan[] {
+  const widen = (spans: VideoSpan[], before: number, after: number): VideoSpan[] =>
+    mergeSpans(
+      spans.map(([start, end]) => [
+        start - before < SHORTEST_CUT ? 0 : start - before,
+        end + after > durationSec - SHORTEST_CUT ? durationSec : end + after,
+      ]),
+    );
+
+  const seen = widen(findFootwork(movements), SERVE + PADDING, PADDING);
+  const hits = hitsOnOurCourt(findHits(levels), seen, durationSec);
+  const heard = widen(exchanges(hits), PADDING, LAST_FLIGHT + PADDING);
+  return mergeSpans([...seen, ...heard], SHORTEST_CUT);
+}
