@@ -415,6 +415,34 @@ CREATE TABLE "venues" (
 	CONSTRAINT "venues_importKey_unique" UNIQUE("import_key")
 );
 --> statement-breakpoint
+CREATE TABLE "video_jobs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"status" text DEFAULT 'uploading' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"failure" text,
+	"duration_sec" integer NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"quota_month" text NOT NULL,
+	"cut" jsonb,
+	"correction" jsonb,
+	"run_id" uuid,
+	"heard_at" timestamp with time zone,
+	"runs" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "video_quotas" (
+	"user_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"used" integer NOT NULL,
+	"limit" integer NOT NULL,
+	CONSTRAINT "video_quotas_user_id_month_pk" PRIMARY KEY("user_id","month"),
+	CONSTRAINT "video_quota_used" CHECK (used >= 0)
+);
+--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -465,6 +493,8 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_division_id_divisions_id_fk" FOREI
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_matches" ADD CONSTRAINT "live_matches_division_id_divisions_id_fk" FOREIGN KEY ("division_id") REFERENCES "public"."divisions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_jobs" ADD CONSTRAINT "video_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_quotas" ADD CONSTRAINT "video_quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");--> statement-breakpoint
@@ -508,4 +538,7 @@ CREATE UNIQUE INDEX "live_matches_by_number" ON "live_matches" USING btree ("div
 CREATE INDEX "tournaments_date_id_index" ON "tournaments" USING btree ("date","id");--> statement-breakpoint
 CREATE INDEX "tournaments_region_date_id_index" ON "tournaments" USING btree ("region","date","id");--> statement-breakpoint
 CREATE INDEX "tournaments_venue_id_index" ON "tournaments" USING btree ("venue_id");--> statement-breakpoint
-CREATE INDEX "venues_position_index" ON "venues" USING gist (point("lng" * 0.8, "lat"));
+CREATE INDEX "venues_position_index" ON "venues" USING gist (point("lng" * 0.8, "lat"));--> statement-breakpoint
+CREATE INDEX "video_jobs_user_id_created_at_index" ON "video_jobs" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "video_jobs_expires_at_index" ON "video_jobs" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "video_jobs_heard_at_index" ON "video_jobs" USING btree ("heard_at") WHERE status = 'processing';

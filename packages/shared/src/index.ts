@@ -17,3 +17,4 @@ export * from './shuttle';
 export * from './timer';
 export * from './tournament';
 export * from './venues';
+export * from './video';

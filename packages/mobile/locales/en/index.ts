@@ -30,6 +30,7 @@ import { system, systemErrorTexts } from './system';
 import { timer } from './timer';
 import { tournaments, tournamentErrorTexts } from './tournaments';
 import { venues } from './venues';
+import { videos, videosErrorTexts } from './videos';
 
 const errors = {
   ...accountErrorTexts,
@@ -41,6 +42,7 @@ const errors = {
   ...recordsErrorTexts,
   ...systemErrorTexts,
   ...tournamentErrorTexts,
+  ...videosErrorTexts,
 } satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -75,5 +77,6 @@ export const en = {
   timer,
   tournaments,
   venues,
+  videos,
   errors,
 };

@@ -5,6 +5,7 @@ import { eventsStartup } from '../events/events.startup';
 import { groupStartup } from '../groups/groups.startup';
 import { notificationStartup } from '../notifications/notifications.startup';
 import { recordsStartup } from '../records/records.startup';
+import { videosStartup } from '../videos/videos.startup';
 import type { Startup } from './startup';
 
 export const featureStartups: Startup[] = [
@@ -15,4 +16,5 @@ export const featureStartups: Startup[] = [
   groupStartup,
   notificationStartup,
   recordsStartup,
+  videosStartup,
 ];

@@ -17,6 +17,7 @@ import { rosterRouter } from '../modules/roster/roster.router';
 import { systemRouter } from '../modules/system/system.router';
 import { tournamentRouter } from '../modules/tournaments/tournaments.router';
 import { venueRouter } from '../modules/venues/venues.router';
+import { videoRouter } from '../modules/videos/videos.router';
 import { weatherRouter } from '../modules/weather/weather.router';
 import type { Router } from './router';
 
@@ -39,5 +40,6 @@ export const handlers: Router<Contract> = {
   ...systemRouter,
   ...tournamentRouter,
   ...venueRouter,
+  ...videoRouter,
   ...weatherRouter,
 };

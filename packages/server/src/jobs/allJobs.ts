@@ -5,6 +5,7 @@ import { inviteJobs } from '../modules/invites/invites.jobs';
 import { limitJobs } from '../modules/limits/limits.jobs';
 import { notificationJobs } from '../modules/notifications/notifications.jobs';
 import { pairingJobs } from '../modules/pairings/pairings.jobs';
+import { videoCutJobs } from '../modules/videos/videos.jobs';
 import type { JobHandler } from './job';
 
 export const allJobs: JobHandler[] = [
@@ -15,4 +16,5 @@ export const allJobs: JobHandler[] = [
   ...limitJobs,
   ...notificationJobs,
   ...pairingJobs,
+  ...videoCutJobs,
 ];

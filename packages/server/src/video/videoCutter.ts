@@ -7,8 +7,8 @@ export interface VideoAnalysis {
   master: string;
 }
 
-/** Hears how much is done, from 0 to 1. If it rejects, the work stops. */
-export type ProgressListener = (fraction: number) => Promise<void>;
+/** Hears how much is done, from 0 to 1. If it throws, the work stops. */
+export type ProgressListener = (fraction: number) => void;
 
 /** Every argument that names a file is a local path. */
 export interface VideoCutter {

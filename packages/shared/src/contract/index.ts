@@ -16,6 +16,7 @@ import { rosterEndpoints, rosterErrors } from './roster';
 import { systemEndpoints, systemErrors } from './system';
 import { tournamentEndpoints, tournamentErrors } from './tournaments';
 import { venueEndpoints } from './venues';
+import { videoEndpoints, videoErrors } from './videos';
 import { weatherEndpoints } from './weather';
 
 export * from './accounts';
@@ -36,6 +37,7 @@ export * from './roster';
 export * from './system';
 export * from './tournaments';
 export * from './venues';
+export * from './videos';
 export * from './weather';
 
 /** Every endpoint of the API, by name. */
@@ -58,6 +60,7 @@ export const contract = {
   ...systemEndpoints,
   ...tournamentEndpoints,
   ...venueEndpoints,
+  ...videoEndpoints,
   ...weatherEndpoints,
 };
 
@@ -75,4 +78,5 @@ export const errorCatalog = {
   ...rosterErrors,
   ...systemErrors,
   ...tournamentErrors,
+  ...videoErrors,
 };

@@ -9,6 +9,7 @@ import { pairingPrivacy } from '../pairings/pairings.privacy';
 import { recordPrivacy } from '../records/records.privacy';
 import { resultPrivacy } from '../results/results.privacy';
 import { entriesPrivacy } from '../tournaments/tournaments.privacy';
+import { videoPrivacy } from '../videos/videos.privacy';
 import type { PersonalData } from './personalData';
 
 export const personalDataSources: PersonalData[] = [
@@ -23,4 +24,5 @@ export const personalDataSources: PersonalData[] = [
   pairingPrivacy,
   recordPrivacy,
   resultPrivacy,
+  videoPrivacy,
 ];

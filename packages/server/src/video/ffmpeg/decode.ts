@@ -91,7 +91,7 @@ export async function decode(
       const [frame, previous] = recent;
       if (frame) movements.push(movementAt(previous ?? frame, frame, next));
       recent = frame ? [next, frame] : [next];
-      await onProgress?.(Math.min(1, movements.length / frameCount));
+      onProgress?.(Math.min(1, movements.length / frameCount));
     }
   };
   const readSound: PipeReader = async (pipe) => {
