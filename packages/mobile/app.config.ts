@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   version: '1.0.0',
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
-  plugins: [['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }]],
+  plugins: [['expo-router', { sitemap: false }]],
   extra: { serverUrl: process.env.SERVER_URL },
 };
 

@@ -3,12 +3,7 @@ import type { ComponentType } from 'react';
 import type { AppParts } from './services/parts';
 import { startServices } from './services/startServices';
 
-const routes = require.context(
-  './app',
-  true,
-  /\.tsx$/,
-  process.env.EXPO_ROUTER_IMPORT_MODE as 'sync' | 'lazy',
-);
+const routes = require.context('./app', true, /\.tsx$/);
 
 /** The app, built on the outside parts that an entry point hands in. */
 export function createApp(parts: AppParts): ComponentType {
