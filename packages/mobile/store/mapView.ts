@@ -1,4 +1,4 @@
-import { boundsAround, type Account, type Bounds } from '@hanekumi/shared';
+import { boundsAround, type Account, type Bounds, type Position } from '@hanekumi/shared';
 import { prefectureCapitals } from '../constants/prefectureCapitals';
 
 const MAIN_ISLANDS: Bounds = { south: 30, north: 45.5, west: 129, east: 146 };
