@@ -19,6 +19,7 @@ import { invites, inviteErrorTexts } from './invites';
 import { matches } from './matches';
 import { more } from './more';
 import { notifications } from './notifications';
+import { pairingErrorTexts } from './pairings';
 import { privacy, privacyErrorTexts } from './privacy';
 import { rackets } from './rackets';
 import { ranking } from './ranking';
@@ -38,6 +39,7 @@ const errors = {
   ...friendErrorTexts,
   ...groupErrorTexts,
   ...inviteErrorTexts,
+  ...pairingErrorTexts,
   ...privacyErrorTexts,
   ...recordsErrorTexts,
   ...systemErrorTexts,
