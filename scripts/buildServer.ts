@@ -1,0 +1,15 @@
+import { buildSync } from 'esbuild';
+import { dependencies } from '../packages/server/package.json';
+
+buildSync({
+  entryPoints: ['packages/server/src/main.ts', 'packages/server/src/worker.ts'],
+  outdir: 'packages/server/dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  sourcemap: true,
+  sourcesContent: false,
+  // The shared package is TypeScript source, so it is compiled in. Node loads the others.
+  external: Object.keys(dependencies).filter((name) => name !== '@hanekumi/shared'),
+  logLevel: 'info',
+});
