@@ -13,7 +13,14 @@ export function delayedCutter(delayMs: number): VideoCutter {
         await setTimeout(delayMs / STEPS);
         onProgress?.(step / STEPS);
       }
-      return { master: source, durationSec: 30, rallies: [[3, 12], [18, 27]] };
+      return {
+        master: source,
+        durationSec: 30,
+        rallies: [
+          [3, 12],
+          [18, 27],
+        ],
+      };
     },
     async export(master, spans, output) {
       await copyFile(master, output);

@@ -4,17 +4,19 @@ import path from 'node:path';
 import { createApp } from '@hanekumi/server/src/app';
 import type { Database } from '@hanekumi/server/src/db/connection';
 import { migrateDatabase } from '@hanekumi/server/src/db/migrate';
-import { runnerOptions } from '@hanekumi/server/src/jobs/runner';
-import { run } from 'graphile-worker';
+import { startWorker } from '@hanekumi/server/src/jobs/runner';
 import { API_PORT, apiUrl, appUrl, MAILBOX_PORT } from '../addresses';
 import { SAMPLE_LOGINS } from '../sample/people';
 import { loadSampleClub } from '../sample/sampleClub';
+import { delayedCutter } from './delayedCutter';
+import { hasFfmpeg } from './hasFfmpeg';
 import { localDependencies } from './localDependencies';
 import { startLocalIssuer } from './localIssuer';
 import { createMailbox } from './mailbox';
 import { formatMail, mailboxPage } from './mailboxPage';
 
 const MEDIA_DIR = path.join(__dirname, '../.cache/media');
+const FAKE_CUT_DELAY_MS = 5000;
 
 async function isEmpty(db: Database): Promise<boolean> {
   const tables = await db.execute('select from pg_stat_user_tables');
@@ -43,6 +45,10 @@ export async function startDevServer(databaseUrl: string): Promise<void> {
     mailbox,
   );
   dependencies.identityProviders.push((await startLocalIssuer(SAMPLE_LOGINS.member)).provider);
+  if (!hasFfmpeg()) {
+    console.warn('ffmpeg was not found, so videos come back uncut. Install it or set FFMPEG_PATH.');
+    dependencies.videoCutter = delayedCutter(FAKE_CUT_DELAY_MS);
+  }
   // Taken first, so that a second `npm run dev` stops before it touches the database.
   await once(mailboxPage(mailbox).listen(MAILBOX_PORT, '127.0.0.1'), 'listening');
 
@@ -51,6 +57,6 @@ export async function startDevServer(databaseUrl: string): Promise<void> {
   if (wasEmpty) await loadSampleClub(dependencies);
 
   await once(createApp(dependencies).listen(API_PORT), 'listening');
-  await run(runnerOptions(dependencies));
+  await startWorker(dependencies);
   printAddresses();
 }

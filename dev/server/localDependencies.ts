@@ -1,11 +1,13 @@
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createMediaStore } from '@hanekumi/server/src/adapters/mediaStore';
 import { connectDatabase } from '@hanekumi/server/src/db/connection';
 import type { Dependencies } from '@hanekumi/server/src/dependencies';
 import { createLogger } from '@hanekumi/server/src/logger';
 import { readSettings } from '@hanekumi/server/src/settings';
 import { randomToken } from '@hanekumi/server/src/utils/secrets';
+import { createFfmpegCutter } from '@hanekumi/server/src/video/ffmpegCutter';
 import { approvingGateway } from './approvingGateway';
 import type { Mailbox } from './mailbox';
 import { seasonalWeather } from './seasonalWeather';
@@ -29,7 +31,9 @@ export function localDependencies(
     db: connectDatabase(settings.DATABASE_URL, logger),
     identityProviders: [],
     mailer: mailbox,
+    mediaStore: createMediaStore(settings.MEDIA_DIR),
     paymentGateway: approvingGateway,
+    videoCutter: createFfmpegCutter(settings.FFMPEG_PATH),
     weather: seasonalWeather,
   };
 }

@@ -39,7 +39,12 @@ export async function addCutVideo(server, user) {
 
 export async function setQuotaUsed(server, user, used) {
   const { month, limit } = (await user.api.listVideoJobs()).quota;
-  await server.query('insert into video_quotas values ($1, $2, $3, $4)', [user.id, month, used, limit]);
+  await server.query('insert into video_quotas values ($1, $2, $3, $4)', [
+    user.id,
+    month,
+    used,
+    limit,
+  ]);
 }
 
 export const quotaUsed = async (user) => (await user.api.listVideoJobs()).quota.used;

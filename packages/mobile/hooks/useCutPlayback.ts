@@ -17,7 +17,11 @@ export interface CutPlayback {
 /** Players seek to within a frame, which must not be the last one of the piece before. */
 const NUDGE = 0.05;
 
-const momentShown = ({ player, cut, version }: Pick<CutPlayback, 'player' | 'cut' | 'version'>): number =>
+const momentShown = ({
+  player,
+  cut,
+  version,
+}: Pick<CutPlayback, 'player' | 'cut' | 'version'>): number =>
   version === 'cut' ? timeInOriginal(cut.kept, player.currentTime) : player.currentTime;
 
 /** One player for both the cut and its original. Every time here is the original's. */

@@ -9,6 +9,8 @@ import { signInCallback } from './http/signInCallback';
 import { webApp } from './http/webApp';
 import { answerErrors } from './middleware/answerErrors';
 import { securityHeaders } from './middleware/securityHeaders';
+import { VIDEO_FILES_PATH } from './modules/videos/signedUrls';
+import { videoFileRoutes } from './modules/videos/videoFileRoutes';
 
 export function createApp(dependencies: Dependencies): Express {
   const { settings, logger } = dependencies;
@@ -19,7 +21,9 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(securityHeaders(settings));
   app.use(compression());
   // Any origin may call: the API takes bearer tokens, which a browser never sends by itself.
-  app.use(API_PREFIX, cors({ maxAge: 7200 }), apiRoutes(dependencies));
+  app.use(API_PREFIX, cors({ maxAge: 7200 }));
+  app.use(VIDEO_FILES_PATH, videoFileRoutes(dependencies));
+  app.use(API_PREFIX, apiRoutes(dependencies));
   app.use(consoleRoutes(dependencies));
   app.use(signInCallback(settings));
   if (settings.WEB_DIR) app.use(webApp(settings.WEB_DIR));

@@ -27,6 +27,7 @@ export const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   MEDIA_DIR: z.string(),
+  FFMPEG_PATH: z.string().default('ffmpeg'),
   WEB_DIR: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),

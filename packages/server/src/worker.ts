@@ -1,8 +1,4 @@
-import { run } from 'graphile-worker';
-import { runnerOptions } from './jobs/runner';
+import { startWorker } from './jobs/runner';
 import { runProcess } from './process';
 
-runProcess(async (dependencies) => {
-  const runner = await run(runnerOptions(dependencies));
-  return () => runner.stop();
-});
+runProcess(startWorker);

@@ -12,6 +12,7 @@ import { resultExamples } from './results';
 import { systemExamples } from './system';
 import { tournamentExamples } from './tournaments';
 import { venueExamples } from './venues';
+import { videoExamples } from './videos';
 import { weatherExamples } from './weather';
 
 /** For each endpoint, a function that makes a valid request in the two-club world. */
@@ -30,5 +31,6 @@ export const examples = {
   ...systemExamples,
   ...tournamentExamples,
   ...venueExamples,
+  ...videoExamples,
   ...weatherExamples,
 };

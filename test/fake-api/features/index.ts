@@ -8,6 +8,7 @@ import { notificationsFake } from './notifications';
 import { pairingsFake } from './pairings';
 import { placesFake } from './places';
 import { recordsFake } from './records';
+import { videosFake } from './videos';
 import { weatherFake } from './weather';
 
 export const features = [
@@ -21,5 +22,6 @@ export const features = [
   pairingsFake,
   placesFake,
   recordsFake,
+  videosFake,
   weatherFake,
 ];

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, keptSpans, mergeSpans, spansLength, videoPieces } from '@hanekumi/shared';
 
 const PROCESSING_MS = 3000;
-const RALLIES = [[5, 20], [40, 55]];
+const RALLIES = [
+  [5, 20],
+  [40, 55],
+];
 
 function finish(job, pieces = videoPieces(RALLIES, job.durationSec)) {
   const kept = mergeSpans(keptSpans(pieces));
@@ -19,7 +22,8 @@ export const videosFake = (world) => {
   world.videoJobs = [];
   world.videoQuota = { month: '2027-01', used: 0, limit: 10 };
   world.finishVideoUpload = () => process(world.videoJobs[0]);
-  world.addCutVideo = () => finish(add({ id: randomUUID(), name: 'match.mp4', durationSec: 60, sizeBytes: 1000 }));
+  world.addCutVideo = () =>
+    finish(add({ id: randomUUID(), name: 'match.mp4', durationSec: 60, sizeBytes: 1000 }));
 
   function add(video) {
     const job = {
@@ -51,7 +55,10 @@ export const videosFake = (world) => {
     getVideoJob: find,
     exportVideoJob(call) {
       const job = find(call);
-      return process(job, job.cut.pieces.map((piece, i) => ({ ...piece, kept: call.body.keep[i] })));
+      return process(
+        job,
+        job.cut.pieces.map((piece, i) => ({ ...piece, kept: call.body.keep[i] })),
+      );
     },
     deleteVideoJob(call) {
       const job = find(call);

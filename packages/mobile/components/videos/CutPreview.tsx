@@ -29,37 +29,64 @@ export function CutPreview({ playback, pieces }: CutPreviewProps): ReactElement 
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const playhead = usePlayhead(playback);
 
-  const height = Math.min((Math.min(window.width, contentWidth.reading) * 9) / 16, window.height / 3);
+  const height = Math.min(
+    (Math.min(window.width, contentWidth.reading) * 9) / 16,
+    window.height / 3,
+  );
   const rallies = cut.pieces.filter(({ kind }) => kind === 'rally');
   const over = rallies.filter(({ span }) => span[1] <= playhead).length;
   const current = Math.min(over, rallies.length - 1);
-  const waiting = version === 'original' && !rallies.some(({ span }) => span[0] <= playhead && playhead < span[1]);
+  const waiting =
+    version === 'original' &&
+    !rallies.some(({ span }) => span[0] <= playhead && playhead < span[1]);
   const previous = rallies[waiting ? over - 1 : current - 1];
   const next = rallies[waiting ? over : current + 1];
 
   function playAt(moment: number): void {
-    const piece = cut.pieces.find(({ span, kept }) => moment < span[1] && (kept || version === 'original'));
+    const piece = cut.pieces.find(
+      ({ span, kept }) => moment < span[1] && (kept || version === 'original'),
+    );
     if (piece) void play(piece);
   }
 
   return (
     <Stack gap="none" background="card">
       <View style={[styles.stage, { height }]}>
-        <VideoView player={player} contentFit="contain" playsInline fullscreenOptions={{ enable: true }} style={styles.video} />
+        <VideoView
+          player={player}
+          contentFit="contain"
+          playsInline
+          fullscreenOptions={{ enable: true }}
+          style={styles.video}
+        />
         {status === 'error' && (
           <Stack padding="lg" justify="center" style={StyleSheet.absoluteFill}>
-            <Notice tone="danger" message={t('playFailed')} action={{ label: t('common:retry'), onPress: () => show(version) }} />
+            <Notice
+              tone="danger"
+              message={t('playFailed')}
+              action={{ label: t('common:retry'), onPress: () => show(version) }}
+            />
           </Stack>
         )}
       </View>
       <View style={styles.controls}>
         <Timeline label={t('timeline')} pieces={pieces} playhead={playhead} onTap={playAt} />
         <Row>
-          <IconButton icon="skip-previous" label={t('previousRally')} disabled={!previous} onPress={() => previous && play(previous)} />
+          <IconButton
+            icon="skip-previous"
+            label={t('previousRally')}
+            disabled={!previous}
+            onPress={() => previous && play(previous)}
+          />
           <Text variant="strong" align="center" digits grow>
             {waiting ? t('gap') : t('rallyOf', { number: current + 1, total: rallies.length })}
           </Text>
-          <IconButton icon="skip-next" label={t('nextRally')} disabled={!next} onPress={() => next && play(next)} />
+          <IconButton
+            icon="skip-next"
+            label={t('nextRally')}
+            disabled={!next}
+            onPress={() => next && play(next)}
+          />
         </Row>
       </View>
       <Divider />

@@ -21,14 +21,19 @@ export function CutScreen({ job, cut }: { job: VideoJob; cut: VideoCut }): React
   const playback = useCutPlayback(cut);
   const { pieces, changed, toggle, reset } = useCutCorrection(job.id, cut);
 
-  const versionOption = (value: VideoVersion, seconds: number): { value: VideoVersion; label: string } => ({
+  const versionOption = (
+    value: VideoVersion,
+    seconds: number,
+  ): { value: VideoVersion; label: string } => ({
     value,
     label: t(`version.${value}`, { length: format.clock(Math.round(seconds)) }),
   });
   const titleOf = (index: number): string =>
     pieces[index]?.kind === 'gap'
       ? t('gap')
-      : t('rally', { number: pieces.slice(0, index + 1).filter(({ kind }) => kind === 'rally').length });
+      : t('rally', {
+          number: pieces.slice(0, index + 1).filter(({ kind }) => kind === 'rally').length,
+        });
 
   function footer(): ReactElement {
     if (isWorking(job)) return <ServerProgress job={job} />;
@@ -49,7 +54,13 @@ export function CutScreen({ job, cut }: { job: VideoJob; cut: VideoCut }): React
       fill
       title={job.name || t('unnamed')}
       subtitle={t('keptUntil', { day: format.shortDay(job.expiresAt) })}
-      actions={<IconButton icon="trash-can-outline" label={t('delete.confirm')} onPress={() => deleteVideo(job)} />}
+      actions={
+        <IconButton
+          icon="trash-can-outline"
+          label={t('delete.confirm')}
+          onPress={() => deleteVideo(job)}
+        />
+      }
       footer={footer()}
     >
       <CutPreview playback={playback} pieces={pieces} />
@@ -61,7 +72,10 @@ export function CutScreen({ job, cut }: { job: VideoJob; cut: VideoCut }): React
             {job.failure && <Notice tone="danger" message={t('exportFailed')} />}
             <Segments
               label={t('version.label')}
-              options={[versionOption('cut', spansLength(cut.kept)), versionOption('original', job.durationSec)]}
+              options={[
+                versionOption('cut', spansLength(cut.kept)),
+                versionOption('original', job.durationSec),
+              ]}
               value={playback.version}
               onChange={playback.show}
             />

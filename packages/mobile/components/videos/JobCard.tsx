@@ -25,9 +25,18 @@ const styles = StyleSheet.create({
 
 function Poster({ url }: { url: string | null }): ReactElement {
   return (
-    <Stack aria-hidden align="center" justify="center" background="inset" rounded="tag" style={styles.poster}>
+    <Stack
+      aria-hidden
+      align="center"
+      justify="center"
+      background="inset"
+      rounded="tag"
+      style={styles.poster}
+    >
       <Icon name="movie-open-outline" tone="secondary" />
-      {url ? <Image source={url} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} /> : null}
+      {url ? (
+        <Image source={url} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />
+      ) : null}
     </Stack>
   );
 }
@@ -39,7 +48,9 @@ export function JobCard({ job, onPickAgain, onDeleted }: JobCardProps): ReactEle
   const name = job.name || t('unnamed');
   const hasCut = job.cutSec !== null;
   const failed = job.status === 'failed';
-  const lengths = [job.durationSec, job.cutSec].flatMap((sec) => (sec ? [format.clock(Math.round(sec))] : []));
+  const lengths = [job.durationSec, job.cutSec].flatMap((sec) =>
+    sec ? [format.clock(Math.round(sec))] : [],
+  );
 
   return (
     <Card padding="none" gap="none">
@@ -71,7 +82,13 @@ export function JobCard({ job, onPickAgain, onDeleted }: JobCardProps): ReactEle
         <Stack style={styles.body}>
           {job.status === 'uploading' && <UploadProgress job={job} onPickAgain={onPickAgain} />}
           {isWorking(job) && <ServerProgress job={job} />}
-          {failed && job.failure && <Notice tone="danger" title={t('status.failed')} message={t(`failure.${job.failure}`)} />}
+          {failed && job.failure && (
+            <Notice
+              tone="danger"
+              title={t('status.failed')}
+              message={t(`failure.${job.failure}`)}
+            />
+          )}
         </Stack>
       )}
     </Card>

@@ -39,13 +39,27 @@ function Sending({ progress }: { progress: number }): ReactElement {
   return <Stage stage="uploading" progress={progress} />;
 }
 
-export function UploadProgress({ job, onPickAgain }: { job: VideoJob; onPickAgain: () => void }): ReactElement {
+export function UploadProgress({
+  job,
+  onPickAgain,
+}: {
+  job: VideoJob;
+  onPickAgain: () => void;
+}): ReactElement {
   const { t } = useTranslation(['videos', 'common']);
   const upload = useVideoUploads((uploads) => uploads[job.id]);
   if (upload && !upload.paused) return <Sending progress={upload.progress} />;
   return upload ? (
-    <Notice tone="caution" message={t('paused')} action={{ label: t('common:retry'), onPress: upload.resume }} />
+    <Notice
+      tone="caution"
+      message={t('paused')}
+      action={{ label: t('common:retry'), onPress: upload.resume }}
+    />
   ) : (
-    <Notice tone="caution" message={t('interrupted')} action={{ label: t('pickAgain'), onPress: onPickAgain }} />
+    <Notice
+      tone="caution"
+      message={t('interrupted')}
+      action={{ label: t('pickAgain'), onPress: onPickAgain }}
+    />
   );
 }

@@ -16,7 +16,9 @@ export function NewVideoBar({ newVideo, disabled }: NewVideoBarProps): ReactElem
   const { video, problem, busy, pick, upload, clear } = newVideo;
   return (
     <>
-      {problem ? <Notice tone="danger" message={problem} onDismiss={video ? undefined : clear} /> : null}
+      {problem ? (
+        <Notice tone="danger" message={problem} onDismiss={video ? undefined : clear} />
+      ) : null}
       {video ? (
         <Stack>
           <Row gap="md">
@@ -36,11 +38,24 @@ export function NewVideoBar({ newVideo, disabled }: NewVideoBarProps): ReactElem
           </Text>
           <Row>
             <Button label={t('common:cancel')} variant="text" disabled={busy} onPress={clear} />
-            <Button label={t('upload')} icon="upload" grow busy={busy} disabled={disabled} onPress={upload} />
+            <Button
+              label={t('upload')}
+              icon="upload"
+              grow
+              busy={busy}
+              disabled={disabled}
+              onPress={upload}
+            />
           </Row>
         </Stack>
       ) : (
-        <Button label={t('pick')} icon="video-plus-outline" busy={busy} disabled={disabled} onPress={() => pick()} />
+        <Button
+          label={t('pick')}
+          icon="video-plus-outline"
+          busy={busy}
+          disabled={disabled}
+          onPress={() => pick()}
+        />
       )}
     </>
   );

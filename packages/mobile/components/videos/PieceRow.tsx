@@ -21,7 +21,13 @@ export function PieceRow({ piece, title, locked, onPlay, onToggle }: PieceRowPro
   const keptTone = kind === 'rally' ? 'brand' : 'note';
   return (
     <ListRow
-      leading={<Icon name={kept ? 'play-circle' : 'play-circle-outline'} size={32} tone={kept ? keptTone : 'faint'} />}
+      leading={
+        <Icon
+          name={kept ? 'play-circle' : 'play-circle-outline'}
+          size={32}
+          tone={kept ? keptTone : 'faint'}
+        />
+      }
       title={title}
       badges={!kept && <Tag label={t('removed')} />}
       subtitle={range}

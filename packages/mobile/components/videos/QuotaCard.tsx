@@ -16,12 +16,18 @@ export function QuotaCard({ quota: { used, limit } }: { quota: VideoQuota }): Re
     <Card>
       <Stack gap="sm">
         <Row justify="space-between" wrap>
-          <Text variant="strong">{left > 0 ? t('quota.left', { count: left }) : t('quota.none')}</Text>
+          <Text variant="strong">
+            {left > 0 ? t('quota.left', { count: left }) : t('quota.none')}
+          </Text>
           <Text variant="small" tone="secondary" digits>
             {t('quota.used', { used, limit })}
           </Text>
         </Row>
-        <ProgressBar label={t('quota.label')} value={used / limit} tone={left > 0 ? 'brand' : 'caution'} />
+        <ProgressBar
+          label={t('quota.label')}
+          value={used / limit}
+          tone={left > 0 ? 'brand' : 'caution'}
+        />
         {left <= 0 && (
           <Text variant="small" tone="secondary">
             {t('quota.renews')}

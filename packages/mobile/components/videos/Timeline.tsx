@@ -46,7 +46,11 @@ export function Timeline({ label, pieces, playhead, onTap }: TimelineProps): Rea
             ),
         )}
       </Stack>
-      <Stack background="text" rounded="round" style={[styles.playhead, { left: share(playhead) }]} />
+      <Stack
+        background="text"
+        rounded="round"
+        style={[styles.playhead, { left: share(playhead) }]}
+      />
     </View>
   );
 }

@@ -1,5 +1,8 @@
 import { File } from 'expo-file-system';
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 import { diskTransport } from './diskTransport';
 import type { PickedVideo } from './pickedVideo';
 

@@ -5,7 +5,10 @@ import { toast } from '../../store/toasts';
 import { i18n } from '../i18n';
 
 /** Adds the video to the photo library, with leave to add to it but not to read it. */
-export async function saveVideo(url: string, onProgress: (fraction: number) => void): Promise<void> {
+export async function saveVideo(
+  url: string,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
   const { granted } = await requestPermissionsAsync(true, []);
   if (!granted) {
     const openSettings = { label: i18n.t('openSettings'), onPress: () => Linking.openSettings() };

@@ -12,7 +12,8 @@ const RETRY_DELAYS_MS = [0, 1000, 3000, 5000, 10_000, 20_000];
 /** Sends a video to its job's address, from wherever the server has got to. */
 export function uploadVideo(jobId: string, uploadUrl: string, video: PickedVideo): void {
   const current = (): VideoUpload | undefined => useVideoUploads.getState()[jobId];
-  const show = (upload: VideoUpload | undefined): void => useVideoUploads.setState({ [jobId]: upload });
+  const show = (upload: VideoUpload | undefined): void =>
+    useVideoUploads.setState({ [jobId]: upload });
   const update = (changes: Partial<VideoUpload>): void => {
     const upload = current();
     if (upload) show({ ...upload, ...changes });

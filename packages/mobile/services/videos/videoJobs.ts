@@ -7,7 +7,8 @@ const POLL_MS = 2000;
 export const isWorking = ({ status }: VideoJob): boolean =>
   status === 'queued' || status === 'processing';
 
-export const pollWhileWorking = (jobs: VideoJob[]): number | false => jobs.some(isWorking) && POLL_MS;
+export const pollWhileWorking = (jobs: VideoJob[]): number | false =>
+  jobs.some(isWorking) && POLL_MS;
 
 /** The only rate limits on videos are daily ones, so "later" can be said exactly. */
 export const videoErrorText = (error: unknown): string =>

@@ -25,7 +25,8 @@ export function createMediaStore(mediaDir: string): MediaStore {
   return {
     uploads,
     pathOf,
-    openUpload: (jobId, size) => uploads.create(new Upload({ id: uploadIdOf(jobId), size, offset: 0 })),
+    openUpload: (jobId, size) =>
+      uploads.create(new Upload({ id: uploadIdOf(jobId), size, offset: 0 })),
     list: (jobId) => readdir(pathOf(jobId)),
     remove: (jobId, file) => rm(pathOf(jobId, file), { recursive: true, force: true }),
   };

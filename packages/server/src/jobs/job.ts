@@ -13,6 +13,8 @@ export interface JobHandler {
   name: string;
   /** A cron pattern in UTC, for a job that runs on a schedule. */
   schedule?: string;
+  /** A CPU-bound job: it runs in a separate worker pool, one at a time. */
+  heavy?: boolean;
   run(dependencies: Dependencies, payload: unknown, helpers: JobHelpers): Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import { Logger, parseCronItems, type RunnerOptions, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import { loggable } from '../logger';
 import { allJobs } from './allJobs';
@@ -13,18 +13,37 @@ function toTask(job: JobHandler, dependencies: Dependencies): Task {
 }
 
 /** What graphile-worker's `run` and `runOnce` need to work through our jobs. */
-export function runnerOptions(dependencies: Dependencies): RunnerOptions {
+export function runnerOptions(dependencies: Dependencies, jobs = allJobs): RunnerOptions {
   const { db, logger } = dependencies;
   return {
     pgPool: db.$client,
     concurrency: 4,
     noHandleSignals: true,
-    taskList: Object.fromEntries(allJobs.map((job) => [job.name, toTask(job, dependencies)])),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, toTask(job, dependencies)])),
     parsedCronItems: parseCronItems(
-      allJobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
+      jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
     ),
     logger: new Logger(() => (level: string, message) => {
       logger.log(level === 'warning' ? 'warn' : level, message);
     }),
   };
+}
+
+/**
+ * Starts two worker pools, so that heavy jobs never delay mail or notifications.
+ * Returns the function that stops both.
+ */
+export async function startWorker(dependencies: Dependencies): Promise<() => Promise<unknown>> {
+  const lightJobs = allJobs.filter((job) => !job.heavy);
+  const heavyJobs = allJobs.filter((job) => job.heavy);
+  const runners = [
+    await run(runnerOptions(dependencies, lightJobs)),
+    await run({
+      ...runnerOptions(dependencies, heavyJobs),
+      concurrency: 1,
+      // A heavy job cannot finish before the shutdown deadline, so it is aborted and requeued.
+      gracefulShutdownAbortTimeout: 0,
+    }),
+  ];
+  return () => Promise.all(runners.map((runner) => runner.stop()));
 }

@@ -25,7 +25,8 @@ import { createFfmpegCutter } from './ffmpegCutter';
   const write = (name, bytes) => (writeFileSync(file(name), bytes), file(name));
   const analyse = (source, onProgress?) => cutter.analyse(source, file('copy.mp4'), onProgress);
   const streamsOf = (video) =>
-    JSON.parse(execFileSync('ffprobe', ['-v', 'error', '-show_streams', '-of', 'json', video])).streams;
+    JSON.parse(execFileSync('ffprobe', ['-v', 'error', '-show_streams', '-of', 'json', video]))
+      .streams;
 
   async function rotated(encoder?) {
     const sideways = await drawMatch(file('sideways.mp4'), { filter: 'transpose=clock', encoder });
@@ -43,7 +44,8 @@ import { createFfmpegCutter } from './ffmpegCutter';
     filter: "select='lt(mod(t,2),1)+not(mod(n,2))'",
     encoder: '-c:v libx264 -preset veryfast -g 20 -fps_mode vfr',
   };
-  const shaky = "pad=iw+16:ih+16:8:8,crop=iw-16:ih-16:'8+3*sin(7*t)*gt(abs(t-5),1)':'8+3*sin(11*t)*gt(abs(t-5),1)':exact=1";
+  const shaky =
+    "pad=iw+16:ih+16:8:8,crop=iw-16:ih-16:'8+3*sin(7*t)*gt(abs(t-5),1)':'8+3*sin(11*t)*gt(abs(t-5),1)':exact=1";
   const vp9 = { encoder: '-c:v libvpx-vp9 -deadline realtime -cpu-used 8', soundCodec: 'libopus' };
 
   test.each([
@@ -95,9 +97,11 @@ import { createFfmpegCutter } from './ffmpegCutter';
     expect(await soundLags(output)).toEqual([expect.closeTo(0, 1)]);
   });
 
-  const firstHalf = (video) => write('half.mp4', readFileSync(video).subarray(0, readFileSync(video).length / 2));
+  const firstHalf = (video) =>
+    write('half.mp4', readFileSync(video).subarray(0, readFileSync(video).length / 2));
   const indexFirst = () => make('fast.mp4', ['-i', match, '-c', 'copy', '-movflags', 'faststart']);
-  const plain = (source) => () => make('plain.mp4', ['-f', 'lavfi', '-i', source, '-preset', 'ultrafast']);
+  const plain = (source) => () =>
+    make('plain.mp4', ['-f', 'lavfi', '-i', source, '-preset', 'ultrafast']);
 
   test.each([
     ['not_video', 'text', () => write('notes.mp4', 'Saturday, East Gym')],
@@ -121,7 +125,9 @@ import { createFfmpegCutter } from './ffmpegCutter';
   });
 
   test('the command prints the kept spans on its last line', () => {
-    const printed = execFileSync('npm', ['run', 'video:cut', '--', match, output], { stdio: 'pipe' });
+    const printed = execFileSync('npm', ['run', 'video:cut', '--', match, output], {
+      stdio: 'pipe',
+    });
     const [[start, end]] = JSON.parse(String(printed).trim().split('\n').at(-1));
     expect(Number(streamsOf(output)[0].duration)).toBeCloseTo(end - start);
   });

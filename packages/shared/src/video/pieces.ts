@@ -22,7 +22,9 @@ export const keptSpans = (pieces: VideoPiece[]): VideoSpan[] =>
 
 /** Where a moment of the original falls in the cut. A removed moment gives the next kept one. */
 export const timeInCut = (kept: VideoSpan[], originalTime: number): number =>
-  spansLength(kept.map(([start, end]) => [Math.min(start, originalTime), Math.min(end, originalTime)]));
+  spansLength(
+    kept.map(([start, end]) => [Math.min(start, originalTime), Math.min(end, originalTime)]),
+  );
 
 export function timeInOriginal(kept: VideoSpan[], cutTime: number): number {
   let remaining = cutTime;

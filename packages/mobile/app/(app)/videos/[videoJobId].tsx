@@ -27,7 +27,9 @@ export default function VideoScreen(): ReactElement {
   return (
     <Screen title={t('title')} footer={<Button label={t('allVideos')} onPress={openList} />}>
       <OnlineOnly>
-        <QueryView query={query}>{(job) => <JobCard job={job} onPickAgain={openList} onDeleted={openList} />}</QueryView>
+        <QueryView query={query}>
+          {(job) => <JobCard job={job} onPickAgain={openList} onDeleted={openList} />}
+        </QueryView>
       </OnlineOnly>
     </Screen>
   );

@@ -21,16 +21,30 @@ export default function VideosScreen(): ReactElement {
   const hasQuota = query.data && query.data.quota.used < query.data.quota.limit;
 
   return (
-    <Screen fill title={t('title')} footer={<NewVideoBar newVideo={newVideo} disabled={offline || !hasQuota} />}>
+    <Screen
+      fill
+      title={t('title')}
+      footer={<NewVideoBar newVideo={newVideo} disabled={offline || !hasQuota} />}
+    >
       <OnlineOnly>
-        <QueryView query={query} skeleton={<Stack padding="lg"><Skeleton height={200} /><Skeleton rows={2} /></Stack>}>
+        <QueryView
+          query={query}
+          skeleton={
+            <Stack padding="lg">
+              <Skeleton height={200} />
+              <Skeleton rows={2} />
+            </Stack>
+          }
+        >
           {({ quota, jobs }) => (
             <VirtualList
               look="cards"
               items={jobs}
               keyOf={({ id }) => id}
               header={<QuotaCard quota={quota} />}
-              empty={<EmptyState icon="movie-open-outline" title={t('empty')} message={t('emptyHint')} />}
+              empty={
+                <EmptyState icon="movie-open-outline" title={t('empty')} message={t('emptyHint')} />
+              }
               renderItem={(job) => <JobCard job={job} onPickAgain={() => newVideo.pick(job)} />}
             />
           )}

@@ -36,7 +36,9 @@ export async function enqueue(
 }
 
 export async function finishUpload(db: Database, id: string): Promise<void> {
-  await db.transaction((tx) => enqueue(tx, and(eq(videoJobs.id, id), uploading)!, { expiresAt: keptUntil }));
+  await db.transaction((tx) =>
+    enqueue(tx, and(eq(videoJobs.id, id), uploading)!, { expiresAt: keptUntil }),
+  );
 }
 
 export async function failJobs(db: Database, which: SQL, failure: VideoFailure): Promise<void> {
@@ -81,7 +83,10 @@ export function deleteJobs(db: Database, which: SQL): Promise<VideoJobRow[]> {
 
 export async function removeFiles({ db, mediaStore }: Dependencies, id: string): Promise<void> {
   // A repeated request can bring a cancelled job's id back.
-  const inUse = await db.$count(videoJobs, and(eq(videoJobs.id, id), ne(videoJobs.status, 'failed')));
+  const inUse = await db.$count(
+    videoJobs,
+    and(eq(videoJobs.id, id), ne(videoJobs.status, 'failed')),
+  );
   if (!inUse) await mediaStore.remove(id);
 }
 

@@ -98,7 +98,10 @@ export async function processJob(
     await publishCut(dependencies, job, thisRun, cut);
   } catch (error) {
     if (error instanceof UnusableVideo) {
-      logger.info('A video was refused', { videoJobId: id, ...loggable(error.cause ?? error.reason) });
+      logger.info('A video was refused', {
+        videoJobId: id,
+        ...loggable(error.cause ?? error.reason),
+      });
       await failJobs(db, thisRun, error.reason);
     } else {
       logger.warn('A video run broke off', { videoJobId: id, ...loggable(error) });

@@ -6,13 +6,19 @@ import type { Database } from '../../db/connection';
 import { prepared } from '../../db/queries';
 import { type VideoJobRow, videoQuotas } from './videos.tables';
 
-export const quotaMonth = (): string => lightFormat(new TZDate(Date.now(), 'Asia/Tokyo'), 'yyyy-MM');
+export const quotaMonth = (): string =>
+  lightFormat(new TZDate(Date.now(), 'Asia/Tokyo'), 'yyyy-MM');
 
 const quotaQuery = prepared('video_quota', (db) =>
   db
     .select()
     .from(videoQuotas)
-    .where(and(eq(videoQuotas.userId, sql.placeholder('userId')), eq(videoQuotas.month, sql.placeholder('month')))),
+    .where(
+      and(
+        eq(videoQuotas.userId, sql.placeholder('userId')),
+        eq(videoQuotas.month, sql.placeholder('month')),
+      ),
+    ),
 );
 
 export async function readQuota(db: Database, userId: string): Promise<VideoQuota> {
@@ -25,7 +31,12 @@ export async function readQuota(db: Database, userId: string): Promise<VideoQuot
 export async function chargeQuota(tx: Database, job: VideoJobRow): Promise<void> {
   const { rowCount } = await tx
     .insert(videoQuotas)
-    .values({ userId: job.userId, month: job.quotaMonth, used: 1, limit: VIDEO_LIMITS.jobsPerMonth })
+    .values({
+      userId: job.userId,
+      month: job.quotaMonth,
+      used: 1,
+      limit: VIDEO_LIMITS.jobsPerMonth,
+    })
     .onConflictDoUpdate({
       target: [videoQuotas.userId, videoQuotas.month],
       set: { used: sql`${videoQuotas.used} + 1` },

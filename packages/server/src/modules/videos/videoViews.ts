@@ -9,7 +9,8 @@ const LINK_MS = 6 * 3600_000;
 /** A job as its owner sees it. Nobody else is ever given its signed addresses. */
 export function viewOfJob(settings: Settings, job: VideoJobRow): VideoJobDetail {
   const { id: jobId, cut } = job;
-  const urlOf = (file: string, expires: number): string => signedUrl(settings, { jobId, file, expires });
+  const urlOf = (file: string, expires: number): string =>
+    signedUrl(settings, { jobId, file, expires });
   // Rounded, so that an address stays the same between polls and its picture stays cached.
   const expires = (Math.ceil(Date.now() / LINK_MS) + 1) * LINK_MS;
   return {

@@ -10,6 +10,8 @@ export const videoCutJobs: JobHandler[] = [
     ),
     heavy: true,
   },
-  handleJob(removeVideoFiles, (dependencies, { videoJobId }) => removeFiles(dependencies, videoJobId)),
+  handleJob(removeVideoFiles, (dependencies, { videoJobId }) =>
+    removeFiles(dependencies, videoJobId),
+  ),
   { name: 'sweep-video-jobs', schedule: '* * * * *', run: ({ db }) => sweepJobs(db) },
 ];

@@ -58,7 +58,9 @@ export function correctJob(
   keep: boolean[],
 ): Promise<VideoJobRow> {
   return db.transaction(async (tx) => {
-    const { status, cut } = firstRow(await tx.select().from(videoJobs).where(owned(userId, id)).for('update'));
+    const { status, cut } = firstRow(
+      await tx.select().from(videoJobs).where(owned(userId, id)).for('update'),
+    );
     if (status !== 'done' || !cut) throw new ApiError('video_not_ready');
     if (keep.length !== cut.pieces.length) {
       throw new ApiError('invalid_input', { fields: { keep: 'Needs one entry for each piece' } });

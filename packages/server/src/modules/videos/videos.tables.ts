@@ -1,6 +1,17 @@
 import type { VideoFailure, VideoJob, VideoPiece, VideoSpan } from '@hanekumi/shared';
 import { sql } from 'drizzle-orm';
-import { bigint, check, index, integer, jsonb, pgTable, primaryKey, real, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  real,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, now } from '../../db/columns';
 import { users } from '../accounts/accounts.tables';
 
@@ -40,7 +51,9 @@ export const videoJobs = pgTable(
   (table) => [
     index().on(table.userId, table.createdAt),
     index().on(table.expiresAt),
-    index().on(table.heardAt).where(sql`status = 'processing'`),
+    index()
+      .on(table.heardAt)
+      .where(sql`status = 'processing'`),
   ],
 );
 

@@ -1,6 +1,13 @@
 import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { delayedCutter } from '@hanekumi/dev/server/delayedCutter';
-import { addCutVideo, addVideo, newVideo, quotaUsed, sendChunk, setQuotaUsed } from '@hanekumi/test/api/addVideo';
+import {
+  addCutVideo,
+  addVideo,
+  newVideo,
+  quotaUsed,
+  sendChunk,
+  setQuotaUsed,
+} from '@hanekumi/test/api/addVideo';
 import { useTestServer } from '@hanekumi/test/api/testServer';
 import { sweepJobs } from './lifecycle.service';
 import { quotaMonth } from './quota.service';
@@ -16,9 +23,13 @@ afterEach(() => jest.restoreAllMocks());
 
 const create = (details?) => user.api.createVideoJob({ body: newVideo(details) });
 const pathOf = (id, file?) => server.dependencies.mediaStore.pathOf(id, file);
-const statusOf = async ({ id }) => (await user.api.getVideoJob({ params: { videoJobId: id } })).status;
+const statusOf = async ({ id }) =>
+  (await user.api.getVideoJob({ params: { videoJobId: id } })).status;
 const askOffset = async ({ uploadUrl }) => {
-  const { headers } = await fetch(uploadUrl, { method: 'HEAD', headers: { 'Tus-Resumable': '1.0.0' } });
+  const { headers } = await fetch(uploadUrl, {
+    method: 'HEAD',
+    headers: { 'Tus-Resumable': '1.0.0' },
+  });
   return headers.get('Upload-Offset');
 };
 
@@ -42,11 +53,15 @@ describe('quota', () => {
     const body = newVideo({ durationSec: 600, sizeBytes: 4 * 1024 ** 3 });
     await Promise.all([create(body), create(body)]);
     await expect(create({ durationSec: 601 })).rejects.toMatchObject({ code: 'video_too_long' });
-    await expect(create({ sizeBytes: body.sizeBytes + 1 })).rejects.toMatchObject({ code: 'video_too_large' });
+    await expect(create({ sizeBytes: body.sizeBytes + 1 })).rejects.toMatchObject({
+      code: 'video_too_large',
+    });
     expect(await quotaUsed(user)).toBe(1);
 
     const stranger = await server.addUser();
-    await expect(stranger.api.createVideoJob({ body })).rejects.toMatchObject({ code: 'not_found' });
+    await expect(stranger.api.createVideoJob({ body })).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 
   test('the month turns at midnight in Tokyo', () => {
@@ -57,11 +72,15 @@ describe('quota', () => {
   test('an abandoned upload is refunded once, to the month that paid', async () => {
     const { id } = await create();
     await server.query(`update video_jobs set quota_month = '2020-01' where id = $1`, [id]);
-    await server.query(`update video_quotas set month = '2020-01', used = 5 where user_id = $1`, [user.id]);
+    await server.query(`update video_quotas set month = '2020-01', used = 5 where user_id = $1`, [
+      user.id,
+    ]);
     await setQuotaUsed(server, user, 3);
 
     await sweepAfter('25 hours');
-    expect((await user.api.listVideoJobs()).jobs).toMatchObject([{ status: 'failed', failure: 'abandoned' }]);
+    expect((await user.api.listVideoJobs()).jobs).toMatchObject([
+      { status: 'failed', failure: 'abandoned' },
+    ]);
     expect(existsSync(pathOf(id))).toBe(false);
     await user.api.deleteVideoJob({ params: { videoJobId: id } });
     const months = 'select used from video_quotas where user_id = $1 order by month';
@@ -71,7 +90,9 @@ describe('quota', () => {
   test('cancelling refunds, even during processing, and deleting a finished cut does not', async () => {
     const finished = await addCutVideo(server, user);
     const cancelled = await addVideo(user);
-    jest.spyOn(videoCutter, 'poster').mockImplementation(() => user.api.deleteVideoJob({ params: cancelled.params }));
+    jest
+      .spyOn(videoCutter, 'poster')
+      .mockImplementation(() => user.api.deleteVideoJob({ params: cancelled.params }));
     await user.api.deleteVideoJob({ params: finished.params });
     await server.runJobs();
     expect(await user.api.listVideoJobs()).toMatchObject({ quota: { used: 1 }, jobs: [] });
@@ -79,7 +100,8 @@ describe('quota', () => {
   });
 
   test('refunded attempts still count towards the day', async () => {
-    for (let i = 0; i < 30; i++) await user.api.deleteVideoJob({ params: { videoJobId: (await create()).id } });
+    for (let i = 0; i < 30; i++)
+      await user.api.deleteVideoJob({ params: { videoJobId: (await create()).id } });
     await expect(create()).rejects.toMatchObject({ code: 'rate_limited' });
   });
 });
@@ -108,7 +130,11 @@ describe('files', () => {
     const { outputUrl, originalUrl } = (await video.read()).cut;
 
     const part = await fetch(outputUrl, { headers: { Range: 'bytes=2-5' } });
-    expect([part.status, part.headers.get('Content-Type'), await part.text()]).toEqual([206, 'video/mp4', '2345']);
+    expect([part.status, part.headers.get('Content-Type'), await part.text()]).toEqual([
+      206,
+      'video/mp4',
+      '2345',
+    ]);
     expect((await fetch(outputUrl, { headers: { Range: 'bytes=50-' } })).status).toBe(416);
 
     const expired = { jobId: video.id, file: 'source', expires: Date.now() - 1 };
@@ -118,7 +144,9 @@ describe('files', () => {
       originalUrl.replace(video.id, other.id),
       signedUrl(server.dependencies.settings, expired),
     ]) {
-      expect([(await fetch(url)).status, (await sendChunk(url, 0, 'x')).status]).toEqual([403, 403]);
+      expect([(await fetch(url)).status, (await sendChunk(url, 0, 'x')).status]).toEqual([
+        403, 403,
+      ]);
     }
     expect((await sendChunk(originalUrl, 10, 'x')).status).toBe(404);
   });
@@ -139,18 +167,25 @@ describe('files', () => {
 });
 
 describe('corrections', () => {
-  const correct = ({ params }, ...keep) => user.api.exportVideoJob({ params, body: { keep: keep.map(Boolean) } });
+  const correct = ({ params }, ...keep) =>
+    user.api.exportVideoJob({ params, body: { keep: keep.map(Boolean) } });
 
   test('replace the output without spending quota or extending its life', async () => {
     const video = await addCutVideo(server, user);
     const { expiresAt, cut } = await video.read();
-    await expect(correct(video, 0, 0, 0, 0, 0)).rejects.toMatchObject({ code: 'video_nothing_kept' });
+    await expect(correct(video, 0, 0, 0, 0, 0)).rejects.toMatchObject({
+      code: 'video_nothing_kept',
+    });
     await expect(correct(video, 1)).rejects.toMatchObject({ code: 'invalid_input' });
     await correct(video, 0, 1, 1, 0, 0);
     await expect(correct(video, 1, 1, 1, 1, 1)).rejects.toMatchObject({ code: 'video_not_ready' });
 
     await server.runJobs();
-    expect(await video.read()).toMatchObject({ status: 'done', expiresAt, cut: { kept: [[3, 18]] } });
+    expect(await video.read()).toMatchObject({
+      status: 'done',
+      expiresAt,
+      cut: { kept: [[3, 18]] },
+    });
     expect(readdirSync(pathOf(video.id))).not.toContain(cut.id);
     expect(await quotaUsed(user)).toBe(1);
   });
@@ -164,7 +199,11 @@ describe('corrections', () => {
 
     await server.runJobs();
     expect(exports).toHaveBeenCalledTimes(6);
-    expect(await corrected.read()).toMatchObject({ status: 'done', failure: 'server_fault', cut: { id: cut.id } });
+    expect(await corrected.read()).toMatchObject({
+      status: 'done',
+      failure: 'server_fault',
+      cut: { id: cut.id },
+    });
     expect(await fresh.read()).toMatchObject({ status: 'failed', failure: 'server_fault' });
     expect(await quotaUsed(user)).toBe(1);
   });

@@ -19,10 +19,19 @@ import { sweepJobs } from './lifecycle.service';
 
   const folderOf = ({ id }) => server.dependencies.mediaStore.pathOf(id);
   const noticesFor = async ({ id }) =>
-    (await server.query('select notice from notifications where user_id = $1', [id])).map(({ notice }) => notice);
+    (await server.query('select notice from notifications where user_id = $1', [id])).map(
+      ({ notice }) => notice,
+    );
 
   function startWorker() {
-    const names = ['DATABASE_URL', 'PUBLIC_URL', 'SIGNING_SECRET', 'SMTP_URL', 'MAIL_FROM', 'MEDIA_DIR'];
+    const names = [
+      'DATABASE_URL',
+      'PUBLIC_URL',
+      'SIGNING_SECRET',
+      'SMTP_URL',
+      'MAIL_FROM',
+      'MEDIA_DIR',
+    ];
     const settings = names.map((name) => [name, server.dependencies.settings[name]]);
     return spawn(process.execPath, ['--import', 'tsx', path.join(__dirname, '../../worker.ts')], {
       env: { ...process.env, ...Object.fromEntries(settings) },
@@ -35,7 +44,8 @@ import { sweepJobs } from './lifecycle.service';
     const video = await addVideo(user, match);
     const worker = startWorker();
     const exit = once(worker, 'exit');
-    while (worker.exitCode === null && (await video.read()).status === 'queued') await setTimeout(20);
+    while (worker.exitCode === null && (await video.read()).status === 'queued')
+      await setTimeout(20);
     worker.kill('SIGKILL');
     await exit;
 
@@ -45,7 +55,11 @@ import { sweepJobs } from './lifecycle.service';
     await sweepJobs(server.db);
     await server.runJobs();
 
-    expect(await video.read()).toMatchObject({ status: 'done', durationSec: 30, cut: { kept: { length: 2 } } });
+    expect(await video.read()).toMatchObject({
+      status: 'done',
+      durationSec: 30,
+      cut: { kept: { length: 2 } },
+    });
     expect(readdirSync(folderOf(video))).toHaveLength(3);
     expect(await noticesFor(user)).toEqual([{ kind: 'video_done', videoJobId: video.id }]);
     expect(await quotaUsed(user)).toBe(1);

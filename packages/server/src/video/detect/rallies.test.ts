@@ -4,9 +4,17 @@ import { findRallies } from './rallies';
 
 const SECONDS = 60;
 const during = (spans) => (t) => spans.some(([start, end]) => t >= start && t < end);
-const every = (step, from, to) => Array.from({ length: (to - from) / step }, (_, i) => from + i * step);
+const every = (step, from, to) =>
+  Array.from({ length: (to - from) / step }, (_, i) => from + i * step);
 
-const person = (velocity, place = {}) => ({ x: 160, y: 110, height: 70, offCentre: 0, velocity, ...place });
+const person = (velocity, place = {}) => ({
+  x: 160,
+  y: 110,
+  height: 70,
+  offCentre: 0,
+  velocity,
+  ...place,
+});
 const walking = () => person({ x: 30, y: 2 });
 const playing = (t, place?) => person({ x: 20, y: 30 * Math.sin(t * 9) }, place);
 const playsDuring = (spans) => (t) => [during(spans)(t) ? playing(t) : walking()];
@@ -18,11 +26,19 @@ function ralliesIn(picture, hits = {}) {
     for (const time of times) levels[Math.round(time / SOUND_STEP)] = Number(decibels);
   }
   const movements = every(1 / MOTION_RATE, 0, SECONDS).map((t) => picture(t));
-  return findRallies({ durationSec: SECONDS, movements, levels }).map((span) => span.map(Math.round));
+  return findRallies({ durationSec: SECONDS, movements, levels }).map((span) =>
+    span.map(Math.round),
+  );
 }
 
-const twoRallies = playsDuring([[10, 16], [40, 46]]);
-const padded = [[8, 17], [38, 47]];
+const twoRallies = playsDuring([
+  [10, 16],
+  [40, 46],
+]);
+const padded = [
+  [8, 17],
+  [38, 47],
+];
 
 test('tells play from walking without sound, and leaves room for the serve', () => {
   expect(ralliesIn(twoRallies)).toEqual(padded);
@@ -34,7 +50,10 @@ test('walking away from a camera on a balcony is not play', () => {
 });
 
 test('ignores the sight and sound of other courts', () => {
-  const neighbours = (t) => [playing(t, { height: 22, y: 50 }), playing(t, { x: 310, offCentre: 0.94 })];
+  const neighbours = (t) => [
+    playing(t, { height: 22, y: 50 }),
+    playing(t, { x: 310, offCentre: 0.94 }),
+  ];
   const hits = { [-15]: [...every(1, 10, 16), ...every(1, 40, 46)], [-35]: every(0.75, 0.4, 59) };
   expect(ralliesIn((t) => [...twoRallies(t), ...neighbours(t)], hits)).toEqual(padded);
 });
