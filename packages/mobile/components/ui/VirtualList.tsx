@@ -15,6 +15,7 @@ interface VirtualListProps<Item> {
   footer?: ReactNode;
   empty?: ReactElement;
   onEndReached?: () => void;
+  initialScrollIndex?: number;
 }
 
 const styles = StyleSheet.create({
@@ -41,6 +42,7 @@ export function VirtualList<Item>({
   footer,
   empty,
   onEndReached,
+  initialScrollIndex,
 }: VirtualListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const row = [styles.row, { backgroundColor: colors.card, borderColor: colors.line }];
@@ -69,6 +71,7 @@ export function VirtualList<Item>({
       ListFooterComponent={footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
+      initialScrollIndex={initialScrollIndex}
       contentContainerStyle={styles.content}
       // Otherwise a row added at the top would be put out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
