@@ -2,6 +2,19 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
 import { idSchema } from '../api/fields';
 
+/** The fields of an event as a notice names them, in display order. */
+export const changedFieldSchema = z.enum([
+  'cancellation',
+  'time',
+  'venue',
+  'title',
+  'deadline',
+  'capacity',
+  'courts',
+  'notes',
+]);
+export type ChangedField = z.infer<typeof changedFieldSchema>;
+
 const noticeSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.enum([
@@ -17,6 +30,8 @@ const noticeSchema = z.discriminatedUnion('kind', [
     start: z.string(),
     /** How many events a series has. The other fields describe its first. */
     count: z.int().optional(),
+    /** Set for `event_changed` only. */
+    changedFields: z.array(changedFieldSchema).optional(),
   }),
   z.object({ kind: z.enum(['video_done', 'video_failed']), videoJobId: idSchema }),
   z.object({ kind: z.enum(['friend_request']), name: z.string() }),

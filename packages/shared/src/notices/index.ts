@@ -16,9 +16,12 @@ export function noticeText(
   const words = noticeWording[language];
   const title = words.titles[notice.kind];
   if ('eventId' in notice) {
-    const { count = 1 } = notice;
+    const { count = 1, changedFields = [] } = notice;
     const when = formatInstant(notice.start) + (count > 1 ? words.andMore(count - 1) : '');
-    return { title, body: `${notice.title} · ${when}\n${notice.groupName}` };
+    const lines = [`${notice.title} · ${when}`, notice.groupName];
+    const fieldNames = changedFields.map((field) => words.fieldNames[field]);
+    if (fieldNames.length > 0) lines.push(words.listChanges(fieldNames));
+    return { title, body: lines.join('\n') };
   }
   if ('videoJobId' in notice) return { title, body: words[notice.kind] };
   return { title, body: 'name' in notice ? notice.name : notice.groupName };

@@ -1,8 +1,10 @@
 import type { Language } from '../api/fields';
-import type { NoticeKind } from '../contract/notifications';
+import type { ChangedField, NoticeKind } from '../contract/notifications';
 
 interface Wording {
   titles: Record<NoticeKind, string>;
+  fieldNames: Record<ChangedField, string>;
+  listChanges(fieldNames: string[]): string;
   andMore(count: number): string;
   video_done: string;
   video_failed: string;
@@ -22,6 +24,17 @@ export const noticeWording: Record<Language, Wording> = {
       added_to_group: 'You were added to a group',
       message_reported: 'A chat message was reported',
     },
+    fieldNames: {
+      cancellation: 'no longer cancelled',
+      time: 'date or time',
+      venue: 'venue',
+      title: 'title',
+      deadline: 'answer deadline',
+      capacity: 'capacity',
+      courts: 'courts',
+      notes: 'notes',
+    },
+    listChanges: (fieldNames) => `Changed: ${fieldNames.join(', ')}`,
     andMore: (count) => ` and ${count} more`,
     video_done: 'Preview the rallies and save them.',
     video_failed: 'Open it to see why.',
@@ -35,10 +48,21 @@ export const noticeWording: Record<Language, Wording> = {
       answer_reminder: '出欠を回答してください',
       video_done: '動画のカットが完了しました',
       video_failed: '動画をカットできませんでした',
-      friend_request: 'フレンド申請が届きました',
+      friend_request: '友だち申請が届きました',
       added_to_group: 'グループに追加されました',
       message_reported: 'メッセージが報告されました',
     },
+    fieldNames: {
+      cancellation: '中止の取り消し',
+      time: '日時',
+      venue: '会場',
+      title: 'タイトル',
+      deadline: '回答期限',
+      capacity: '定員',
+      courts: 'コート数',
+      notes: 'メモ',
+    },
+    listChanges: (fieldNames) => `変更点：${fieldNames.join('、')}`,
     andMore: (count) => ` ほか${count}件`,
     video_done: 'ラリーを確認して保存できます。',
     video_failed: '開いて理由を確認してください。',

@@ -66,3 +66,11 @@ test('a token that was changed after signing is refused', async () => {
   });
   await expect(signIn({})).rejects.toMatchObject({ code: 'social_sign_in_failed' });
 });
+
+test('the data export lists linked identities', async () => {
+  const user = await server.addUser();
+  await signIn({ sub: 'exported', email: user.email, email_verified: true });
+
+  const { account } = await user.api.exportMyData();
+  expect(account.identities).toEqual([{ issuer: issuer.provider.issuer, subject: 'exported' }]);
+});

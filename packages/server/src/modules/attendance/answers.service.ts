@@ -26,7 +26,10 @@ const replacingEarlierAnswer = {
   },
 };
 
-/** An open event with no capacity has nothing to weigh, so one statement answers it. */
+/**
+ * Answers an open event without a capacity in one statement. It locks the membership and then the
+ * event, in the same order as `endMembership`, so a concurrent removal leaves no answer behind.
+ */
 const answerOpenEvent = prepared('answer_open_event', (db) =>
   db
     .insert(attendance)
@@ -36,7 +39,7 @@ const answerOpenEvent = prepared('answer_open_event', (db) =>
       from events e join memberships m using (group_id)
       where e.id = ${sql.placeholder('eventId')} and m.user_id = ${sql.placeholder('userId')}
         and e.capacity is null and not e.cancelled and (e.answer_by is null or e.answer_by > now())
-      for share of e`,
+      for key share of m for share of e`,
     )
     .onConflictDoUpdate(replacingEarlierAnswer)
     .returning(answerColumns),

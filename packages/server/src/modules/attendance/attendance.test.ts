@@ -9,6 +9,8 @@ import {
 } from '@hanekumi/test/api/addEvent';
 import { useTestServer } from '@hanekumi/test/api/testServer';
 import { twoClubs } from '@hanekumi/test/api/twoClubs';
+import { waitForBlockedQuery } from '@hanekumi/test/api/waitForBlockedQuery';
+import { removeMember } from '../groups/members.service';
 import { sendDueReminders } from './reminders.service';
 
 const server = useTestServer();
@@ -184,4 +186,18 @@ test('the CSV covers the local month, opens in Excel and runs no formula', async
     '佐藤,0,,欠席',
     '',
   ]);
+});
+
+test("an answer that races its author's removal is refused", async () => {
+  const { owner, member, group } = await twoClubs(server);
+  const event = await addEvent(owner, group);
+  let outcome;
+  await server.db.transaction(async (tx) => {
+    await removeMember(tx, owner.id, { groupId: group.id, memberId: member.id });
+    outcome = answer(member, event, 'yes').catch((error) => error);
+    await waitForBlockedQuery(server);
+  });
+
+  expect(await outcome).toMatchObject({ code: 'not_found' });
+  expect(await owner.api.listUpcomingEvents()).toMatchObject([{ attendingCount: 0 }]);
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { CHAT_PAGE_SIZE } from '@hanekumi/shared';
 import { useTestServer } from '@hanekumi/test/api/testServer';
 import { twoClubs } from '@hanekumi/test/api/twoClubs';
+import { waitForBlockedQuery } from '@hanekumi/test/api/waitForBlockedQuery';
 import { sendMessage } from './messages.service';
 
 const server = useTestServer();
@@ -29,9 +30,7 @@ test('a poll cannot pass over a message that commits late', async () => {
   const meanwhile = await server.db.transaction(async (tx) => {
     await sendMessage(tx, admin.id, about({ id: randomUUID() }).params, 'slow');
     quick = say(member, 'quick');
-    const waiting = `select from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`;
-    while ((await server.query(waiting)).length === 0);
+    await waitForBlockedQuery(server);
     return poll(owner, 0);
   });
   await quick;

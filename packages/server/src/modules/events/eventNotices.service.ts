@@ -1,18 +1,22 @@
-import type { ClubEvent } from '@hanekumi/shared';
-import { and, eq, ne } from 'drizzle-orm';
+import type { ChangedField, ClubEvent } from '@hanekumi/shared';
+import { and, eq, gt, ne } from 'drizzle-orm';
+import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
 import { firstRow } from '../../db/queries';
 import { groups, memberships } from '../groups/groups.tables';
 import { notify } from '../notifications/notifications.service';
+import { events } from './events.tables';
 
-export type NoticedEvent = Pick<ClubEvent, 'id' | 'groupId' | 'title' | 'start' | 'end'>;
+export type NoticedEvent = Pick<ClubEvent, 'id' | 'groupId' | 'title' | 'start' | 'end'> & {
+  changedFields?: ChangedField[];
+};
 
-type GroupNews = 'event_created' | 'event_changed' | 'event_cancelled';
+type GroupNoticeKind = 'event_created' | 'event_changed' | 'event_cancelled';
 
 export async function notifyAboutEvent(
   tx: Database,
-  kind: GroupNews | 'waitlist_promoted' | 'answer_reminder',
-  { id: eventId, groupId, title, start }: NoticedEvent,
+  kind: GroupNoticeKind | 'waitlist_promoted' | 'answer_reminder',
+  { id: eventId, groupId, title, start, changedFields }: NoticedEvent,
   people: { userId: string | null }[],
   count?: number,
 ): Promise<void> {
@@ -21,13 +25,13 @@ export async function notifyAboutEvent(
   const { groupName } = firstRow(
     await tx.select({ groupName: groups.name }).from(groups).where(eq(groups.id, groupId)),
   );
-  await notify(tx, userIds, { kind, eventId, groupName, title, start, count });
+  await notify(tx, userIds, { kind, eventId, groupName, title, start, count, changedFields });
 }
 
-/** One notice for a whole series. Tidying up events that are over tells nobody. */
+/** Sends every member but `authorId` one notice for the events of `series` that have not ended. */
 export async function notifyGroup(
   tx: Database,
-  kind: GroupNews,
+  kind: GroupNoticeKind,
   series: NoticedEvent[],
   authorId: string,
 ): Promise<void> {
@@ -40,4 +44,17 @@ export async function notifyGroup(
     .from(memberships)
     .where(and(eq(memberships.groupId, first.groupId), ne(memberships.userId, authorId)));
   await notifyAboutEvent(tx, kind, first, others, later.length > 0 ? later.length + 1 : undefined);
+}
+
+/** Announces the upcoming events of `groupId` as cancelled. Call it before deleting the group. */
+export async function notifyGroupDeletion(
+  tx: Database,
+  groupId: string,
+  ownerId: string,
+): Promise<void> {
+  const upcoming = await tx
+    .select()
+    .from(events)
+    .where(and(eq(events.groupId, groupId), gt(events.end, now), eq(events.cancelled, false)));
+  await notifyGroup(tx, 'event_cancelled', upcoming, ownerId);
 }

@@ -1,6 +1,6 @@
 import type { eventEndpoints } from '@hanekumi/shared';
 import type { Router } from '../../http/router';
-import { changeEvent, createEvents, deleteEvent } from './events.service';
+import { createEvents, deleteEvent, setEventCancelled, updateEvents } from './events.service';
 import {
   getEventWithAnswers,
   listEvents,
@@ -14,8 +14,9 @@ export const eventRouter: Router<typeof eventEndpoints> = {
   listRecentEvents: ({ db }, { userId, params }) => listRecentEvents(db, params.groupId, userId),
   getEvent: ({ db }, { userId, params }) => getEventWithAnswers(db, params.eventId, userId),
   createEvents: ({ db }, { userId, body }) => createEvents(db, userId, body),
-  updateEvent: ({ db }, { userId, params, body }) => changeEvent(db, params.eventId, userId, body),
+  updateEvent: ({ db }, { userId, params, body }) =>
+    updateEvents(db, userId, [{ id: params.eventId, ...body }]),
   setEventCancelled: ({ db }, { userId, params, body }) =>
-    changeEvent(db, params.eventId, userId, body),
+    setEventCancelled(db, params.eventId, userId, body.cancelled),
   deleteEvent: ({ db }, { userId, params }) => deleteEvent(db, params.eventId, userId),
 };

@@ -1,18 +1,12 @@
-import {
-  ApiError,
-  EVENT_LIMITS,
-  type ClubEvent,
-  type EventDetails,
-  type EventTimes,
-  type NewEvents,
-} from '@hanekumi/shared';
+import { ApiError, EVENT_LIMITS, type ClubEvent, type NewEvents } from '@hanekumi/shared';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
 import { reminderTime } from '../attendance/reminders.service';
 import { fillFreePlaces } from '../attendance/waitingList.service';
 import { requireAdmin } from '../groups/roles.service';
-import { notifyGroup } from './eventNotices.service';
+import { listChangedFields, type EventChange } from './eventChange';
+import { notifyGroup, type NoticedEvent } from './eventNotices.service';
 import { events } from './events.tables';
 import { getEvent } from './eventViews.service';
 
@@ -29,58 +23,83 @@ async function lockToEdit(tx: Database, eventId: string, userId: string): Promis
   return event;
 }
 
+/** Applies `change` to the locked `event`, and promotes from the waiting list if places open. */
+async function writeChange(tx: Database, event: ClubEvent, change: EventChange): Promise<void> {
+  const updated = { ...event, ...change };
+  const updatedAt = new Date(Math.max(Date.now(), Date.parse(event.updatedAt) + 1));
+  const remindAt = updated.answerBy === event.answerBy ? undefined : reminderTime(updated.answerBy);
+  await tx
+    .update(events)
+    .set({ ...change, remindAt, updatedAt: updatedAt.toISOString() })
+    .where(eq(events.id, event.id));
+  await fillFreePlaces(tx, updated);
+}
+
+/** An edit that changes no field sends no notice and keeps `updatedAt`, so no pairing conflicts. */
+export async function updateEvents(
+  db: Database,
+  userId: string,
+  edits: (Omit<EventChange, 'cancelled'> & { id: string })[],
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    const changedEvents: NoticedEvent[] = [];
+    for (const { id, ...change } of edits) {
+      const event = await lockToEdit(tx, id, userId);
+      const changedFields = listChangedFields(event, change);
+      if (changedFields.length === 0) continue;
+      await writeChange(tx, event, change);
+      if (!event.cancelled) changedEvents.push({ ...event, ...change, changedFields });
+    }
+    await notifyGroup(tx, 'event_changed', changedEvents, userId);
+  });
+}
+
 export async function createEvents(
   db: Database,
   userId: string,
-  { dates, ...details }: NewEvents,
+  { groupId, dates, ...details }: NewEvents,
 ): Promise<void> {
-  const { groupId } = details;
   if (groupId) await requireAdmin(db, groupId, userId);
   const sameCalendar = groupId
     ? eq(events.groupId, groupId)
     : and(isNull(events.groupId), eq(events.ownerId, userId));
-  const rows = dates.map((date) => ({
-    ...details,
-    ...date,
+  const series = dates.map((date) => ({ ...details, ...date }));
+  const rows = series.map((event) => ({
+    ...event,
+    groupId,
     ownerId: userId,
-    remindAt: reminderTime(date.answerBy),
+    remindAt: reminderTime(event.answerBy),
     updatedAt: new Date().toISOString(),
   }));
 
   await db.transaction(async (tx) => {
     const created = await tx.insert(events).values(rows).onConflictDoNothing().returning();
-    if (created.length === 0) return;
-    const upcoming = await tx.$count(events, and(sameCalendar, gt(events.end, now)));
-    if (upcoming > EVENT_LIMITS.upcoming) throw new ApiError('too_many_events');
+    const upcomingCount = await tx.$count(events, and(sameCalendar, gt(events.end, now)));
+    if (upcomingCount > EVENT_LIMITS.upcoming) throw new ApiError('too_many_events');
     await notifyGroup(tx, 'event_created', created, userId);
+
+    // A retry after a timeout reuses its ids, and may carry edits made since the first attempt.
+    const existing = series.filter((event) => !created.some(({ id }) => id === event.id));
+    if (existing.length > 0) await updateEvents(tx, userId, existing);
   });
 }
 
-type EventChange = Partial<EventDetails & EventTimes & { cancelled: boolean }>;
-
-/** A save that changes nothing tells nobody, and puts no pairing in conflict. */
-export async function changeEvent(
+export async function setEventCancelled(
   db: Database,
   eventId: string,
   userId: string,
-  change: EventChange,
+  cancelled: boolean,
 ): Promise<void> {
   await db.transaction(async (tx) => {
-    const before = await lockToEdit(tx, eventId, userId);
-    const after = { ...before, ...change };
-    const fields = Object.keys(change) as (keyof EventChange)[];
-    if (fields.every((field) => before[field] === after[field])) return;
-
-    const updatedAt = new Date(Math.max(Date.now(), Date.parse(before.updatedAt) + 1));
-    const remindAt = after.answerBy === before.answerBy ? undefined : reminderTime(after.answerBy);
-    await tx
-      .update(events)
-      .set({ ...change, remindAt, updatedAt: updatedAt.toISOString() })
-      .where(eq(events.id, eventId));
-
-    if (before.cancelled && after.cancelled) return;
-    await notifyGroup(tx, after.cancelled ? 'event_cancelled' : 'event_changed', [after], userId);
-    await fillFreePlaces(tx, after);
+    const event = await lockToEdit(tx, eventId, userId);
+    if (event.cancelled === cancelled) return;
+    await writeChange(tx, event, { cancelled });
+    if (cancelled) {
+      await notifyGroup(tx, 'event_cancelled', [event], userId);
+    } else {
+      const restored: NoticedEvent = { ...event, changedFields: ['cancellation'] };
+      await notifyGroup(tx, 'event_changed', [restored], userId);
+    }
   });
 }
 

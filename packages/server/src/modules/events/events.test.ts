@@ -96,3 +96,38 @@ test('holidays include the day off that replaces one on a Sunday', async () => {
   const days = (await api.listHolidays({ query: { year: 2027 } })).map(({ day }) => day);
   expect(days.filter((day) => day.startsWith('2027-03'))).toEqual(['2027-03-21', '2027-03-22']);
 });
+
+test('a retried save applies the edits made since the first attempt', async () => {
+  const { admin, member, group } = await twoClubs(server);
+  const body = { groupId: group.id, title: 'Practice', dates: weekly(2) };
+  await admin.api.createEvents({ body });
+  await admin.api.createEvents({ body: { ...body, title: 'Match day' } });
+
+  expect(titles(await member.api.listUpcomingEvents())).toEqual(['Match day', 'Match day']);
+});
+
+test("a save that reuses the id of another group's event is refused", async () => {
+  const { admin, outsider, group, otherGroup } = await twoClubs(server);
+  const { id, start, end } = await addEvent(admin, group);
+  const body = { groupId: otherGroup.id, title: 'Overwritten', dates: [{ id, start, end }] };
+
+  await expect(outsider.api.createEvents({ body })).rejects.toMatchObject({ code: 'not_found' });
+  expect(titles(await admin.api.listUpcomingEvents())).toEqual(['Practice']);
+});
+
+test('the notice of an edit names the changed fields', async () => {
+  const { admin, member, group } = await twoClubs(server);
+  const event = await addEvent(admin, group);
+  await editEvent(admin, event, { venueName: 'West Gym', end: hoursFromNow(27) });
+
+  expect((await noticesOf(member)).at(-1).changedFields).toEqual(['time', 'venue']);
+});
+
+test('deleting a group announces its upcoming events as cancelled', async () => {
+  const { owner, member, group } = await twoClubs(server);
+  const body = { groupId: group.id, title: 'Practice', dates: weekly(3) };
+  await owner.api.createEvents({ body });
+  await owner.api.deleteGroup({ params: { groupId: group.id } });
+
+  expect((await noticesOf(member)).at(-1)).toMatchObject({ kind: 'event_cancelled', count: 3 });
+});

@@ -4,6 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/connection';
 import { firstRow, prepared } from '../../db/queries';
 import { personColumns, users } from '../accounts/accounts.tables';
+import { notifyGroupDeletion } from '../events/eventNotices.service';
 import { groups, memberships } from './groups.tables';
 import { addMembers } from './members.service';
 import { lockGroup, requireAdmin, requireOwner } from './roles.service';
@@ -79,6 +80,7 @@ export async function renameGroup(
 export function deleteGroup(db: Database, userId: string, groupId: string): Promise<void> {
   return db.transaction(async (tx) => {
     await requireOwner(tx, await lockGroup(tx, groupId), userId);
+    await notifyGroupDeletion(tx, groupId, userId);
     await tx.delete(groups).where(eq(groups.id, groupId));
   });
 }

@@ -13,8 +13,16 @@ import { queuePushMessages } from './push.service';
 
 const DEFAULT_SETTINGS: NotificationSettings = { mutedKinds: [], mail: true };
 
-/** Tells people of something. Call it in the transaction that makes it true. */
-export async function notify(tx: Database, userIds: string[], notice: Notice): Promise<void> {
+/**
+ * Stores `notice` for each of `userIds`. Call it in the transaction of its cause, and pass
+ * `senderId` if the notice contains a user's name.
+ */
+export async function notify(
+  tx: Database,
+  userIds: string[],
+  notice: Notice,
+  senderId?: string,
+): Promise<void> {
   if (userIds.length === 0) return;
   const saved = await tx
     .select()
@@ -32,6 +40,7 @@ export async function notify(tx: Database, userIds: string[], notice: Notice): P
       userIds.map((userId) => ({
         userId,
         notice,
+        senderId,
         awaitsMail: wantsAlert(userId) && settingsOf(userId).mail,
       })),
     )

@@ -1,4 +1,5 @@
 import type { Notice, NoticeKind } from '@hanekumi/shared';
+import { isNotNull } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, now } from '../../db/columns';
 import { sessions, users } from '../accounts/accounts.tables';
@@ -11,12 +12,17 @@ export const notifications = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     notice: jsonb().$type<Notice>().notNull(),
+    /** The user whose name `notice` contains. Deleting that account deletes the notification. */
+    senderId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     createdAt: instant().notNull().default(now),
     read: boolean().notNull().default(false),
     /** Until a device collects it, the user reads it, or it is mailed. */
     awaitsMail: boolean().notNull(),
   },
-  (table) => [index().on(table.userId, table.createdAt)],
+  (table) => [
+    index().on(table.userId, table.createdAt),
+    index().on(table.senderId).where(isNotNull(table.senderId)),
+  ],
 );
 
 export const inboxColumns = {

@@ -5,6 +5,7 @@ import { eventPrivacy } from '../events/events.privacy';
 import { friendPrivacy } from '../friends/friends.privacy';
 import { groupPrivacy } from '../groups/groups.privacy';
 import { notificationsPrivacy } from '../notifications/notifications.privacy';
+import { operatorPrivacy } from '../operators/operators.privacy';
 import { pairingPrivacy } from '../pairings/pairings.privacy';
 import { recordPrivacy } from '../records/records.privacy';
 import { resultPrivacy } from '../results/results.privacy';
@@ -21,6 +22,7 @@ export const personalDataSources: PersonalData[] = [
   friendPrivacy,
   groupPrivacy,
   notificationsPrivacy,
+  operatorPrivacy,
   pairingPrivacy,
   recordPrivacy,
   resultPrivacy,

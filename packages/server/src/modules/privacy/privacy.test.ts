@@ -117,3 +117,12 @@ test("a deleted admin's events and messages stay, and their place goes to the ne
   const { messages } = await member.api.listMessages({ params, query: {} });
   expect(messages).toMatchObject([{ body: 'Goodbye', author: null }]);
 });
+
+test("deleting an account removes its name from other people's inboxes", async () => {
+  const { owner, member } = await twoClubs(server);
+  await member.api.requestFriend({ params: { personId: owner.id } });
+  expect(await owner.api.listNotifications()).toMatchObject([{ notice: { name: 'Member' } }]);
+
+  await member.api.deleteAccount();
+  expect(await owner.api.listNotifications()).toEqual([]);
+});
