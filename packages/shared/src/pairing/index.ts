@@ -1,6 +1,6 @@
 export { pairingCost } from './cost';
 export * from './engine/generate';
-export { haveSameGames, teamsOfGames } from './games';
+export { haveSameGames, playersOfGames, teamsOfGames } from './games';
 export * from './guestList';
 export * from './night/changeNight';
 export * from './night/edits';
