@@ -1,6 +1,9 @@
 import { buildSync } from 'esbuild';
 import { dependencies } from '../packages/server/package.json';
 
+// The shared package is TypeScript source, so it is compiled in. Node loads the others.
+const externalPackages = Object.keys(dependencies).filter((name) => name !== '@hanekumi/shared');
+
 buildSync({
   entryPoints: ['packages/server/src/main.ts', 'packages/server/src/worker.ts'],
   outdir: 'packages/server/dist',
@@ -9,7 +12,6 @@ buildSync({
   target: 'node20',
   sourcemap: true,
   sourcesContent: false,
-  // The shared package is TypeScript source, so it is compiled in. Node loads the others.
-  external: Object.keys(dependencies).filter((name) => name !== '@hanekumi/shared'),
+  external: [...externalPackages, '@hanekumi/server/package.json'],
   logLevel: 'info',
 });

@@ -5,12 +5,14 @@ import express, { type Express } from 'express';
 import { consoleRoutes } from './admin/consoleRoutes';
 import type { Dependencies } from './dependencies';
 import { apiRoutes } from './http/apiRoutes';
+import { createOpenApiRoutes } from './http/openApi';
 import { signInCallback } from './http/signInCallback';
-import { webApp } from './http/webApp';
+import { createWebAppRoutes } from './http/webApp';
 import { answerErrors } from './middleware/answerErrors';
 import { securityHeaders } from './middleware/securityHeaders';
 import { VIDEO_FILES_PATH } from './modules/videos/signedUrls';
 import { videoFileRoutes } from './modules/videos/videoFileRoutes';
+import { createPrivacyPageRoutes } from './privacyPage/privacyPageRoutes';
 
 export function createApp(dependencies: Dependencies): Express {
   const { settings, logger } = dependencies;
@@ -24,9 +26,11 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(API_PREFIX, cors({ maxAge: 7200 }));
   app.use(VIDEO_FILES_PATH, videoFileRoutes(dependencies));
   app.use(API_PREFIX, apiRoutes(dependencies));
+  app.use(API_PREFIX, createOpenApiRoutes());
   app.use(consoleRoutes(dependencies));
   app.use(signInCallback(settings));
-  if (settings.WEB_DIR) app.use(webApp(settings.WEB_DIR));
+  app.use(createPrivacyPageRoutes(settings));
+  app.use(createWebAppRoutes(settings.WEB_DIR));
 
   app.use(() => {
     throw new ApiError('not_found');

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { webUrlSchema } from '@hanekumi/shared';
 import { z } from 'zod';
 import { providerSettingsSchema } from './adapters/identityProvider';
@@ -28,7 +29,7 @@ export const settingsSchema = z.object({
   MAIL_FROM: z.string().includes('@'),
   MEDIA_DIR: z.string(),
   FFMPEG_PATH: z.string().default('ffmpeg'),
-  WEB_DIR: z.string().optional(),
+  WEB_DIR: z.string().default(path.join(__dirname, '../../mobile/dist')),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   OIDC_PROVIDERS: json.pipe(z.array(providerSettingsSchema)).default([]),

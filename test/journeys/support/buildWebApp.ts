@@ -1,15 +1,20 @@
-import { execFileSync } from 'node:child_process';
+import { cpSync } from 'node:fs';
 import path from 'node:path';
+import { exportWebApp } from '../../../scripts/web/exportWebApp';
 
-const PROJECT = path.join(__dirname, '../..');
-export const WEB_DIR = path.join(PROJECT, 'dist');
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+const PUBLIC_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/public');
+export const WEB_DIR = path.join(PROJECT_DIRECTORY, 'dist');
 
-/** Exports the browser build from the journeys' entry point, which hands in the recorders. */
-export default function buildWebApp() {
+/** Exports the browser build from the journeys' entry point, which injects the recorders. */
+export default async function buildWebApp() {
   if (process.env.SKIP_WEB_BUILD) return;
-  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
-    cwd: PROJECT,
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, SERVER_URL: undefined, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  // Expo reads static files only from inside the project that it exports.
+  cpSync(path.join(PROJECT_DIRECTORY, '../packages/mobile/public'), PUBLIC_DIRECTORY, {
+    recursive: true,
+  });
+  await exportWebApp(PROJECT_DIRECTORY, {
+    SERVER_URL: undefined,
+    EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
   });
 }

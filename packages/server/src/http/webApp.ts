@@ -1,16 +1,27 @@
+import path from 'node:path';
 import express from 'express';
+import serveCompressed from 'express-static-gzip';
 
-// Files in these folders have their content's hash in their name.
-const HASHED_FOLDERS = /^\/(_expo|assets)\//;
+/** Paths that the server answers itself. Every other page path is a route of the browser build. */
+export const SERVER_PATH_PATTERN = /^\/(api|admin|auth|privacy|\.well-known)([/?]|$)/;
 
-/** Serves the browser build. Any page address gets its one HTML file, which routes by itself. */
-export function webApp(folder: string): express.Router {
-  const hashedFiles = express.static(folder, { immutable: true, maxAge: '1y' });
+// The file names in these directories contain a content hash.
+const IMMUTABLE_PATH_PATTERN = /^\/(_expo|assets)\//;
+
+/** Serves the browser build. Any route path gets index.html, and the client routes from there. */
+export function createWebAppRoutes(webDirectory: string): express.Router {
+  const root = path.resolve(webDirectory);
+  const serveImmutableFiles = serveCompressed(root, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: { immutable: true, maxAge: '1y' },
+  });
   return express
     .Router()
-    .get(HASHED_FOLDERS, hashedFiles)
-    .use(express.static(folder))
-    .get(/^\/(?!api\/)[^.]*$/, (_request, response) => {
-      response.sendFile('index.html', { root: folder });
+    .get(IMMUTABLE_PATH_PATTERN, serveImmutableFiles)
+    .use(express.static(root))
+    .get(/^[^.]*$/, (request, response, next) => {
+      if (SERVER_PATH_PATTERN.test(request.path)) next();
+      else response.sendFile('index.html', { root });
     });
 }

@@ -1,0 +1,2 @@
+/** Does nothing on a phone, where the bundle is already on the device. */
+export function registerServiceWorker(): void {}
