@@ -4,10 +4,16 @@ import { daySchema, idSchema, requiredTextSchema, textSchema, webUrlSchema } fro
 import { prefectureSchema } from '../japan';
 import { scoringRuleSchema } from '../scoring/scoringRule';
 import { drawSchema } from '../tournament/draw';
-import { entryStatusSchema, playKindSchema } from '../tournament/entries';
+import {
+  entryStatusSchema,
+  playKindSchema,
+  tournamentPhaseSchema,
+  type PlayKind,
+} from '../tournament/entries';
 import { venueSchema } from './venues';
 
 export const TOURNAMENT_PAGE_SIZE = 30;
+export const MAX_TOURNAMENT_NAME_LENGTH = 100;
 
 const tournamentSummarySchema = z.object({
   id: z.string(),
@@ -18,8 +24,7 @@ const tournamentSummarySchema = z.object({
   venueName: z.string().nullable(),
   deadline: z.string().nullable(),
   feeYen: z.int().nullable(),
-  /** `open` takes entries, here or on the organiser's page. Judged by the day in Japan. */
-  phase: z.enum(['open', 'upcoming', 'today', 'past']),
+  phase: tournamentPhaseSchema,
   live: z.boolean(),
 });
 export type TournamentSummary = z.infer<typeof tournamentSummarySchema>;
@@ -30,6 +35,15 @@ export const entryNamesSchema = z.strictObject({
   club: textSchema(60).default(''),
 });
 export type EntryNames = z.infer<typeof entryNamesSchema>;
+
+const pairNamesSchema = entryNamesSchema.extend({ partnerName: entryNamesSchema.shape.playerName });
+
+/** Requires `partnerName` unless `kind` is singles. */
+export function getEntryNamesSchema(
+  kind: PlayKind,
+): z.ZodType<EntryNames, z.input<typeof entryNamesSchema>> {
+  return kind === 'singles' ? entryNamesSchema : pairNamesSchema;
+}
 
 const entrySchema = z.object({
   id: z.string(),
@@ -97,7 +111,7 @@ const tournamentSearchSchema = z.strictObject({
   to: daySchema.optional(),
   region: prefectureSchema.optional(),
   kind: playKindSchema.optional(),
-  name: textSchema(100).optional(),
+  name: textSchema(MAX_TOURNAMENT_NAME_LENGTH).optional(),
   /** For the next page: the last tournament's id, with its date as `from`. */
   after: idSchema.optional(),
 });

@@ -78,3 +78,21 @@ export function layOutBracket(
     links,
   };
 }
+
+/**
+ * Splits a knockout into the subtrees that span `roundCount` rounds from `firstRound`, in top to
+ * bottom order. A section has at most 2^`roundCount` − 1 boxes, whatever the size of the draw.
+ */
+export function layOutBracketSections(
+  draw: Draw,
+  metrics: BracketMetrics,
+  firstRound: DrawRound,
+  roundCount: number,
+): BracketLayout[] {
+  const rounds = knockoutRounds(draw);
+  const firstIndex = rounds.indexOf(firstRound);
+  const lastRound = rounds.slice(firstIndex, firstIndex + roundCount).at(-1);
+  return draw.matches
+    .filter(({ round }) => round === lastRound)
+    .map((lastMatch) => layOutBracket(draw, metrics, { firstRound, lastMatch }));
+}

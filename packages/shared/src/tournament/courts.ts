@@ -1,5 +1,5 @@
 import { nameKey } from '../japan';
-import { entrantsOfMatch, hasBothSides, type Draw, type LiveMatch } from './draw';
+import { entrantsOfMatch, hasAnyEntrant, hasBothSides, type Draw, type LiveMatch } from './draw';
 
 interface DrawnDivision {
   draw: Draw;
@@ -87,7 +87,17 @@ export function nextMatchOf<Division extends DrawnDivision>(
 ): DivisionMatch<Division> | undefined {
   const ahead = orderOfPlay(divisions).filter(
     ({ match }) =>
-      match.status !== 'finished' && entrantsOfMatch(match).some((id) => entrantIds.includes(id)),
+      match.status !== 'finished' && hasAnyEntrant(match, entrantIds),
   );
   return ahead.find(({ match }) => match.status === 'playing') ?? ahead[0];
+}
+
+/** Counts the scheduled matches that precede `scheduledMatch` in the order of play. */
+export function countMatchesAhead(
+  divisions: readonly DrawnDivision[],
+  scheduledMatch: LiveMatch,
+): number {
+  return orderOfPlay(divisions)
+    .filter(({ match }) => match.status === 'scheduled')
+    .findIndex(({ match }) => match === scheduledMatch);
 }

@@ -78,6 +78,10 @@ export function hasBothSides(match: LiveMatch): boolean {
   return entrantsOfMatch(match).length === 2;
 }
 
+export function hasAnyEntrant(match: LiveMatch, entrantIds: readonly string[]): boolean {
+  return match.sides.some(({ entrantId }) => entrantId !== null && entrantIds.includes(entrantId));
+}
+
 export function entrantsOfDraw(draw: Draw): string[] {
   return [...new Set(draw.matches.flatMap(entrantsOfMatch))];
 }

@@ -6,5 +6,6 @@ export * from './drawChange';
 export * from './drawLabels';
 export * from './drawScore';
 export * from './entries';
+export * from './liveDraws';
 export * from './placings';
 export * from './standings';

@@ -1,4 +1,4 @@
-import { entryNamesSchema } from '@hanekumi/shared';
+import { getEntryNamesSchema } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import {
@@ -27,7 +27,6 @@ import { entryTexts } from './entryTexts';
 import { readEntryLines } from './readEntryLines';
 
 const linesSchema = z.object({ lines: z.string().max(100_000) });
-const pairSchema = entryNamesSchema.extend({ partnerName: entryNamesSchema.shape.playerName });
 const paymentSchema = z.object({ paidBy: z.enum(['transfer', 'desk']).nullable().default(null) });
 
 async function requestedEntry(
@@ -92,7 +91,7 @@ export const entriesSection: ConsoleSection = {
     'POST /admin/tournaments/:tournamentId/entries/:entryId': async (request) => {
       const page = await requestedEntry(request);
       const { data, form } = readForm(
-        page.division.kind === 'singles' ? entryNamesSchema : pairSchema,
+        getEntryNamesSchema(page.division.kind),
         request,
       );
       if (form) return <EditEntryPage {...page} form={form} />;

@@ -2,6 +2,7 @@ import {
   daySchema,
   idSchema,
   MAX_DRAW_ENTRANTS,
+  MAX_TOURNAMENT_NAME_LENGTH,
   playKindSchema,
   prefectureSchema,
   requiredTextSchema,
@@ -25,7 +26,7 @@ function complaint(
 
 export const tournamentFormSchema = z
   .object({
-    name: requiredTextSchema(100),
+    name: requiredTextSchema(MAX_TOURNAMENT_NAME_LENGTH),
     date: daySchema,
     region: prefectureSchema,
     venueId: idSchema.nullable().default(null),

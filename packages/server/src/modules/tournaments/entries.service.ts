@@ -1,6 +1,8 @@
 import {
+  acceptsAppEntries,
   ApiError,
-  MAX_DRAW_ENTRANTS,
+  canCancelEntry,
+  getRemainingCapacity,
   nameKey,
   playersOfEntry,
   type EntryNames,
@@ -12,7 +14,7 @@ import type { Database } from '../../db/connection';
 import { firstRow, prepared } from '../../db/queries';
 import { dayInJapan } from '../../utils/japanTime';
 import { tournamentPhase } from './phase';
-import { isActiveEntry, withDivision, type DivisionRow, type EntryRow } from './tournamentQueries';
+import { isActiveEntry, withDivision, type EntryRow } from './tournamentQueries';
 import { divisions, entries, tournaments } from './tournaments.tables';
 
 const MY_ENTRIES_LIMIT = 100;
@@ -50,10 +52,6 @@ export function activeEntries(db: Database, divisionId: string): Promise<EntryRo
     .orderBy(entries.sequence);
 }
 
-export function placesLeft({ capacity, entered }: DivisionRow): number {
-  return Math.max(0, (capacity ?? MAX_DRAW_ENTRANTS) - entered);
-}
-
 /** A pair is the same whichever partner enters it. Two singles players may share a name. */
 export function entrantKey(entry: EntryNames): string {
   const players = playersOfEntry(entry).map(nameKey).sort();
@@ -71,15 +69,17 @@ export function enterTournament(
     if (repeated?.userId === userId) return repeated;
     if (repeated) throw new ApiError('forbidden');
 
-    const isOpen = tournament.inAppEntry && tournamentPhase(tournament, dayInJapan()) === 'open';
-    if (!isOpen || division.drawn) throw new ApiError('entries_closed');
+    const phase = tournamentPhase(tournament, dayInJapan());
+    if (!acceptsAppEntries({ ...tournament, phase }, division)) {
+      throw new ApiError('entries_closed');
+    }
 
     const names = division.kind === 'singles' ? { ...typed, partnerName: '' } : typed;
     if (division.kind !== 'singles' && !names.partnerName) throw new ApiError('partner_required');
     const isSame = (other: EntryRow): boolean =>
       other.userId === userId || entrantKey(other) === entrantKey(names);
     if ((await activeEntries(tx, divisionId)).some(isSame)) throw new ApiError('already_entered');
-    if (placesLeft(division) === 0) throw new ApiError('division_full');
+    if (getRemainingCapacity(division) === 0) throw new ApiError('division_full');
 
     const entry = { ...names, id: entryId, divisionId, userId };
     return firstRow(await tx.insert(entries).values(entry).returning());
@@ -92,7 +92,8 @@ export async function cancelOwnEntry(db: Database, userId: string, entryId: stri
   if (status === 'cancelled') return;
 
   await withDivision(db, divisionId, async (tx, division, tournament) => {
-    if (division.drawn || tournament.date <= dayInJapan()) throw new ApiError('entry_final');
+    const phase = tournamentPhase(tournament, dayInJapan());
+    if (!canCancelEntry(phase, division)) throw new ApiError('entry_final');
     await tx.update(entries).set({ status: 'cancelled' }).where(isOwnEntry);
   });
 }

@@ -1,8 +1,8 @@
-import type { EntryNames } from '@hanekumi/shared';
+import { getRemainingCapacity, type EntryNames } from '@hanekumi/shared';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { firstRow } from '../../db/queries';
-import { activeEntries, entrantKey, placesLeft } from './entries.service';
+import { activeEntries, entrantKey } from './entries.service';
 import { announceChange, withDivision, type EntryRow } from './tournamentQueries';
 import { divisions, entries } from './tournaments.tables';
 
@@ -30,7 +30,7 @@ export function addEntries(
 ): Promise<EntryListRefusal | null> {
   return withDivision(db, divisionId, async (tx, division) => {
     if (division.drawn) return { problem: 'alreadyDrawn' };
-    if (added.length > placesLeft(division)) return { problem: 'overCapacity' };
+    if (added.length > getRemainingCapacity(division)) return { problem: 'overCapacity' };
 
     const known = new Set((await activeEntries(tx, divisionId)).map(entrantKey));
     for (const [index, key] of added.map(entrantKey).entries()) {
