@@ -1,6 +1,6 @@
-import { playKindSchema, type RecordOf } from '@hanekumi/shared';
+import { daySchema, playKindSchema, type RecordOf } from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../services/goBack';
@@ -13,6 +13,7 @@ import {
 import { deleteRecords, newRecordIdentity, saveRecord } from '../../services/records/recordWrites';
 import { DraftNotice, FormDateField, FormTextField } from '../form';
 import { RecordEditor } from '../records/RecordEditor';
+import { TournamentField } from '../tournaments/TournamentField';
 import { Field, Segments, toast } from '../ui';
 import { GameScoreFields } from './GameScoreFields';
 import { PlayerFields } from './PlayerFields';
@@ -30,6 +31,8 @@ export function MatchForm({ initial, match, draft }: MatchFormProps): ReactEleme
   const form = useSchemaForm(matchFormSchema, toMatchForm(initial), { draft });
   const { control } = form;
   const { field: kind } = useController({ control, name: 'kind' });
+  const { field: tournament } = useController({ control, name: 'tournamentId' });
+  const matchDate = daySchema.catch(initial.date).parse(useWatch({ control, name: 'date' }));
   const save = form.submit(async (values) => {
     await saveRecord({ ...(match ?? identity), type: 'match', ...fromMatchForm(values) });
     toast.success(t('common:saved'));
@@ -55,6 +58,11 @@ export function MatchForm({ initial, match, draft }: MatchFormProps): ReactEleme
       <PlayerFields control={control} inPairs={kind.value !== 'singles'} />
       <GameScoreFields control={control} />
       <FormDateField control={control} name="date" label={t('records:date')} />
+      <TournamentField
+        matchDate={matchDate}
+        value={tournament.value ?? null}
+        onChange={tournament.onChange}
+      />
       <FormTextField control={control} name="notes" label={t('notes')} multiline optional />
     </RecordEditor>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/palettes';
 import { space } from '../../constants/tokens';
 import { useFormat } from '../../hooks/useFormat';
+import { LinkedTournament } from '../tournaments/LinkedTournament';
 import { ListRow, Row, Tag, Text } from '../ui';
 
 export const outcomeTones: Record<MatchOutcome, Tone> = {
@@ -28,6 +29,7 @@ export function MatchRow({ match }: { match: RecordOf<'match'> }): ReactElement 
       chevron={false}
       onPress={() => router.push(`/matches/${match.id}`)}
     >
+      {match.tournamentId !== null && <LinkedTournament tournamentId={match.tournamentId} />}
       {outcome && (
         <Row style={{ marginTop: space.xs }}>
           <Tag label={t(`outcomes.${outcome}`)} tone={outcomeTones[outcome]} />
