@@ -4,7 +4,7 @@ export const componentStyles = /* CSS */ `
   display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; padding: 16px;
   background: var(--card); border: 1px solid var(--line); border-radius: 12px;
 }
-.tabs { display: flex; overflow-x: auto; border-bottom: 1px solid var(--line); }
+.tabs { display: flex; flex-wrap: wrap; border-bottom: 1px solid var(--line); }
 .pager { justify-content: center; }
 .empty { display: grid; justify-items: center; gap: 8px; padding: 32px 0; text-align: center; }
 .empty .row { justify-content: center; margin-top: 8px; }
@@ -83,4 +83,16 @@ table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nu
 .table :is(th, td).end { width: 1%; text-align: end; white-space: nowrap; }
 .table .end .row { flex-wrap: nowrap; justify-content: end; }
 .table .end form { display: inline-block; }
+.table.stacked { container-type: inline-size; }
+@container (max-width: 560px) {
+  .table.stacked thead, .table.stacked td:empty { display: none; }
+  .table.stacked tr { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 12px; padding: 12px 16px; }
+  .table.stacked tr + tr { border-top: 1px solid var(--line); }
+  .table.stacked tr td { height: auto; padding: 0; border: 0; }
+  .table.stacked td:first-child { flex: 1 1 55%; }
+  .table.stacked td:is(:last-child, [data-label]) { flex-basis: 100%; }
+  .table.stacked td.end { width: auto; }
+  .table.stacked .end .row { flex-wrap: wrap; }
+  .table.stacked td[data-label]::before { content: attr(data-label); color: var(--second); font-size: 0.875rem; }
+}
 `;

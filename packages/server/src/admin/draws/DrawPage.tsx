@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { tournamentPath, type DivisionProps } from '../tournaments/requested';
 import { TournamentFrame } from '../tournaments/TournamentFrame';
-import { ActionButton, LinkButton, PrintButton, useTexts } from '../ui';
+import { tournamentTexts } from '../tournaments/tournamentTexts';
+import { ActionButton, PrintButton, useTexts } from '../ui';
 import { drawTexts } from './drawTexts';
 
 interface DrawPageProps extends DivisionProps {
@@ -18,6 +19,7 @@ export function DrawPage({
   children,
 }: DrawPageProps): ReactElement {
   const t = useTexts(drawTexts);
+  const { tabs } = useTexts(tournamentTexts);
   const actions = division.drawn && (
     <>
       {discardable && (
@@ -32,22 +34,25 @@ export function DrawPage({
       <PrintButton />
     </>
   );
-  const otherDivisions = tournament.divisions.filter(({ id }) => id !== division.id);
 
   return (
     <TournamentFrame tournament={tournament} tab="draws" actions={actions} refusal={refusal}>
-      <div className="card-heading">
-        <h2>
-          {division.name} <small>{t.entrants(division.entered)}</small>
-        </h2>
-        <div className="row no-print">
-          {otherDivisions.map(({ id, name }) => (
-            <LinkButton key={id} variant="quiet" href={tournamentPath(tournament, 'draws', id)}>
+      {tournament.divisions.length > 1 && (
+        <nav className="chips no-print" aria-label={tabs.divisions}>
+          {tournament.divisions.map(({ id, name }) => (
+            <a
+              key={id}
+              href={tournamentPath(tournament, 'draws', id)}
+              aria-current={id === division.id ? 'page' : undefined}
+            >
               {name}
-            </LinkButton>
+            </a>
           ))}
-        </div>
-      </div>
+        </nav>
+      )}
+      <h2>
+        {division.name} <small>{t.entrants(division.entered)}</small>
+      </h2>
       {children}
     </TournamentFrame>
   );

@@ -15,7 +15,7 @@ import {
 } from '../ui';
 import { drawTexts } from './drawTexts';
 import { KnockoutSheets } from './KnockoutSheets';
-import { LeagueTable } from './LeagueTable';
+import { getLeagueAnchor, LeagueTable } from './LeagueTable';
 
 function SwapForm({ tournament, division }: DrawProps): ReactNode {
   const { language } = useViewer();
@@ -45,12 +45,30 @@ function SwapForm({ tournament, division }: DrawProps): ReactNode {
   );
 }
 
+const MIN_LEAGUES_FOR_INDEX = 4;
+
+function LeagueIndex({ division }: DrawProps): ReactNode {
+  const t = useTexts(drawTexts);
+  const { leagues } = division.draw;
+  if (leagues.length < MIN_LEAGUES_FOR_INDEX) return null;
+  return (
+    <nav className="chips no-print" aria-label={t.goToLeague}>
+      {leagues.map(({ name }) => (
+        <a key={name} href={`#${getLeagueAnchor(name)}`}>
+          {name}
+        </a>
+      ))}
+    </nav>
+  );
+}
+
 export function DrawSheets(page: DrawProps): ReactElement {
   const { leagues, matches } = page.division.draw;
   const leaguesAreOver = matches.every(({ league, score }) => league === null || score);
   return (
     <>
       {leaguesAreOver && <KnockoutSheets {...page} />}
+      <LeagueIndex {...page} />
       {leagues.map((league) => (
         <LeagueTable key={league.name} {...page} league={league} />
       ))}

@@ -12,7 +12,7 @@ import { matchPath, type DrawProps } from '../tournaments/requested';
 import { Card, useTexts, useViewer } from '../ui';
 import { drawTexts } from './drawTexts';
 
-const METRICS = { boxWidth: 232, boxHeight: 68, columnGap: 20, rowGap: 10 };
+const METRICS = { boxWidth: 244, boxHeight: 72, columnGap: 16, rowGap: 10 };
 const HEADING_HEIGHT = 28;
 const ROUNDS_ON_ONE_SHEET = 5;
 const ROUNDS_IN_A_BLOCK = 4;
@@ -50,7 +50,11 @@ function Sheet({
   return (
     <Card title={title}>
       <div className="bracket" role="region" aria-label={title} tabIndex={0}>
-        <svg width={width} viewBox={`0 ${-HEADING_HEIGHT} ${width} ${height + HEADING_HEIGHT}`}>
+        <svg
+          width={width}
+          data-round-count={columns.length}
+          viewBox={`0 ${-HEADING_HEIGHT} ${width} ${height + HEADING_HEIGHT}`}
+        >
           {columns.map(({ round, x }) => (
             <text key={round} x={x} y={-12}>
               {words.rounds[round]}

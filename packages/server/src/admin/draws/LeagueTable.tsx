@@ -32,7 +32,7 @@ function ResultCell({
   const games = gamesFromSide(match, match.sides[0].entrantId === entrantId ? 0 : 1);
   return (
     <td className={winnerOfMatch(match) === entrantId ? 'result won' : 'result'}>
-      <a href={matchPath(page, match)}>
+      <a className={match.status} href={matchPath(page, match)}>
         {match.status === 'scheduled' && <small>{words.match(match.number)}</small>}
         {match.status === 'playing' && <Tag tone="caution">{words.court(match.court)}</Tag>}
         {games.map((game, index) => (
@@ -42,6 +42,10 @@ function ResultCell({
       </a>
     </td>
   );
+}
+
+export function getLeagueAnchor(leagueName: string): string {
+  return `league-${leagueName}`;
 }
 
 /** The cross table that Japanese tournaments pin to the wall. Each cell opens its match. */
@@ -88,13 +92,11 @@ export function LeagueTable({ league, ...page }: DrawProps & { league: DrawLeagu
 
   return (
     <Card
+      id={getLeagueAnchor(league.name)}
       title={title}
       actions={
         !isOver && (
-          <LinkButton
-            variant="quiet"
-            href={tournamentPath(tournament, `courts?q=${league.name}#waiting`)}
-          >
+          <LinkButton variant="quiet" href={tournamentPath(tournament, `courts?q=${league.name}`)}>
             {t.enterScores}
           </LinkButton>
         )
@@ -105,14 +107,14 @@ export function LeagueTable({ league, ...page }: DrawProps & { league: DrawLeagu
           <thead>
             <tr>
               {[
-                t.entrant,
+                division.name,
                 ...rows.map((_, index) => index + 1),
                 t.matches,
                 t.games,
                 t.points,
                 t.rank,
-              ].map((heading) => (
-                <th key={heading} scope="col">
+              ].map((heading, columnIndex) => (
+                <th key={columnIndex} scope="col">
                   {heading}
                 </th>
               ))}

@@ -1,4 +1,4 @@
-import { drawWords, playersOfEntry } from '@hanekumi/shared';
+import { drawWords, MIN_DRAW_ENTRANTS, playersOfEntry } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import type { EntryRow } from '../../modules/tournaments/tournamentQueries';
 import type { FormState } from '../readForm';
@@ -49,7 +49,7 @@ export function NewDrawForm({
 }: NewDrawFormProps): ReactElement {
   const t = useTexts(drawTexts);
   const { addEntries } = useTexts(tournamentTexts);
-  if (entries.length < 2) {
+  if (entries.length < MIN_DRAW_ENTRANTS) {
     return (
       <Card>
         <Empty title={t.problems.tooFewEntrants} hint={t.addEntriesHint}>
@@ -74,20 +74,8 @@ export function NewDrawForm({
       <Card>
         <Columns>
           <SelectField name="type" label={t.format} options={formats} />
-          <TextField
-            name="leagues"
-            inputMode="numeric"
-            label={t.leagues}
-            hint={t.leaguesHint}
-            required={false}
-          />
-          <TextField
-            name="qualifiers"
-            inputMode="numeric"
-            label={t.qualifiers}
-            hint={t.qualifiersHint}
-            required={false}
-          />
+          <TextField name="leagues" inputMode="numeric" label={t.leagues} required={false} />
+          <TextField name="qualifiers" inputMode="numeric" label={t.qualifiers} required={false} />
         </Columns>
       </Card>
       <Card title={t.seeds}>

@@ -1,4 +1,4 @@
-import { drawWords, playersOfEntry } from '@hanekumi/shared';
+import { drawWords, looseNameKey, playersOfEntry } from '@hanekumi/shared';
 import type { ReactElement, ReactNode } from 'react';
 import type { EntryRow } from '../../modules/tournaments/tournamentQueries';
 import { entryCount } from '../tournaments/DivisionListPage';
@@ -11,6 +11,7 @@ import {
   LinkButton,
   Muted,
   Row,
+  SearchBox,
   Table,
   Tag,
   useTexts,
@@ -103,11 +104,18 @@ function DivisionEntries({
       }
     >
       {entries.length === 0 ? (
-        <Muted>{t.none}</Muted>
+        <Muted>{division.entered > 0 ? t.noMatch : t.none}</Muted>
       ) : (
-        <Table label={division.name} items={entries} columns={columns} />
+        <Table stacked label={division.name} items={entries} columns={columns} />
       )}
     </Card>
+  );
+}
+
+function searchEntries(entries: EntryRow[], searchText: string): EntryRow[] {
+  const searchKey = looseNameKey(searchText);
+  return entries.filter((entry) =>
+    [...playersOfEntry(entry), entry.club].some((name) => looseNameKey(name).includes(searchKey)),
   );
 }
 
@@ -115,11 +123,12 @@ export function EntryListPage({
   tournament,
   entries,
 }: TournamentProps & { entries: EntryRow[] }): ReactElement {
-  const { language } = useViewer();
+  const { language, url } = useViewer();
   const t = useTexts(entryTexts);
   const count = (status: EntryRow['status']): number =>
     entries.filter((entry) => entry.status === status).length;
   const { feeYen } = tournament;
+  const matchingEntries = searchEntries(entries, url.searchParams.get('q') ?? '');
 
   return (
     <TournamentFrame
@@ -140,12 +149,13 @@ export function EntryListPage({
           ]}
         />
       )}
+      {entries.length > 0 && <SearchBox label={t.search} />}
       {tournament.divisions.map((division) => (
         <DivisionEntries
           key={division.id}
           tournament={tournament}
           division={division}
-          entries={entries.filter(({ divisionId }) => divisionId === division.id)}
+          entries={matchingEntries.filter(({ divisionId }) => divisionId === division.id)}
         />
       ))}
     </TournamentFrame>

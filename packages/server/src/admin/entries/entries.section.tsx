@@ -23,6 +23,7 @@ import {
 import { entriesCsv } from './entriesCsv';
 import { AddEntriesPage, EditEntryPage } from './EntryFormPages';
 import { EntryListPage } from './EntryListPage';
+import { entryStyles } from './entryStyles';
 import { entryTexts } from './entryTexts';
 import { readEntryLines } from './readEntryLines';
 
@@ -37,7 +38,7 @@ async function requestedEntry(
 }
 
 export const entriesSection: ConsoleSection = {
-  styles: '.return-point { scroll-margin-top: 40vh; }',
+  styles: entryStyles,
   routes: {
     'GET /admin/tournaments/:tournamentId/entries': async (request) => {
       const tournament = await requestedTournament(request);
@@ -90,10 +91,7 @@ export const entriesSection: ConsoleSection = {
 
     'POST /admin/tournaments/:tournamentId/entries/:entryId': async (request) => {
       const page = await requestedEntry(request);
-      const { data, form } = readForm(
-        getEntryNamesSchema(page.division.kind),
-        request,
-      );
+      const { data, form } = readForm(getEntryNamesSchema(page.division.kind), request);
       if (form) return <EditEntryPage {...page} form={form} />;
       await renameEntry(request.context.db, page.entry, data);
       return redirect(

@@ -84,16 +84,22 @@ function Effects({
       {effects.matches.length > 0 && (
         <Card title={t.laterMatches}>
           <Table
+            stacked
             label={t.laterMatches}
             items={effects.matches}
             columns={[
-              { heading: t.match, cell: ({ before }) => liveMatchLabel(before, language) },
+              {
+                heading: t.match,
+                cell: ({ before }) => <strong>{liveMatchLabel(before, language)}</strong>,
+              },
               {
                 heading: t.before,
+                labelled: true,
                 cell: ({ before }) => <Sides division={division} match={before} />,
               },
               {
                 heading: t.after,
+                labelled: true,
                 cell: ({ after }) => <Sides division={division} match={after} />,
               },
               { heading: t.consequence, cell: consequence },

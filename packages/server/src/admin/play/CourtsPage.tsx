@@ -19,6 +19,7 @@ import {
   LinkButton,
   Muted,
   Row,
+  Tag,
   useTexts,
   useViewer,
 } from '../ui';
@@ -32,8 +33,9 @@ function CourtGrid({
   divisions,
   form,
 }: PlayProps & { form?: FormState }): ReactElement {
-  const { language } = useViewer();
+  const { language, url } = useViewer();
   const t = playTexts[language];
+  const calledCourts = url.searchParams.get('called')?.split('-').map(Number) ?? [];
   const playing = matchesOnCourt(divisions);
   const courts = [
     ...freeCourts(divisions, tournament.courts),
@@ -54,8 +56,11 @@ function CourtGrid({
     return (
       <section key={court} className="card">
         <a href={matchPath({ tournament, division }, match)}>
-          {title}
-          <small>{division.name}</small>
+          <Row>
+            {title}
+            {calledCourts.includes(court) && <Tag tone="caution">{t.justCalled}</Tag>}
+          </Row>
+          {divisions.length > 1 && <small>{division.name}</small>}
           <small>{liveMatchLabel(match, language)}</small>
         </a>
         <Sides {...onCourt} />
@@ -91,6 +96,7 @@ interface CourtsPageProps extends PlayProps {
 
 function Desk({ courtsForm, waitingForm, ...page }: CourtsPageProps): ReactElement {
   const t = useTexts(playTexts);
+  const isSearching = Boolean(useViewer().url.searchParams.get('q'));
   const matches = page.divisions.flatMap(({ draw }) => draw.matches);
   if (matches.length === 0) return <NoDraws {...page} />;
   if (allFinished(matches)) {
@@ -109,11 +115,13 @@ function Desk({ courtsForm, waitingForm, ...page }: CourtsPageProps): ReactEleme
     label: t.statuses[status],
     value: matches.filter((match) => match.status === status).length,
   });
+  const waitingList = <WaitingList {...page} form={waitingForm} />;
   return (
     <>
+      {isSearching && waitingList}
       <CourtGrid {...page} form={courtsForm} />
       <Figures items={[figure('finished'), figure('playing'), figure('scheduled')]} />
-      <WaitingList {...page} form={waitingForm} />
+      {!isSearching && waitingList}
     </>
   );
 }

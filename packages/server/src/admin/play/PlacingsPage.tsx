@@ -32,11 +32,12 @@ function DivisionPlacings({ division }: { division: LiveDivision }): ReactElemen
         },
         {
           heading: entryTexts[language].entrant,
-          cell: (placing) => sideLabel(division, placing, language),
-        },
-        {
-          heading: entryTexts[language].club,
-          cell: ({ entrantId }) => division.entrants[entrantId]?.club,
+          cell: (placing) => (
+            <>
+              {sideLabel(division, placing, language)}
+              <small>{division.entrants[placing.entrantId]?.club}</small>
+            </>
+          ),
         },
       ]}
     />

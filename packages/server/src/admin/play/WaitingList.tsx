@@ -53,6 +53,7 @@ export function WaitingList({
         ) : (
           <>
             <Table
+              stacked
               label={t.waiting}
               items={waiting.slice(0, SHOWN)}
               columns={[

@@ -1,5 +1,6 @@
 import {
   drawWords,
+  matchesOnCourt,
   sideLabel,
   winnerOfMatch,
   type Language,
@@ -12,6 +13,7 @@ import {
   type PlayProblem,
   type TypedScore,
 } from '../../modules/tournaments/play.service';
+import type { FormValues } from '../readForm';
 import { redirect } from '../replies';
 import type { ConsoleSection } from '../section';
 import { commonTexts } from '../texts';
@@ -57,6 +59,15 @@ function scoreErrors(
   return errors;
 }
 
+/** A match that is on court but had no score field in `body` was called after that page loaded. */
+function findNewlyCalledCourts(divisions: LiveDivision[], body: FormValues): number[] {
+  if (body.afterwards !== 'call') return [];
+  return matchesOnCourt(divisions).flatMap(({ division, match }) => {
+    const fieldName = scoreFieldName({ divisionId: division.id, match: match.number });
+    return fieldName in body ? [] : (match.court ?? []);
+  });
+}
+
 export const playSection: ConsoleSection = {
   styles: playStyles,
   routes: {
@@ -79,8 +90,10 @@ export const playSection: ConsoleSection = {
           <CourtsPage {...page} waitingForm={form} />
         );
       }
+      const calledCourts = findNewlyCalledCourts(page.divisions, body);
+      const query = calledCourts.length > 0 ? `?called=${calledCourts.join('-')}` : '';
       return redirect(
-        tournamentPath(page.tournament, 'courts'),
+        tournamentPath(page.tournament, `courts${query}`),
         savedNotice(page.divisions, scores, language),
       );
     },

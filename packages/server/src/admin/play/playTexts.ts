@@ -7,7 +7,9 @@ export const playTexts = defineTexts({
     statuses: { scheduled: 'Not started', playing: 'On court', finished: 'Finished' },
     free: 'Free',
     scoreHint:
-      "Type each game with the upper side's points first, as 21-15 18-21 21-19, then press Enter.",
+      "Type the upper side's points first, then press Enter. For a walkover or a retirement, open the court.",
+    scoreExample: 'e.g. 21-15 21-18',
+    justCalled: 'Call now',
     scoreOf: (match: string) => `Score: ${match}`,
     saveAndCall: 'Save and call the next matches',
     callFirst: 'Call the next matches',
@@ -87,7 +89,9 @@ export const playTexts = defineTexts({
     statuses: { scheduled: '開始前', playing: '試合中', finished: '終了' },
     free: '空き',
     scoreHint:
-      '上段の選手の得点を先にして「21-15 18-21 21-19」のように入力し、Enterキーを押します。',
+      '上段の選手の得点を先に入力し、Enterキーを押します。棄権は、コート名を押して入力します。',
+    scoreExample: '例 21-15 21-18',
+    justCalled: '呼び出し',
     scoreOf: (match) => `スコア：${match}`,
     saveAndCall: '保存して次の試合を入れる',
     callFirst: '次の試合をコートに入れる',

@@ -24,7 +24,7 @@ export function ScoreField({ division, match }: DivisionMatch<LiveDivision>): Re
     <BareInput
       name={scoreFieldName({ divisionId: division.id, match: match.number })}
       aria-label={t.scoreOf(`${division.name} ${liveMatchLabel(match, language)}`)}
-      placeholder={t.score}
+      placeholder={t.scoreExample}
       autoComplete="off"
     />
   );

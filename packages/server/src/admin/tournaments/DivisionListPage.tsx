@@ -1,4 +1,4 @@
-import { drawWords } from '@hanekumi/shared';
+import { drawWords, MIN_DRAW_ENTRANTS } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import type { DivisionRow } from '../../modules/tournaments/tournamentQueries';
 import { commonTexts } from '../texts';
@@ -23,16 +23,21 @@ export function DivisionListPage({ tournament }: TournamentProps): ReactElement 
       </small>
     </>
   );
-  const nextSteps = ({ id, drawn }: DivisionRow): ReactElement => (
+  const nextSteps = ({ id, drawn, entered }: DivisionRow): ReactElement => (
     <Row>
       {!drawn && (
-        <LinkButton variant="quiet" href={tournamentPath(tournament, 'divisions', id, 'entries')}>
+        <LinkButton
+          variant={entered < MIN_DRAW_ENTRANTS ? 'outline' : 'quiet'}
+          href={tournamentPath(tournament, 'divisions', id, 'entries')}
+        >
           {t.addEntries}
         </LinkButton>
       )}
-      <LinkButton href={tournamentPath(tournament, 'draws', id)}>
-        {drawn ? t.openDraw : t.makeDraw}
-      </LinkButton>
+      {entered >= MIN_DRAW_ENTRANTS && (
+        <LinkButton href={tournamentPath(tournament, 'draws', id)}>
+          {drawn ? t.openDraw : t.makeDraw}
+        </LinkButton>
+      )}
     </Row>
   );
 
@@ -40,6 +45,7 @@ export function DivisionListPage({ tournament }: TournamentProps): ReactElement 
     <TournamentFrame tournament={tournament} tab="divisions">
       <Card>
         <Table
+          stacked
           label={t.tabs.divisions}
           items={tournament.divisions}
           columns={[

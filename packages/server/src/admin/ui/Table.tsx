@@ -5,17 +5,26 @@ export interface TableColumn<Item> {
   cell: (item: Item) => ReactNode;
   /** Numbers and row actions line up on the right. */
   align?: 'end';
+  /** Repeats `heading` in each cell while the table is stacked. */
+  labelled?: boolean;
 }
 
 interface TableProps<Item> {
   label: string;
   columns: TableColumn<Item>[];
   items: readonly Item[];
+  /** On a narrow screen, wraps each row's cells instead of scrolling horizontally. */
+  stacked?: boolean;
 }
 
-export function Table<Item>({ label, columns, items }: TableProps<Item>): ReactElement {
+export function Table<Item>({ label, columns, items, stacked }: TableProps<Item>): ReactElement {
   return (
-    <div className="table" role="region" aria-label={label} tabIndex={0}>
+    <div
+      className={stacked ? 'table stacked' : 'table'}
+      role="region"
+      aria-label={label}
+      tabIndex={0}
+    >
       <table>
         <thead>
           <tr>
@@ -29,8 +38,8 @@ export function Table<Item>({ label, columns, items }: TableProps<Item>): ReactE
         <tbody>
           {items.map((item, row) => (
             <tr key={row}>
-              {columns.map(({ cell, align }, column) => (
-                <td key={column} className={align}>
+              {columns.map(({ heading, cell, align, labelled }, column) => (
+                <td key={column} className={align} data-label={labelled ? heading : undefined}>
                   {cell(item)}
                 </td>
               ))}
