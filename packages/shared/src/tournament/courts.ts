@@ -20,23 +20,26 @@ export function peopleInMatch({ division, match }: DivisionMatch<DrawnDivision>)
     .map(nameKey);
 }
 
-/** Every match in order of play. Divisions take turns so that they all progress at one pace. */
-export function orderOfPlay<Division extends DrawnDivision>(
+/** Returns the matches that satisfy `predicate`, interleaved so that divisions progress at one rate. */
+function listInOrderOfPlay<Division extends DrawnDivision>(
   divisions: readonly Division[],
+  predicate: (match: LiveMatch) => boolean,
 ): DivisionMatch<Division>[] {
-  const progress = ({ division, match }: DivisionMatch<Division>): number =>
+  const getProgress = ({ division, match }: DivisionMatch<Division>): number =>
     match.number / division.draw.matches.length;
   return divisions
-    .flatMap((division) => division.draw.matches.map((match) => ({ division, match })))
-    .sort((a, b) => progress(a) - progress(b));
+    .flatMap((division) =>
+      division.draw.matches.filter(predicate).map((match) => ({ division, match })),
+    )
+    .sort((a, b) => getProgress(a) - getProgress(b));
 }
 
 export function matchesOnCourt<Division extends DrawnDivision>(
   divisions: readonly Division[],
 ): DivisionMatch<Division>[] {
-  return orderOfPlay(divisions)
-    .filter(({ match }) => match.status === 'playing')
-    .sort((a, b) => (a.match.court ?? 0) - (b.match.court ?? 0));
+  return listInOrderOfPlay(divisions, ({ status }) => status === 'playing').sort(
+    (a, b) => (a.match.court ?? 0) - (b.match.court ?? 0),
+  );
 }
 
 export function freeCourts(divisions: readonly DrawnDivision[], courts: number): number[] {
@@ -49,18 +52,21 @@ export function freeCourts(divisions: readonly DrawnDivision[], courts: number):
 export function waitingMatches<Division extends DrawnDivision>(
   divisions: readonly Division[],
 ): DivisionMatch<Division>[] {
-  return orderOfPlay(divisions).filter(
-    ({ match }) => match.status === 'scheduled' && hasBothSides(match),
+  return listInOrderOfPlay(
+    divisions,
+    (match) => match.status === 'scheduled' && hasBothSides(match),
   );
 }
 
-/** The waiting matches that could all start now without anyone being on two courts. */
+/** Returns up to `limit` waiting matches that can all start now with nobody on two courts. */
 export function callableMatches<Division extends DrawnDivision>(
   divisions: readonly Division[],
+  limit: number,
 ): DivisionMatch<Division>[] {
   const busy = new Set(matchesOnCourt(divisions).flatMap(peopleInMatch));
   const callable: DivisionMatch<Division>[] = [];
   for (const waiting of waitingMatches(divisions)) {
+    if (callable.length === limit) break;
     const people = peopleInMatch(waiting);
     if (people.some((person) => busy.has(person))) continue;
     people.forEach((person) => busy.add(person));
@@ -85,9 +91,9 @@ export function nextMatchOf<Division extends DrawnDivision>(
   divisions: readonly Division[],
   entrantIds: readonly string[],
 ): DivisionMatch<Division> | undefined {
-  const ahead = orderOfPlay(divisions).filter(
-    ({ match }) =>
-      match.status !== 'finished' && hasAnyEntrant(match, entrantIds),
+  const ahead = listInOrderOfPlay(
+    divisions,
+    (match) => match.status !== 'finished' && hasAnyEntrant(match, entrantIds),
   );
   return ahead.find(({ match }) => match.status === 'playing') ?? ahead[0];
 }
@@ -97,7 +103,7 @@ export function countMatchesAhead(
   divisions: readonly DrawnDivision[],
   scheduledMatch: LiveMatch,
 ): number {
-  return orderOfPlay(divisions)
-    .filter(({ match }) => match.status === 'scheduled')
-    .findIndex(({ match }) => match === scheduledMatch);
+  return listInOrderOfPlay(divisions, ({ status }) => status === 'scheduled').findIndex(
+    ({ match }) => match === scheduledMatch,
+  );
 }

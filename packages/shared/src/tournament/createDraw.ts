@@ -1,4 +1,10 @@
-import { MAX_DRAW_ENTRANTS, type Draw, type DrawEntrant, type DrawLeague } from './draw';
+import {
+  MAX_DRAW_ENTRANTS,
+  MIN_DRAW_ENTRANTS,
+  type Draw,
+  type DrawEntrant,
+  type DrawLeague,
+} from './draw';
 import { knockoutMatches, type Contender } from './knockout';
 import { dealLeagues, leagueMatches } from './leagues';
 
@@ -18,7 +24,7 @@ export type DrawFormatProblem =
   | 'tooManyQualifiers';
 
 export function drawFormatProblem(format: DrawFormat, entrants: number): DrawFormatProblem | null {
-  if (entrants < 2) return 'tooFewEntrants';
+  if (entrants < MIN_DRAW_ENTRANTS) return 'tooFewEntrants';
   if (entrants > MAX_DRAW_ENTRANTS) return 'tooManyEntrants';
   if (format.type === 'knockout') return null;
 

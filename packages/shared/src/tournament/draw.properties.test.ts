@@ -12,7 +12,9 @@ import {
   entrantsOfMatch,
   freeCourts,
   hasBothSides,
+  knockoutRounds,
   layOutBracket,
+  layOutBracketSections,
   loserOfMatch,
   matchesOnCourt,
   winnerOfMatch,
@@ -103,6 +105,21 @@ test('a bracket of any size has a box for each match, and no two overlap', () =>
   }
 });
 
+test('bracket sections of any size contain each match of their rounds once', () => {
+  const metrics = { boxWidth: 10, boxHeight: 4, columnGap: 2, rowGap: 1 };
+  for (const count of everySize) {
+    const draw = createDraw({ type: 'knockout' }, entrantsUpTo(count), []);
+    const rounds = knockoutRounds(draw).slice(0, 3);
+    const sectionMatches = layOutBracketSections(draw, metrics, rounds[0]!, 3).flatMap(
+      ({ boxes }) => boxes.map(({ match }) => match.number),
+    );
+    const expectedMatches = draw.matches.filter(({ round }) => rounds.includes(round));
+    expect(sectionMatches.sort((a, b) => a - b)).toEqual(
+      expectedMatches.map(({ number }) => number),
+    );
+  }
+});
+
 test('leagues differ in size by one at most, and each pair in a league meets once', () => {
   for (const count of everySize) {
     const format = { type: 'leagues', leagues: Math.ceil(count / 5) } as const;
@@ -184,7 +201,7 @@ test('nobody is on two courts, even when the same people are in two divisions', 
 
       for (let turn = 0; !divisions.every(({ draw }) => allFinished(draw.matches)); turn++) {
         const free = freeCourts(divisions, courts);
-        for (const [index, called] of callableMatches(divisions).slice(0, free.length).entries()) {
+        for (const [index, called] of callableMatches(divisions, free.length).entries()) {
           const call = { type: 'call', match: called.match.number, court: free[index]! } as const;
           const problem =
             drawChangeProblem(called.division.draw, call) ??

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+export const MIN_DRAW_ENTRANTS = 2;
 export const MAX_DRAW_ENTRANTS = 512;
 
 export const drawRoundSchema = z.enum([
@@ -71,11 +72,11 @@ export function loserOfMatch({ score, sides }: LiveMatch): string | null {
 }
 
 export function entrantsOfMatch(match: LiveMatch): string[] {
-  return match.sides.flatMap((side) => side.entrantId ?? []);
+  return match.sides.map(({ entrantId }) => entrantId).filter((entrantId) => entrantId !== null);
 }
 
 export function hasBothSides(match: LiveMatch): boolean {
-  return entrantsOfMatch(match).length === 2;
+  return match.sides.every(({ entrantId }) => entrantId !== null);
 }
 
 export function hasAnyEntrant(match: LiveMatch, entrantIds: readonly string[]): boolean {

@@ -6,6 +6,7 @@ import {
   UNPLAYED_MATCH,
   winnerOfMatch,
   type Draw,
+  type DrawLeague,
   type DrawScore,
   type DrawSide,
   type LiveMatch,
@@ -66,26 +67,29 @@ function haveSameEntrants(a: LiveMatch, b: LiveMatch): boolean {
   return a.sides.every((side, index) => side.entrantId === b.sides[index]?.entrantId);
 }
 
-/** Fills each side from what feeds it. A match whose entrants change loses its court and result. */
-function advance(draw: Draw): Draw {
-  const finalStandings = new Map(
-    draw.leagues
-      .filter((league) => allFinished(matchesOfLeague(draw, league)))
-      .map((league) => [league.name, leagueStandings(draw, league)]),
-  );
-  const winners = new Map<number, string | null>();
-  const entrantOf = ({ entrantId, from }: DrawSide): string | null => {
-    if (!from) return entrantId;
-    if ('match' in from) return winners.get(from.match) ?? null;
-    return finalStandings.get(from.league)?.[from.place - 1]?.entrantId ?? null;
-  };
+/**
+ * Fills each side from its source match or league. A match whose entrants change loses its court
+ * and result. A change affects at most one league, so only `changedLeague` is ranked again.
+ */
+function advanceEntrants(draw: Draw, changedLeague: DrawLeague | undefined): Draw {
+  const isLeagueFinished = changedLeague && allFinished(matchesOfLeague(draw, changedLeague));
+  const finalStandings = isLeagueFinished ? leagueStandings(draw, changedLeague) : [];
+  const matches: LiveMatch[] = [];
 
-  const matches = draw.matches.map((stored) => {
-    const fed = mapSides(stored, entrantOf);
-    const match = haveSameEntrants(stored, fed) ? stored : { ...fed, ...UNPLAYED_MATCH };
-    winners.set(match.number, winnerOfMatch(match));
-    return match;
-  });
+  function getEntrantId({ entrantId, from }: DrawSide): string | null {
+    if (!from) return entrantId;
+    if ('match' in from) {
+      const sourceMatch = matches[from.match - 1];
+      return sourceMatch ? winnerOfMatch(sourceMatch) : null;
+    }
+    if (from.league !== changedLeague?.name) return entrantId;
+    return finalStandings[from.place - 1]?.entrantId ?? null;
+  }
+
+  for (const match of draw.matches) {
+    const isUnchanged = match.sides.every((side) => side.entrantId === getEntrantId(side));
+    matches.push(isUnchanged ? match : { ...mapSides(match, getEntrantId), ...UNPLAYED_MATCH });
+  }
   return { ...draw, matches };
 }
 
@@ -94,6 +98,11 @@ function editMatch(draw: Draw, number: number, edit: Partial<LiveMatch>): Draw {
     match.number === number ? { ...match, ...edit } : match,
   );
   return { ...draw, matches };
+}
+
+function editResult(draw: Draw, number: number, edit: Partial<LiveMatch>): Draw {
+  const league = draw.leagues.find(({ name }) => name === draw.matches[number - 1]?.league);
+  return advanceEntrants(editMatch(draw, number, edit), league);
 }
 
 function swapEntrants(draw: Draw, [a, b]: [string, string]): Draw {
@@ -117,7 +126,8 @@ function putFirstInLeague(draw: Draw, entrantId: string): Draw {
       ...entrantIds.filter((id) => id !== entrantId),
     ],
   }));
-  return { ...draw, leagues };
+  const changedLeague = leagues.find(({ entrantIds }) => entrantIds.includes(entrantId));
+  return advanceEntrants({ ...draw, leagues }, changedLeague);
 }
 
 /** The change must have passed `drawChangeProblem`. */
@@ -126,13 +136,13 @@ export function applyDrawChange(draw: Draw, change: DrawChange): Draw {
     case 'call':
       return editMatch(draw, change.match, { status: 'playing', court: change.court });
     case 'score':
-      return advance(editMatch(draw, change.match, { status: 'finished', score: change.score }));
+      return editResult(draw, change.match, { status: 'finished', score: change.score });
     case 'reopen':
-      return advance(editMatch(draw, change.match, UNPLAYED_MATCH));
+      return editResult(draw, change.match, UNPLAYED_MATCH);
     case 'swap':
       return swapEntrants(draw, change.entrantIds);
     case 'winLot':
-      return advance(putFirstInLeague(draw, change.entrantId));
+      return putFirstInLeague(draw, change.entrantId);
   }
 }
 

@@ -73,8 +73,9 @@ function recordScore(
 }
 
 function fillCourts(divisions: DrawnDivision[], courts: number): void {
-  const callable = callableMatches(divisions);
-  for (const court of freeCourts(divisions, courts)) {
+  const availableCourts = freeCourts(divisions, courts);
+  const callable = callableMatches(divisions, availableCourts.length);
+  for (const court of availableCourts) {
     const next = callable.shift();
     if (!next) return;
     const { division, match } = next;
