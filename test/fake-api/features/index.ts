@@ -9,6 +9,7 @@ import { pairingsFake } from './pairings';
 import { placesFake } from './places';
 import { recordsFake } from './records';
 import { videosFake } from './videos';
+import { tournamentsFake } from './tournaments';
 import { weatherFake } from './weather';
 
 export const features = [
@@ -23,5 +24,6 @@ export const features = [
   placesFake,
   recordsFake,
   videosFake,
+  tournamentsFake,
   weatherFake,
 ];
