@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EventWithSheet } from '../../hooks/events/useEvent';
 import { useNow } from '../../hooks/useNow';
 import { hasEnded } from '../../services/events/schedule';
+import { EventPairingsCard } from '../pairings/EventPairingsCard';
 import { Notice } from '../ui';
 import { AnswersSection } from './AnswersSection';
 import { EventSummary } from './EventSummary';
@@ -16,6 +17,7 @@ export function EventDetail({ event, sheet }: EventWithSheet): ReactElement {
   return (
     <>
       {event.cancelled && <Notice tone="danger" message={t('event_cancelled')} />}
+      {!event.cancelled && <EventPairingsCard eventId={event.id} />}
       <EventSummary event={event} now={now} />
       {event.cancelled || hasEnded(event, now) ? (
         <UnsentAnswers eventId={event.id} />

@@ -19,7 +19,8 @@ import { invites, inviteErrorTexts } from './invites';
 import { matches } from './matches';
 import { more } from './more';
 import { notifications } from './notifications';
-import { pairingErrorTexts } from './pairings';
+import { pairings, pairingErrorTexts } from './pairings';
+import { pairingSetup } from './pairingSetup';
 import { privacy, privacyErrorTexts } from './privacy';
 import { rackets } from './rackets';
 import { ranking } from './ranking';
@@ -68,6 +69,8 @@ export const en = {
   matches,
   more,
   notifications,
+  pairings,
+  pairingSetup,
   privacy,
   rackets,
   ranking,

@@ -4,6 +4,7 @@ import { chatStartup } from '../chat/chat.startup';
 import { eventsStartup } from '../events/events.startup';
 import { groupStartup } from '../groups/groups.startup';
 import { notificationStartup } from '../notifications/notifications.startup';
+import { pairingsStartup } from '../pairings/pairings.startup';
 import { recordsStartup } from '../records/records.startup';
 import { videosStartup } from '../videos/videos.startup';
 import type { Startup } from './startup';
@@ -15,6 +16,7 @@ export const featureStartups: Startup[] = [
   eventsStartup,
   groupStartup,
   notificationStartup,
+  pairingsStartup,
   recordsStartup,
   videosStartup,
 ];

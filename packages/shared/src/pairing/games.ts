@@ -1,7 +1,12 @@
-import type { PairingGame, PairingTeam } from './types';
+import type { PairingGame, PairingNight, PairingTeam } from './types';
 
 export const teamsOfGames = (games: PairingGame[]): PairingTeam[] =>
   games.flatMap((game) => [game.teamA, game.teamB]);
+
+/** A night with no round marked as played counts in full, since marking rounds is optional. */
+export function listPlayedTeams({ result, playedRounds }: PairingNight): PairingTeam[] {
+  return teamsOfGames((playedRounds > 0 ? result.slice(0, playedRounds) : result).flat());
+}
 
 export const playersOfGames = (games: PairingGame[]): string[] => teamsOfGames(games).flat();
 

@@ -29,8 +29,12 @@ const participantSchema = z.strictObject({
   profileLevel: levelSchema.optional(),
 });
 
+export const guestSchema = participantSchema.pick({ name: true, gender: true, level: true });
+
+export const courtCountSchema = z.int().min(1).max(PAIRING_LIMITS.courts);
+
 const wishFields = {
-  courts: z.int().min(1).max(PAIRING_LIMITS.courts),
+  courts: courtCountSchema,
   rounds: roundSchema.min(1),
   mode: z.enum(PAIRING_MODES),
   mayRestTwice: z.boolean().default(false),

@@ -1,0 +1,143 @@
+import {
+  fixedMateOf,
+  getPlayerName,
+  guestSchema,
+  PAIRING_LIMITS,
+  restRoundsOf,
+  withFixedMate,
+  withoutParticipant,
+  withPairingLevel,
+  withParticipants,
+  withRestToggled,
+  type PairingParticipant,
+} from '@hanekumi/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Chip, Field, List, ListRow, Row, TextField } from '../../ui';
+import { GenderField, LevelField } from './PlayerAttributeFields';
+import { PlayerChecklist } from './PlayerChecklist';
+import type { SetupProps } from './setupProps';
+
+interface PlayerEditorProps extends SetupProps {
+  player: PairingParticipant;
+  /** The first round that the setup applies to. */
+  firstRoundIndex: number;
+  onDone: () => void;
+}
+
+function GuestFields({ player, setup, onChange }: PlayerEditorProps): ReactElement {
+  const { t } = useTranslation('pairingSetup');
+  const [text, setText] = useState(player.name);
+  const updateGuest = (fields: Partial<PairingParticipant>): void =>
+    onChange(withParticipants(setup, [{ ...player, ...fields }]));
+
+  function changeName(nextText: string): void {
+    setText(nextText);
+    const { data: name } = guestSchema.shape.name.safeParse(nextText);
+    if (name) updateGuest({ name });
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('player.name')}
+        maxLength={PAIRING_LIMITS.nameLength}
+        error={text.trim() === '' ? t('errors.nameRequired') : undefined}
+        value={text}
+        onChange={changeName}
+      />
+      <GenderField value={player.gender} onChange={(gender) => updateGuest({ gender })} />
+    </>
+  );
+}
+
+function RestRoundsField({
+  player,
+  setup,
+  firstRoundIndex,
+  onChange,
+}: PlayerEditorProps): ReactElement {
+  const { t } = useTranslation('pairingSetup');
+  const restIndexes = restRoundsOf(setup, player.id);
+  const roundIndexes = [...Array(setup.rounds).keys()].slice(firstRoundIndex);
+  return (
+    <Field label={t('player.rests')}>
+      <Row gap="xs" wrap style={{ rowGap: 0 }}>
+        {roundIndexes.map((roundIndex) => (
+          <Chip
+            key={roundIndex}
+            tone="caution"
+            label={String(roundIndex + 1)}
+            aria-label={t('player.restInRound', { round: roundIndex + 1 })}
+            selected={restIndexes.includes(roundIndex)}
+            onPress={() => onChange(withRestToggled(setup, player.id, roundIndex))}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+export function PlayerEditor(props: PlayerEditorProps): ReactElement {
+  const { player, setup, firstRoundIndex, onChange, onDone } = props;
+  const { t } = useTranslation(['pairingSetup', 'common']);
+  const [isChoosingPartner, setIsChoosingPartner] = useState(false);
+  const partnerId = fixedMateOf(setup, player.id);
+
+  if (isChoosingPartner) {
+    return (
+      <Field label={t('player.fixedPartner')}>
+        <PlayerChecklist
+          players={setup.participants.filter(({ id }) => id !== player.id)}
+          checkedIds={partnerId ? [partnerId] : []}
+          onToggle={({ id }, isChecked) => {
+            onChange(withFixedMate(setup, player.id, isChecked ? id : null));
+            setIsChoosingPartner(false);
+          }}
+        />
+        <Button
+          variant="text"
+          label={t('common:cancel')}
+          onPress={() => setIsChoosingPartner(false)}
+        />
+      </Field>
+    );
+  }
+
+  return (
+    <>
+      {player.guest && <GuestFields {...props} />}
+      <LevelField
+        value={player.level}
+        hint={
+          player.guest
+            ? undefined
+            : t('player.levelHint', { level: player.profileLevel ?? player.level })
+        }
+        onChange={(level) => onChange(withParticipants(setup, [withPairingLevel(player, level)]))}
+      />
+      <List>
+        <ListRow
+          icon="link-variant"
+          title={t('player.fixedPartner')}
+          subtitle={partnerId ? getPlayerName(setup, partnerId) : t('player.noPartner')}
+          disabled={setup.participants.length < 2}
+          onPress={() => setIsChoosingPartner(true)}
+        />
+      </List>
+      <RestRoundsField {...props} />
+      <Row align="stretch">
+        <Button
+          grow
+          variant="dangerText"
+          label={t(firstRoundIndex > 0 ? 'player.sendHome' : 'common:remove')}
+          onPress={() => {
+            onChange(withoutParticipant(setup, player.id));
+            onDone();
+          }}
+        />
+        <Button grow label={t('common:done')} onPress={onDone} />
+      </Row>
+    </>
+  );
+}

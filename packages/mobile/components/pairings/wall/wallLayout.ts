@@ -1,0 +1,22 @@
+export interface WallLayout {
+  columnCount: number;
+  fontSize: number;
+}
+
+const FONT_SIZE = { min: 16, max: 56 };
+const MAX_COLUMN_COUNT = 4;
+/** The size of one court's row, in multiples of the font size. */
+const ROW_SIZE_EM = { width: 17, height: 3.6 };
+
+/** The column count that gives the largest font size at which `courtCount` rows fit the area. */
+export function calculateWallLayout(width: number, height: number, courtCount: number): WallLayout {
+  let best = { columnCount: 1, fontSize: 0 };
+  for (let columnCount = 1; columnCount <= MAX_COLUMN_COUNT; columnCount++) {
+    const sizeByWidth = width / columnCount / ROW_SIZE_EM.width;
+    if (columnCount > 1 && sizeByWidth < FONT_SIZE.min) break;
+    const sizeByHeight = height / Math.ceil(courtCount / columnCount) / ROW_SIZE_EM.height;
+    const fontSize = Math.min(sizeByWidth, sizeByHeight, FONT_SIZE.max);
+    if (fontSize > best.fontSize) best = { columnCount, fontSize };
+  }
+  return { ...best, fontSize: Math.max(FONT_SIZE.min, Math.floor(best.fontSize)) };
+}

@@ -1,0 +1,61 @@
+import { pairingHeadline, type PairingSummary, type SavedPairing } from '@hanekumi/shared';
+import { isToday } from 'date-fns/isToday';
+import { apiQuery, queryClient, refreshQueries, setCached } from '../api/queries';
+
+/** How many of a group's sessions supply guests, adjusted levels and recent partners. */
+export const RECENT_SESSION_COUNT = 2;
+const MAX_PREFETCHED_SESSIONS = 8;
+
+const PAIRING_QUERIES = ['getPairingSession', 'listPairingSessions', 'findEventPairings'] as const;
+
+/** A response to a request that started before a write would restore the old version. */
+async function cancelPendingQueries(): Promise<void> {
+  await Promise.all(PAIRING_QUERIES.map((name) => queryClient.cancelQueries({ queryKey: [name] })));
+}
+
+export async function cacheSavedSession(saved: SavedPairing): Promise<void> {
+  const { id, session, canEdit, savedAt } = saved;
+  await cancelPendingQueries();
+  setCached('getPairingSession', { params: { sessionId: id } }, saved);
+  setCached('listPairingSessions', undefined, (summaries = []) => [
+    { ...pairingHeadline(session), id, canEdit, savedAt },
+    ...summaries.filter((summary) => summary.id !== id),
+  ]);
+  if (session.event) {
+    setCached('findEventPairings', { params: { eventId: session.event.id } }, { sessionId: id });
+  }
+  void refreshQueries('listPairingSessions');
+}
+
+export async function evictDeletedSession(sessionId: string): Promise<void> {
+  await cancelPendingQueries();
+  queryClient.removeQueries(apiQuery('getPairingSession', { params: { sessionId } }));
+  queryClient.setQueriesData<{ sessionId: string | null }>(
+    { queryKey: ['findEventPairings'] },
+    (found) => (found?.sessionId === sessionId ? { sessionId: null } : undefined),
+  );
+  setCached('listPairingSessions', undefined, (summaries) =>
+    summaries?.filter(({ id }) => id !== sessionId),
+  );
+  void refreshQueries('listPairingSessions', 'findEventPairings');
+}
+
+function isNeededOffline(summary: PairingSummary, summaries: PairingSummary[]): boolean {
+  const indexInGroup = summaries
+    .filter(({ groupId }) => groupId === summary.groupId)
+    .indexOf(summary);
+  return isToday(summary.heldAt) || (summary.canEdit && indexInGroup < RECENT_SESSION_COUNT);
+}
+
+/** Caches today's sessions, and the recent ones that the next setup reads, for offline use. */
+export async function prefetchSessions(): Promise<void> {
+  const listQuery = apiQuery('listPairingSessions');
+  await queryClient.prefetchQuery(listQuery);
+  const summaries = queryClient.getQueryData<PairingSummary[]>(listQuery.queryKey) ?? [];
+  const needed = summaries.filter((summary) => isNeededOffline(summary, summaries));
+  for (const { id, savedAt } of needed.slice(0, MAX_PREFETCHED_SESSIONS)) {
+    const query = apiQuery('getPairingSession', { params: { sessionId: id } });
+    const cached = queryClient.getQueryData<SavedPairing>(query.queryKey);
+    if (cached?.savedAt !== savedAt) void queryClient.prefetchQuery(query);
+  }
+}
