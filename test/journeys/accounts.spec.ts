@@ -58,3 +58,20 @@ test('social sign-in reaches the account that has the same verified address', as
   await page.close();
   await issuer.server.stop();
 });
+
+test('the code form survives a restart while the user reads the mail', async ({
+  openApp,
+  server,
+}) => {
+  const { email } = await server.addUser({ displayName: 'Dai' });
+  const page = await openApp(null);
+  const codeField = page.getByLabel('Code', { exact: true });
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await expect(codeField).toBeVisible();
+
+  await page.reload();
+  await codeField.fill(server.lastCodeFor(email));
+  await codeField.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Dai' })).toBeVisible();
+});

@@ -27,6 +27,7 @@ test('two people chat, and delete, report and block', async ({ openApp, server }
   const admin = await openApp(aiko, `/groups/${groupId}?tab=chat`);
 
   await test.step('unread messages are counted, and older ones load on scrolling', async () => {
+    await expect(member.getByRole('tab', { name: 'Groups 55' })).toBeVisible();
     await press(member, 'Chat of Sakura Club (55)');
     await expect(bubble(member, 'Notice 55')).toBeInViewport();
     await expect.poll(() => ben.api.listUnreadChats()).toEqual([]);

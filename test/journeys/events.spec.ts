@@ -107,7 +107,7 @@ test('a place that is given up goes to the first on the waiting list', async ({
   await answer(owner, event, 'yes');
   const page = await openApp(member, `/events/${event.id}`);
 
-  await expect(page.getByText('This event is full.')).toBeVisible();
+  await expect(page.getByRole('main').getByText('This event is full.')).toBeVisible();
   await radio(page, 'Attending').click();
   await button(page, 'Add a note').click();
   await button(page, '30 minutes late').click();
@@ -184,6 +184,7 @@ test('the calendar shows holidays, and personal events beside the group’s', as
   await page.getByRole('checkbox', { name: 'Jan 3,' }).click();
   await button(page, 'Save 2 events').click();
   await expect(day).toContainText(/First hit.*Shrine, then lunch/);
+  await expect(page.getByTestId('later-events').getByRole('button')).toHaveText([/Jan 3/]);
 
   await page.getByRole('radio', { name: /Jan 3, .*Shrine/ }).click();
   await day.getByRole('button').click();

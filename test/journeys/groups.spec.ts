@@ -33,6 +33,7 @@ test('a new club gains members by link and by QR code', async ({ openApp, server
 
   await test.step('a link survives sign-up, and admits one person', async () => {
     const newcomer = await openApp(null, await admin.getByText(/\/invite\//).textContent());
+    await expect(newcomer.getByText('Sign in to join Tuesday Club')).toBeVisible();
     await signInByMail(newcomer, server, 'invited@example.com');
     await fillFirstProfile(newcomer, 'Chie');
     await expect(heading(newcomer, 'Tuesday Club')).toBeVisible();

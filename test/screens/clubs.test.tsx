@@ -4,6 +4,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Share } from 'react-native';
 import { renderApp, wait } from '../app/renderApp';
 
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
+
 const GROUP_ID = '7d3f1c1e-5b7a-4c55-9a57-0d6c1f6f2a11';
 const GROUP = `/groups/${GROUP_ID}`;
 

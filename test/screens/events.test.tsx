@@ -1,4 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { defineTask } from 'expo-task-manager';
 import { renderApp, wait } from '../app/renderApp';
 
 async function press(role, name) {
@@ -54,4 +56,26 @@ test('an edit needs the network, and its draft outlives a restart', async () => 
   expect(app.fake.world.events[0].title).toBe('Practice');
   await press('button', 'Save');
   expect(app.fake.world.events[0].title).toBe('Match day');
+});
+
+test('the background task applies an event change to the device calendar', async () => {
+  const app = await homeWithPractice();
+  await press('radio', 'Attending');
+  app.fake.world.events[0].venueName = 'West Gym';
+
+  const [, runTask] = defineTask.mock.calls.find(([name]) => name === 'collect-notifications');
+  await act(runTask);
+  expect(app.recorders.calendar.entries).toMatchObject([{ location: 'West Gym' }]);
+});
+
+test("removal from a group deletes the offline copies of the group's events", async () => {
+  const id = '5a1b2c3d-7b4d-4c1e-9a55-0123456789ab';
+  const app = await renderApp(`/events/${id}`, { arrange: ({ world }) => world.addEvent({ id }) });
+  await wait(100);
+  expect((await AsyncStorage.getAllKeys()).join()).toContain(id);
+
+  Object.assign(app.fake.world, { groups: [], events: [] });
+  await app.restart('/settings');
+  await wait(100);
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain(id);
 });

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 // expo-calendar's own JavaScript runs; only the Swift or Kotlin beneath it is replaced.
 jest.unmock('expo-calendar');
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-modules-core', () => {
   const core = jest.requireActual('expo-modules-core');
   const calendar = require('../app/nativeCalendar').createNativeCalendar();

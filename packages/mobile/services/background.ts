@@ -1,13 +1,14 @@
 import { ApiError } from '@hanekumi/shared';
+import { CancelledError } from '@tanstack/react-query';
 import { NetworkError } from './api/backend';
 import { reportCrash } from './crashReports';
 
-/**
- * Lets work run that nobody waits for. A failed call is left to the next sync moment; any other
- * failure is a defect, and is reported.
- */
+/** A failed call is retried at the next sync moment; closing a session cancels its queries. */
+const EXPECTED_ERRORS = [NetworkError, ApiError, CancelledError];
+
+/** Runs `work` without awaiting it, and reports an unexpected rejection as a crash. */
 export function inBackground(work: Promise<unknown>): void {
   work.catch((error: Error) => {
-    if (!(error instanceof NetworkError || error instanceof ApiError)) reportCrash(error);
+    if (!EXPECTED_ERRORS.some((errorClass) => error instanceof errorClass)) reportCrash(error);
   });
 }

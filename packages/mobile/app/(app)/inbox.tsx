@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/data/QueryView';
 import { AlertPermissionNotice } from '../../components/notifications/AlertPermissionNotice';
 import { InboxRow } from '../../components/notifications/InboxRow';
-import { EmptyState, IconButton, Screen, VirtualList } from '../../components/ui';
+import { EmptyState, IconButton, List, Screen } from '../../components/ui';
 import { useInbox } from '../../hooks/useInbox';
 
 export default function InboxScreen(): ReactElement {
@@ -30,17 +30,20 @@ export default function InboxScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title={t('title')} actions={actions} fill>
+    <Screen title={t('title')} actions={actions}>
+      <AlertPermissionNotice />
       <QueryView query={query}>
-        {(items) => (
-          <VirtualList
-            items={items}
-            keyOf={({ id }) => id}
-            header={<AlertPermissionNotice />}
-            renderItem={(item) => <InboxRow item={item} onPress={() => open(item)} />}
-            empty={<EmptyState icon="bell-outline" title={t('empty')} message={t('emptyHint')} />}
-          />
-        )}
+        {(items) =>
+          items.length === 0 ? (
+            <EmptyState icon="bell-outline" title={t('empty')} message={t('emptyHint')} />
+          ) : (
+            <List>
+              {items.map((item) => (
+                <InboxRow key={item.id} item={item} onPress={() => open(item)} />
+              ))}
+            </List>
+          )
+        }
       </QueryView>
     </Screen>
   );

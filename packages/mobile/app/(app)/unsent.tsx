@@ -9,20 +9,21 @@ export default function UnsentScreen(): ReactElement {
   const { writes } = useOutbox();
   return (
     <Screen title={t('title')} fill>
-      <VirtualList
-        look="cards"
-        items={writes}
-        keyOf={({ id }) => id}
-        renderItem={(write) => <QueuedWriteCard write={write} />}
-        empty={
-          <EmptyState
-            icon="cloud-check-outline"
-            tone="good"
-            title={t('none')}
-            message={t('noneHint')}
-          />
-        }
-      />
+      {writes.length === 0 ? (
+        <EmptyState
+          icon="cloud-check-outline"
+          tone="good"
+          title={t('none')}
+          message={t('noneHint')}
+        />
+      ) : (
+        <VirtualList
+          look="cards"
+          items={writes}
+          keyOf={({ id }) => id}
+          renderItem={(write) => <QueuedWriteCard write={write} />}
+        />
+      )}
     </Screen>
   );
 }

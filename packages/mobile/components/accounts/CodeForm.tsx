@@ -37,6 +37,7 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactElemen
         control={form.control}
         name="code"
         label={t('code')}
+        hint={t('codeHint')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -6,18 +6,10 @@ import { requestCode } from '../../services/accounts/emailSignIn';
 import { FormTextField } from '../form';
 import { Button } from '../ui';
 
-interface EmailFormProps {
-  email: string;
-  onSent: (email: string) => void;
-}
-
-export function EmailForm({ email, onSent }: EmailFormProps): ReactElement {
+export function EmailForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation('accounts', { keyPrefix: 'signIn' });
   const form = useSchemaForm(contract.requestSignInCode.body, { email });
-  const send = form.submit(async (values) => {
-    await requestCode(values.email);
-    onSent(values.email);
-  });
+  const send = form.submit((values) => requestCode(values.email));
   return (
     <>
       <FormTextField

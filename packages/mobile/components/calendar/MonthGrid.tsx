@@ -8,6 +8,7 @@ import type { ColorName } from '../../constants/palettes';
 import { space } from '../../constants/tokens';
 import { useHolidays } from '../../hooks/events/useHolidays';
 import { useFormat } from '../../hooks/useFormat';
+import { useTheme } from '../../hooks/useTheme';
 import { dayAfter } from '../../services/events/schedule';
 import { Row, Stack, Text } from '../ui';
 import { DayCell, type DayMark } from './DayCell';
@@ -42,6 +43,8 @@ export function MonthGrid({
   const holidays = useHolidays(month);
   const weeks = useMemo(() => weeksOf(month), [month]);
   const today = localDay();
+  const { colors } = useTheme();
+  const weekStyle = { paddingTop: 2, borderTopWidth: 1, borderColor: colors.line };
 
   return (
     <Stack
@@ -65,7 +68,7 @@ export function MonthGrid({
         ))}
       </Row>
       {weeks.map((week) => (
-        <Row key={week[0]} gap="none" align="stretch">
+        <Row key={week[0]} gap="none" align="stretch" style={weekStyle}>
           {week.map((day, weekday) =>
             monthOfDay(day) === month ? (
               <DayCell

@@ -1,13 +1,16 @@
 import type { AttendanceAnswer } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Segments } from '../ui';
+import { StyleSheet } from 'react-native';
+import { radius, space } from '../../constants/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon, Row, Text, Touchable } from '../ui';
 import { statusLooks } from './statusLooks';
 
 const CHOICES = [
-  { value: 'yes', status: 'attending' },
-  { value: 'undecided', status: 'undecided' },
-  { value: 'no', status: 'absent' },
+  { answer: 'yes', status: 'attending' },
+  { answer: 'undecided', status: 'undecided' },
+  { answer: 'no', status: 'absent' },
 ] as const;
 
 interface AnswerButtonsProps {
@@ -18,12 +21,49 @@ interface AnswerButtonsProps {
   waiting?: boolean;
 }
 
-export function AnswerButtons({ waiting, ...choice }: AnswerButtonsProps): ReactElement {
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+});
+
+export function AnswerButtons(props: AnswerButtonsProps): ReactElement {
+  const { label, value, onChange, waiting } = props;
   const { t } = useTranslation('attendance');
-  const options = CHOICES.map(({ value, status }) =>
-    waiting && value === 'yes'
-      ? { value, label: t('waitingShort'), ...statusLooks.waiting }
-      : { value, label: t(`status.${status}`), ...statusLooks[status] },
+  const { colors } = useTheme();
+  return (
+    <Row role="radiogroup" aria-label={label} align="stretch">
+      {CHOICES.map(({ answer, status }) => {
+        const isSelected = answer === value;
+        const isWaiting = waiting && answer === 'yes';
+        const { tone, icon } = statusLooks[isWaiting ? 'waiting' : status];
+        const colorStyle = isSelected
+          ? { borderColor: colors[tone], backgroundColor: colors[tone] }
+          : { borderColor: colors.outline };
+        return (
+          <Touchable
+            key={answer}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(answer)}
+            style={[styles.button, colorStyle]}
+          >
+            <Icon name={icon} size={20} tone={isSelected ? 'onSolid' : tone} />
+            <Text
+              variant="label"
+              tone={isSelected ? 'onSolid' : 'text'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(isWaiting ? 'waitingShort' : `status.${status}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
   );
-  return <Segments {...choice} options={options} />;
 }

@@ -1,7 +1,6 @@
 import type { AttendanceSheet } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { space } from '../../constants/tokens';
 import { Card, Row, Text } from '../ui';
 import { statusLooks } from './statusLooks';
@@ -14,10 +13,6 @@ interface AnswerCountsProps {
   value: AnswerTab;
   onChange: (tab: AnswerTab) => void;
 }
-
-const styles = StyleSheet.create({
-  tab: { flex: 1, alignItems: 'center', paddingVertical: space.sm },
-});
 
 /** The four counts, each of which is also the tab for its list. */
 export function AnswerCounts({ sheet, value, onChange }: AnswerCountsProps): ReactElement {
@@ -37,7 +32,7 @@ export function AnswerCounts({ sheet, value, onChange }: AnswerCountsProps): Rea
             gap="none"
             padding="none"
             onPress={() => onChange(tab)}
-            style={styles.tab}
+            style={{ flex: 1, alignItems: 'center', paddingVertical: space.sm }}
           >
             <Text variant="numeral" tone={tone}>
               {sheet[tab].length}

@@ -1,18 +1,8 @@
 import { monthAttendanceRows, type MonthAttendance } from '@hanekumi/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { space } from '../../constants/tokens';
-import {
-  EmptyState,
-  ListRow,
-  ProgressBar,
-  Row,
-  Stack,
-  StatTile,
-  Tag,
-  Text,
-  VirtualList,
-} from '../ui';
+import { EmptyState, ListRow, Row, StatTile, Tag, Text, VirtualList } from '../ui';
+import { AttendanceDays } from './AttendanceDays';
 
 export function MonthAttendanceList({ month }: { month: MonthAttendance }): ReactElement {
   const { t } = useTranslation(['attendance', 'roster']);
@@ -41,16 +31,14 @@ export function MonthAttendanceList({ month }: { month: MonthAttendance }): Reac
           {t('month.explanation')}
         </Text>
       }
-      renderItem={({ person, attended }) => (
+      renderItem={({ person, attended, statuses }) => (
         <ListRow
           testID="month-attendance"
           title={person.displayName}
           badges={!person.hasAccount && <Tag label={t('roster:tag')} />}
           value={`${attended} / ${events}`}
         >
-          <Stack style={{ marginTop: space.xs }}>
-            <ProgressBar label={person.displayName} value={attended / events} />
-          </Stack>
+          <AttendanceDays events={month.events} statuses={statuses} />
         </ListRow>
       )}
     />

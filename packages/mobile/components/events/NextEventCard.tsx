@@ -25,12 +25,8 @@ export function NextEventCard({ event, now }: { event: ClubEvent; now: Date }): 
           {(inGroup || event.venueName !== '') && (
             <Stack gap="xs">
               <EventFact icon="map-marker-outline" text={event.venueName} />
-              {inGroup && (
-                <EventFact
-                  icon="account-group-outline"
-                  text={`${event.groupName} · ${headcount}`}
-                />
-              )}
+              <EventFact icon="account-group-outline" text={event.groupName ?? ''} />
+              {inGroup && <EventFact icon="account-check-outline" text={headcount} />}
             </Stack>
           )}
         </Stack>

@@ -7,7 +7,7 @@ import { EmptyState } from '../ui';
 
 /** Home's empty state, with whichever step comes next for this person. */
 export function NoEventsYet(): ReactElement {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation(['events', 'groups']);
   const empty = { compact: true, icon: 'calendar-blank-outline', title: t('empty.title') } as const;
   return (
     <QueryView query={useApiQuery('listGroups')} compact>
@@ -17,7 +17,15 @@ export function NoEventsYet(): ReactElement {
             label: t('empty.createGroup'),
             onPress: () => router.push('/groups/new'),
           };
-          return <EmptyState {...empty} message={t('empty.noGroup')} action={create} />;
+          const join = { label: t('groups:join'), onPress: () => router.push('/scan') };
+          return (
+            <EmptyState
+              {...empty}
+              message={t('empty.noGroup')}
+              action={create}
+              secondaryAction={join}
+            />
+          );
         }
         const mine = groups.find(({ role }) => role === 'admin');
         if (!mine) return <EmptyState {...empty} message={t('empty.member')} />;

@@ -7,5 +7,5 @@ export const statusLooks: Record<AttendanceStatus, { tone: Tone; icon: IconName 
   waiting: { tone: 'caution', icon: 'timer-sand' },
   undecided: { tone: 'caution', icon: 'help' },
   absent: { tone: 'danger', icon: 'close' },
-  unanswered: { tone: 'neutral', icon: 'circle-outline' },
+  unanswered: { tone: 'neutral', icon: 'minus' },
 };

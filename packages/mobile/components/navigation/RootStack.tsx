@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useDeferredLink } from '../../hooks/useDeferredLink';
 import { useStackOptions } from '../../hooks/useStackOptions';
 import { useSession } from '../../store/session';
 
@@ -7,6 +8,7 @@ import { useSession } from '../../store/session';
 export function RootStack(): ReactElement {
   const signedIn = useSession(({ session }) => session !== null);
   const hasProfile = useSession(({ session }) => Boolean(session?.account.displayName));
+  useDeferredLink();
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Protected guard={hasProfile}>

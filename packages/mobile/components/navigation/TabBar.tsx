@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/tokens';
 import { useTheme } from '../../hooks/useTheme';
-import { Icon, Logo, Row, Stack, Text, Touchable } from '../ui';
+import { useUnreadChats } from '../../hooks/useUnreadChats';
+import { CountBadge, Icon, Logo, Row, Stack, Text, Touchable } from '../ui';
 
 const tabs = [
   { route: 'index', id: 'home', icon: 'home-variant' },
@@ -17,6 +18,8 @@ const RAIL_WIDTH = 200;
 
 const styles = StyleSheet.create({
   barTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 58 },
+  barBadge: { position: 'absolute', top: 2, left: '50%', marginLeft: space.sm },
+  railBadge: { marginLeft: 'auto' },
   railTab: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -34,10 +37,12 @@ export function TabBar({
 }: BottomTabBarProps & { rail: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const unreadCount = [...useUnreadChats().values()].reduce((sum, count) => sum + count, 0);
 
   const buttons = tabs.map(({ route, id, icon }) => {
     const active = state.routes[state.index]?.name === route;
     const tone = active ? 'brand' : 'secondary';
+    const badgeCount = id === 'groups' ? unreadCount : 0;
     return (
       <Touchable
         key={id}
@@ -57,6 +62,9 @@ export function TabBar({
         >
           {t(`tabs.${id}`)}
         </Text>
+        <View style={rail ? styles.railBadge : styles.barBadge}>
+          <CountBadge count={badgeCount} />
+        </View>
       </Touchable>
     );
   });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { describeNotice } from '../../services/notifications/describeNotice';
-import { ListRow, Tag, Text } from '../ui';
+import { Icon, ListRow, Text } from '../ui';
 import { noticeLooks } from './noticeLooks';
 
 export function InboxRow({
@@ -22,7 +22,8 @@ export function InboxRow({
       icon={icon}
       tone={item.read ? 'neutral' : tone}
       title={title}
-      badges={!item.read && <Tag label={t('unread')} tone="brand" />}
+      badges={!item.read && <Icon name="circle" size={12} tone="brand" label={t('unread')} />}
+      chevron={false}
       onPress={onPress}
     >
       <Text variant="small">{body}</Text>

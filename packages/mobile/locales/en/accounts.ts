@@ -10,6 +10,7 @@ export const accounts = {
     sendCode: 'Send me a code',
     codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
     code: 'Code',
+    codeHint: 'No e-mail? Check your spam folder.',
     action: 'Sign in',
     resend: 'Send a new code',
     resent: 'A new code is on its way',

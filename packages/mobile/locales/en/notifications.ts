@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Notifications',
-  unread: 'New',
+  unread: 'Unread',
   open: 'Open',
   markAllRead: 'Mark all as read',
   empty: 'No notifications',

@@ -5,6 +5,7 @@ export const calendar: typeof english = {
   personalEvent: '個人の予定',
   emptyDay: 'この日の予定はありません',
   emptyDayHint: '右上の＋から追加できます。',
+  laterInMonth: 'この先の予定',
   download: 'カレンダーに追加（.ics）',
   permissionDenied:
     'カレンダーへのアクセスが許可されていないため、参加する予定は端末のカレンダーに追加されません。',

@@ -28,7 +28,7 @@ export const eventEditor: typeof english = {
     time: '期限の時刻',
     hint: '未回答の人には、期限の前にお知らせが届きます。',
   },
-  filledFrom: '{{day}}の「{{title}}」をもとに入力しました。',
+  filledFrom: '{{day}}の「{{title}}」と同じ内容です。',
   notifies: '保存するとメンバーに通知されます。',
   needsNetwork: '保存には通信が必要です。入力した内容はこの端末に残ります。',
   checkFields: '赤く表示された項目を確認してください。',

@@ -25,7 +25,7 @@ export const more: typeof english = {
     history: '戦績・レポート',
     ranking: 'シニアランキング',
     map: 'マップ',
-    friends: 'フレンド',
+    friends: '友だち',
     scan: 'QRコードを読み取る',
     inbox: 'お知らせ',
     unsent: '未送信の変更',

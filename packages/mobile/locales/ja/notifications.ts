@@ -22,7 +22,7 @@ export const notifications: typeof english = {
     answer_reminder: '出欠のリマインド',
     video_done: '動画カットの完了',
     video_failed: '動画カットの失敗',
-    friend_request: 'フレンド申請',
+    friend_request: '友だち申請',
     added_to_group: 'グループへの追加',
     message_reported: 'メッセージの報告',
   },

@@ -1,6 +1,7 @@
-import type { ClubEvent } from '@hanekumi/shared';
 import { raiseCalendarBanner } from '../../store/calendarBanner';
 import { queuedWrites } from '../../store/outbox';
+import { api } from '../api/api';
+import { setCached } from '../api/queries';
 import { serverUrl } from '../api/serverUrl';
 import { inBackground } from '../background';
 import { withMyQueuedAnswers } from '../events/queuedAnswers';
@@ -8,27 +9,35 @@ import { parts } from '../parts';
 import type { DeviceCalendar } from './deviceCalendar';
 import { reconcileCalendar, type Reconciliation } from './reconcile';
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+let lastTask: Promise<unknown> = Promise.resolve();
 
-/** Two runs at once would each add the entry that both found missing. */
-function takeTurn(work: (calendar: DeviceCalendar) => Promise<void>): void {
+/** Tasks run serially: two concurrent reconciliations would both add a missing entry. */
+function enqueueTask(task: (calendar: DeviceCalendar) => Promise<void>): void {
   const { calendar } = parts();
   if (!calendar) return;
-  lastTurn = Promise.allSettled([lastTurn]).then(() => work(calendar));
-  inBackground(lastTurn);
+  lastTask = Promise.allSettled([lastTask]).then(() => task(calendar));
+  inBackground(lastTask);
 }
 
 export function syncCalendar(job: Pick<Reconciliation, 'events' | 'complete' | 'userId'>): void {
   const events = withMyQueuedAnswers(job.events, queuedWrites('answerEvent'));
-  takeTurn(async (calendar) => {
+  enqueueTask(async (calendar) => {
     if ((await calendar.permission()) !== 'granted') return;
     await reconcileCalendar(calendar, { ...job, events, appUrl: serverUrl, now: new Date() });
   });
 }
 
+/** Fetches the upcoming events, and resolves once the device calendar matches them. */
+export async function refreshCalendar(userId: string): Promise<void> {
+  const events = await api.listUpcomingEvents();
+  setCached('listUpcomingEvents', undefined, events);
+  syncCalendar({ events, complete: true, userId });
+  await lastTask;
+}
+
 /** Asks at the first "yes", when the reason is plain. */
 export function askForCalendar(): void {
-  takeTurn(async (calendar) => {
+  enqueueTask(async (calendar) => {
     const known = await calendar.permission();
     const permission = known === 'undetermined' ? await calendar.requestPermission() : known;
     if (permission === 'denied') await raiseCalendarBanner();

@@ -1,4 +1,5 @@
-import type { GroupSummary } from '@hanekumi/shared';
+import type { EventWithAnswers, GroupSummary } from '@hanekumi/shared';
+import type { Query } from '@tanstack/react-query';
 import { apiQuery, queryClient, refreshQueries, type ApiQueryKey } from '../api/queries';
 import { inBackground } from '../background';
 import { refreshEvents } from '../events/eventCache';
@@ -6,12 +7,19 @@ import { refreshEvents } from '../events/eventCache';
 /** Further groups are kept once they have been opened. */
 const PREFETCHED_GROUPS = 10;
 
+/** The id of the group whose data `query` holds, if it concerns a single group. */
+function getGroupId({ queryKey, state }: Query): unknown {
+  const [name, request] = queryKey as Partial<ApiQueryKey>;
+  if (name === 'getEvent') return (state.data as EventWithAnswers | undefined)?.event.groupId;
+  return request?.params?.groupId;
+}
+
 function forgetOtherGroups(groups: GroupSummary[]): void {
   queryClient.removeQueries({
     type: 'inactive',
-    predicate: ({ queryKey }) => {
-      const groupId = (queryKey as Partial<ApiQueryKey>)[1]?.params?.groupId;
-      return groupId !== undefined && !groups.some(({ id }) => id === groupId);
+    predicate: (query) => {
+      const groupId = getGroupId(query);
+      return groupId != null && !groups.some(({ id }) => id === groupId);
     },
   });
 }

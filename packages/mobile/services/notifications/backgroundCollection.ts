@@ -1,16 +1,27 @@
+import NetInfo from '@react-native-community/netinfo';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { restoredSession } from '../../store/session';
+import { refreshCalendar } from '../calendar/calendarSync';
 import { alertsAllowed, showAlert } from './alerts';
 import { collectFromFeed } from './feed';
 
 const TASK = 'collect-notifications';
 
+/** Without the permission for alerts, messages stay on the server, which mails them. */
+async function collectAlerts(): Promise<void> {
+  if (await alertsAllowed()) await collectFromFeed(showAlert);
+}
+
 // Defined on import, since the system may start the app only to run it.
 defineTask(TASK, async () => {
-  // What cannot be shown is left on the server, which mails it.
-  if ((await restoredSession()) && (await alertsAllowed())) await collectFromFeed(showAlert);
-  return BackgroundTaskResult.Success;
+  const session = await restoredSession();
+  if (!session) return BackgroundTaskResult.Success;
+  // NetInfo misses changes while the app is suspended, and a stale "offline" blocks every call.
+  await NetInfo.refresh();
+  const results = await Promise.allSettled([collectAlerts(), refreshCalendar(session.account.id)]);
+  const hasFailed = results.some(({ status }) => status === 'rejected');
+  return hasFailed ? BackgroundTaskResult.Failed : BackgroundTaskResult.Success;
 });
 
 export function scheduleBackgroundCollection(): Promise<void> {

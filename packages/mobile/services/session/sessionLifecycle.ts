@@ -1,4 +1,5 @@
 import type { Session } from '@hanekumi/shared';
+import { clearPendingSignIn } from '../../store/pendingSignIn';
 import { useSession } from '../../store/session';
 import { api, onTokenRefused } from '../api/api';
 import { inBackground } from '../background';
@@ -46,6 +47,7 @@ export function restoreSession(): () => void {
 export async function signIn(session: Session): Promise<void> {
   await storeSession(session);
   await open(session);
+  clearPendingSignIn();
 }
 
 /** Removes everything of this user from the device. It works offline too. */

@@ -18,7 +18,7 @@ export function noticeText(
   if ('eventId' in notice) {
     const { count = 1, changedFields = [] } = notice;
     const when = formatInstant(notice.start) + (count > 1 ? words.andMore(count - 1) : '');
-    const lines = [`${notice.title} · ${when}`, notice.groupName];
+    const lines = [`${when} · ${notice.title}`, notice.groupName];
     const fieldNames = changedFields.map((field) => words.fieldNames[field]);
     if (fieldNames.length > 0) lines.push(words.listChanges(fieldNames));
     return { title, body: lines.join('\n') };

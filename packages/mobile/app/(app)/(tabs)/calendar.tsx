@@ -5,13 +5,16 @@ import { AddEventButton } from '../../../components/calendar/AddEventButton';
 import type { DayMark } from '../../../components/calendar/DayCell';
 import { DayEvents } from '../../../components/calendar/DayEvents';
 import { dotKind, DotLegend } from '../../../components/calendar/EventDot';
+import { LaterEvents } from '../../../components/calendar/LaterEvents';
 import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { QueryView } from '../../../components/data/QueryView';
-import { Button, Card, MonthStepper, Screen, Section } from '../../../components/ui';
+import { Button, Card, Grid, MonthStepper, Screen, Section, Stack } from '../../../components/ui';
 import { useHolidays } from '../../../hooks/events/useHolidays';
 import { useMonthEvents } from '../../../hooks/events/useMonthEvents';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
+
+const MIN_PANE_WIDTH = 360;
 
 export default function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +34,7 @@ export default function CalendarScreen(): ReactElement {
   return (
     <Screen
       tab
+      width="board"
       title={t('tabs.calendar')}
       actions={
         <>
@@ -46,22 +50,30 @@ export default function CalendarScreen(): ReactElement {
         </>
       }
     >
-      <Card gap="none" padding="sm">
-        <MonthStepper value={month} onChange={showMonth} />
-        <MonthGrid
-          month={month}
-          role="radio"
-          selected={[day]}
-          onSelect={setPicked}
-          marksOf={marksOf}
-        />
-        <DotLegend />
-      </Card>
-      <Section title={[format.day(day), holiday].filter(Boolean).join(' · ')} testID="day-events">
-        <QueryView query={events} compact>
-          {(byDay) => <DayEvents events={byDay.get(day)} />}
-        </QueryView>
-      </Section>
+      <Grid columns={2} minItemWidth={MIN_PANE_WIDTH} gap="xl">
+        <Card gap="none" padding="sm">
+          <MonthStepper value={month} onChange={showMonth} />
+          <MonthGrid
+            month={month}
+            role="radio"
+            selected={[day]}
+            onSelect={setPicked}
+            marksOf={marksOf}
+          />
+          <DotLegend />
+        </Card>
+        <Stack gap="xl">
+          <Section
+            title={[format.day(day), holiday].filter(Boolean).join(' · ')}
+            testID="day-events"
+          >
+            <QueryView query={events} compact>
+              {(byDay) => <DayEvents events={byDay.get(day)} />}
+            </QueryView>
+          </Section>
+          {events.data && <LaterEvents eventsByDay={events.data} day={day} />}
+        </Stack>
+      </Grid>
     </Screen>
   );
 }
