@@ -18,8 +18,10 @@ export function useOutdoorTemperature(): { reading: TemperatureReading; readAgai
     queryFn: readTemperature,
     networkMode: 'always',
     retry: false,
-    // A permission dialog takes the focus, so its closing would ask again.
-    refetchOnWindowFocus: false,
+    // Closing the permission dialog foregrounds the app, which refetches every query that is not
+    // static. That would open the dialog again.
+    staleTime: 'static',
+    gcTime: 0,
   });
   if (isFetching) return { reading: 'reading', readAgain: refetch };
   return { reading: isError ? 'failed' : (data ?? 'failed'), readAgain: refetch };
