@@ -2,26 +2,27 @@ import { RECORD_CHANGES_PAGE, supersedes } from '@hanekumi/shared';
 
 export const recordsFake = (world) => {
   let version = 0;
-  let states = [];
+  /** In version order. */
+  const states = new Map();
+  const listStates = (userId) => [...states.values()].filter((state) => state.userId === userId);
 
   function change(userId, id, generation, record) {
-    const held = states.find((state) => state.userId === userId && state.id === id);
+    const key = `${userId}/${id}`;
+    const held = states.get(key);
     if (!supersedes(generation, held)) return held;
     const state = { userId, id, generation, record, deleted: !record, version: ++version };
-    states = [...states.filter((other) => other !== held), state];
+    states.delete(key);
+    states.set(key, state);
     return state;
   }
 
   world.addRecords = (userId, ...records) =>
     records.forEach((record) => change(userId, record.id, record.generation, record));
-  world.recordsOf = (userId) =>
-    states.flatMap((state) => (state.userId === userId && state.record) || []);
+  world.recordsOf = (userId) => listStates(userId).flatMap(({ record }) => record ?? []);
 
   return {
     listRecordChanges: ({ userId, query }) => {
-      const later = states.filter(
-        (state) => state.userId === userId && state.version > query.after,
-      );
+      const later = listStates(userId).filter((state) => state.version > query.after);
       return {
         changes: later.slice(0, RECORD_CHANGES_PAGE),
         hasMore: later.length > RECORD_CHANGES_PAGE,

@@ -12,8 +12,10 @@ export function deleteRestringCost(
   racket: RecordOf<'racket'> | undefined,
 ): Promise<boolean> {
   if (!racket) return deleteRecords(restring);
+  // A new generation stops an edit queued on another device from restoring the cost.
+  const generation = restring.generation + 1;
   return deleteWithUndo(
-    () => saveRecord({ ...restring, costYen: null }),
-    () => saveRecord(restring),
+    () => saveRecord({ ...restring, generation, costYen: null }),
+    () => saveRecord({ ...restring, generation }),
   );
 }

@@ -5,13 +5,13 @@ import { applyEdits, type Edits } from './recordLists';
 import { openReplicaStorage } from './replicaStorage';
 
 interface Replica {
-  /** Takes the server's answer to one of this device's writes. */
+  /** Applies the server's response to one of this device's writes. */
   accept: (change: RecordChange) => Promise<void>;
   pull: () => Promise<void>;
   close: () => void;
 }
 
-function show(edits: Edits, complete: boolean): void {
+function updateStore(edits: Edits, complete: boolean): void {
   useReplica.setState(({ lists }) => ({
     complete,
     lists: Object.fromEntries(
@@ -25,43 +25,53 @@ export async function openReplica(): Promise<Replica> {
   const session = new AbortController();
   const storage = await openReplicaStorage(session.signal);
   let { progress } = storage;
-  show(new Map(storage.records.map((record) => [record.id, record])), progress.complete);
+  updateStore(new Map(storage.records.map((record) => [record.id, record])), progress.complete);
 
-  /** A pull and a write's answer can arrive in either order, and the older must not win. */
+  /** A pull and a write's response can arrive in either order, and the older must not win. */
   const versions = new Map<string, number>();
+  const unsavedIds: string[] = [];
 
-  async function apply(changes: RecordChange[], reached = progress): Promise<void> {
+  function applyChanges(changes: RecordChange[], nextProgress = progress): void {
     const edits: Edits = new Map();
     for (const { id, version, record } of changes) {
       if (version <= Math.max(progress.cursor, versions.get(id) ?? 0)) continue;
       versions.set(id, version);
       edits.set(id, record);
+      unsavedIds.push(id);
     }
-    progress = reached;
-    show(edits, progress.complete);
-    await storage.save(
-      [...edits.keys()],
-      Object.values(useReplica.getState().lists).flat(),
-      progress,
-    );
+    progress = nextProgress;
+    updateStore(edits, progress.complete);
+  }
+
+  function saveChanges(): Promise<void> {
+    const records = Object.values(useReplica.getState().lists).flat();
+    return storage.save(unsavedIds.splice(0), records, progress);
   }
 
   async function pullPages(): Promise<void> {
     const { changes, hasMore } = await api.listRecordChanges({ query: { after: progress.cursor } });
-    if (session.signal.aborted || (changes.length === 0 && progress.complete)) return;
+    if (session.signal.aborted) return;
+    const isUpToDate = progress.complete && changes.length === 0 && unsavedIds.length === 0;
+    if (isUpToDate) return;
     const cursor = changes.at(-1)?.version ?? progress.cursor;
-    await apply(changes, { cursor, complete: progress.complete || !hasMore });
-    if (hasMore) await pullPages();
+    applyChanges(changes, { cursor, complete: progress.complete || !hasMore });
+    // A full page touches every chunk, so saving after each page would take quadratic time.
+    await (hasMore ? pullPages() : saveChanges());
   }
 
   let lastPull = Promise.resolve();
   return {
-    accept: (change) => apply([change]),
+    accept(change) {
+      applyChanges([change]);
+      return saveChanges();
+    },
     pull() {
       lastPull = lastPull.then(async () => {
         if (session.signal.aborted) return;
         useReplica.setState({ pullError: null });
-        await pullPages().catch((pullError: Error) => useReplica.setState({ pullError }));
+        await pullPages().catch((pullError: Error) => {
+          if (!session.signal.aborted) useReplica.setState({ pullError });
+        });
       });
       return lastPull;
     },

@@ -1,15 +1,9 @@
 import type { PersonalRecord } from '@hanekumi/shared';
 import { StorageError, userStorage } from '../storage/userStorage';
+import { MAX_CHUNK_BYTES } from './chunkLimit';
 
-/** Android reads at most 2 MB an entry, and a small chunk is quick to rewrite. */
-const CHUNKS = 64;
-/** Half of Android's 6 MB, so that the copy never crowds out the outbox. */
-const BUDGET_BYTES = 3_000_000;
-
-interface Chunk {
-  bytes: number;
-  records: PersonalRecord[];
-}
+/** Records are partitioned by id, so that a write replaces one small entry. */
+const CHUNK_COUNT = 64;
 
 export interface PullProgress {
   /** Every change up to this version has been applied. */
@@ -20,47 +14,52 @@ export interface PullProgress {
 interface ReplicaStorage {
   records: PersonalRecord[];
   progress: PullProgress;
-  /** Rewrites the chunks that hold `changedIds`, given all the records as they now are. */
-  save: (changedIds: string[], all: PersonalRecord[], progress: PullProgress) => Promise<void>;
+  /** Rewrites the chunks that contain `changedIds` from `records`, which is the whole replica. */
+  save: (changedIds: string[], records: PersonalRecord[], progress: PullProgress) => Promise<void>;
 }
 
-const chunks = userStorage<Chunk>('records');
-const marks = userStorage<PullProgress>('record-pull');
+const chunkStorage = userStorage<PersonalRecord[]>('records');
+const progressStorage = userStorage<PullProgress>('record-pull');
 
-const chunkOf = (id: string): string => String(parseInt(id.slice(-2), 16) % CHUNKS);
+const getChunkName = (id: string): string => String(parseInt(id.slice(-2), 16) % CHUNK_COUNT);
 
-export async function openReplicaStorage(closed: AbortSignal): Promise<ReplicaStorage> {
-  const progress = (await marks.read('progress')) ?? { cursor: 0, complete: false };
-  const stored = Object.entries(await chunks.readAll());
-  const sizes = new Map(stored.map(([name, { bytes }]) => [name, bytes]));
-  const stale = new Set<string>();
+/** Resolves to false if the chunk exceeds `MAX_CHUNK_BYTES` or the device is full. */
+async function tryWriteChunk(name: string, records: PersonalRecord[]): Promise<boolean> {
+  if (new TextEncoder().encode(JSON.stringify(records)).length > MAX_CHUNK_BYTES) return false;
+  try {
+    await chunkStorage.write(name, records);
+    return true;
+  } catch (error) {
+    if (error instanceof StorageError) return false;
+    throw error;
+  }
+}
+
+export async function openReplicaStorage(signal: AbortSignal): Promise<ReplicaStorage> {
+  const dirtyChunkNames = new Set<string>();
   let lastSave = Promise.resolve();
 
-  async function writeChunk(name: string, records: PersonalRecord[]): Promise<void> {
-    const bytes = new TextEncoder().encode(JSON.stringify(records)).length;
-    const used = [...sizes.values()].reduce((sum, size) => sum + size, 0);
-    if (closed.aborted || used - (sizes.get(name) ?? 0) + bytes > BUDGET_BYTES) return;
-    await chunks.write(name, { bytes, records });
-    sizes.set(name, bytes);
-    stale.delete(name);
-  }
-
-  const write: ReplicaStorage['save'] = async (changedIds, all, reached) => {
-    for (const id of changedIds) stale.add(chunkOf(id));
-    const rewritten = new Map([...stale].map((name) => [name, [] as PersonalRecord[]]));
-    for (const record of all) rewritten.get(chunkOf(record.id))?.push(record);
-    for (const [name, records] of rewritten) await writeChunk(name, records);
-    // The stored cursor waits for every chunk, so whatever did not fit is pulled again next time.
-    if (stale.size === 0 && !closed.aborted) await marks.write('progress', reached);
+  const writeChanges: ReplicaStorage['save'] = async (changedIds, records, progress) => {
+    for (const id of changedIds) dirtyChunkNames.add(getChunkName(id));
+    const chunks = new Map([...dirtyChunkNames].map((name) => [name, [] as PersonalRecord[]]));
+    for (const record of records) chunks.get(getChunkName(record.id))?.push(record);
+    for (const [name, chunk] of chunks) {
+      if (!signal.aborted && (await tryWriteChunk(name, chunk))) dirtyChunkNames.delete(name);
+    }
+    if (signal.aborted) return;
+    // Without stored progress, the next launch reports the replica as incomplete and pulls it again.
+    if (dirtyChunkNames.size > 0) await progressStorage.remove('progress');
+    else await progressStorage.write('progress', progress);
   };
 
   return {
-    records: stored.flatMap(([, { records }]) => records),
-    progress,
-    save(...state) {
+    progress: (await progressStorage.read('progress')) ?? { cursor: 0, complete: false },
+    records: Object.values(await chunkStorage.readAll()).flat(),
+    save(changedIds, records, progress) {
       lastSave = lastSave
-        .then(() => write(...state))
+        .then(() => writeChanges(changedIds, records, progress))
         .catch((error: unknown) => {
+          // A cursor that could not be stored only makes the next pull repeat some changes.
           if (!(error instanceof StorageError)) throw error;
         });
       return lastSave;
