@@ -49,20 +49,22 @@ test('the handbook is searched in any kana, and shows the doubles service order'
   await expect(page.getByRole('img', { name: 'Dが左からAへサーブ' })).toBeVisible();
 });
 
-test('the shuttle guide falls back without location, and follows the slider or the weather', async ({
+test('the shuttle guide falls back to 20 °C when location is denied @acceptance-11', async ({
   openApp,
 }) => {
   const page = await openApp(null, '/shuttle');
-  const speed = page.getByTestId('suggested-speed');
   await expect(page.getByText('Temperature unavailable')).toBeVisible();
   await expect(page.getByText('20 °C', { exact: true })).toBeVisible();
-  await expect(speed).toHaveText('3');
+  await expect(page.getByTestId('suggested-speed')).toHaveText('3');
+});
 
+test('the shuttle guide follows the slider or the weather', async ({ openApp }) => {
+  const page = await openApp(null, '/shuttle');
   const middle = await centreOf(page.getByRole('slider'));
   await dragWithoutDropping(page, middle, { ...middle, x: 5 });
   await page.mouse.up();
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '-5');
-  await expect(speed).toHaveText('4');
+  await expect(page.getByTestId('suggested-speed')).toHaveText('4');
 
   await expect(page.getByText('7–13 °C')).toBeHidden();
   await press(page, "Makers' ranges");

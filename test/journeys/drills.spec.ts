@@ -15,6 +15,22 @@ async function saveDrill(page, name) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+test('a touch drag moves the shuttle', async ({ openApp }) => {
+  const page = await openApp(null, '/board', { hasTouch: true });
+  const target = await centreOf(page.getByTestId('board'));
+  await expect.poll(async () => (await piece(page, 'Shuttle')).y).toBeGreaterThan(target.y);
+  const start = await piece(page, 'Shuttle');
+  const devTools = await page.context().newCDPSession(page);
+  const sendTouch = (type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await sendTouch('touchStart', start);
+  await sendTouch('touchMove', { x: start.x, y: target.y });
+  await sendTouch('touchMove', target);
+  await sendTouch('touchEnd');
+  await expect.poll(() => piece(page, 'Shuttle')).toEqual(target);
+});
+
 test('pieces are dragged and arrows drawn, and the board plays back as a drill', async ({
   openApp,
   server,
@@ -32,6 +48,7 @@ test('pieces are dragged and arrows drawn, and the board plays back as a drill',
   await press(page, 'Undo');
   await expect.poll(() => piece(page, 'Player A')).toEqual(base);
   await page.mouse.click(base.x, base.y);
+  await expect(page.getByRole('img', { name: 'Player A' })).toHaveCSS('outline-style', 'solid');
   await page.mouse.click(corner.x, corner.y);
 
   await choose(page, 'Arrow');

@@ -1,6 +1,8 @@
+import { changeMatch } from '@hanekumi/mobile/store/scoreboard';
+import { newMatchLog } from '@hanekumi/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useAudioPlayer } from 'expo-audio';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { renderApp, wait } from '../app/renderApp';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -33,6 +35,29 @@ test('the timer beeps through the count-in, and is silent when paused or muted',
   await wait(30_000);
   expect(screen.getByText('Rest')).toBeOnTheScreen();
   expect(play).toHaveBeenCalledTimes(4);
+});
+
+test('the shuttle guide does not request location again at a sync moment', async () => {
+  const app = await renderApp('/shuttle');
+  await screen.findByText('Temperature unavailable');
+  const currentPosition = jest.spyOn(app.recorders.location, 'currentPosition');
+
+  await app.setOffline(true);
+  await app.setOffline(false);
+  await wait(100);
+  expect(currentPosition).not.toHaveBeenCalled();
+});
+
+test('the interval clock prompts the 20-second call, and then the call to play', async () => {
+  await renderApp('/scoreboard', { signedIn: false });
+  act(() => changeMatch(({ rule }) => newMatchLog(rule, true)));
+  await screen.findByTestId('side-A');
+  for (const letter of 'A'.repeat(11)) fireEvent.press(side(letter));
+
+  await wait(40_000);
+  expect(screen.getByTestId('call')).toHaveTextContent('20 seconds, 20 seconds');
+  await wait(20_000);
+  expect(screen.getByTestId('call')).toHaveTextContent('11–love, play');
 });
 
 test('the shuttle guide falls back to 20 °C offline, and rounds a reading once it has one', async () => {

@@ -2,6 +2,11 @@ import { handbook, searchHandbook } from './handbook';
 
 const found = (language, query) => searchHandbook(language, query).map(({ id }) => id);
 
+test('there are at least 35 articles in seven categories', () => {
+  expect(handbook.en.length).toBeGreaterThanOrEqual(35);
+  expect(new Set(handbook.en.map(({ category }) => category)).size).toBe(7);
+});
+
 test('both languages have the same articles, built of the same blocks and rows', () => {
   const outline = ({ id, body }) => [
     id,

@@ -28,6 +28,9 @@ const NAME_METRES = { fromNet: 4.2, width: 5.2 };
 const ARROW_METRES_FROM_NET = 1.4;
 const NAME_HEIGHT = 28;
 
+export const SERVE_DIAGRAM_ASPECT_RATIO =
+  (COURT_METRES.length + 2 * SURROUND_METRES) / (COURT_METRES.width + 2 * SURROUND_METRES);
+
 const styles = StyleSheet.create({
   spot: {
     position: 'absolute',

@@ -1,19 +1,23 @@
-import { hasMatchBegun, theOther, umpireCall, type MatchState } from '@hanekumi/shared';
+import { BREAK_WARNING_SECONDS, umpireCall, type MatchState } from '@hanekumi/shared';
+import { notificationAsync } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { typography } from '../../constants/tokens';
 import { useBreakSecondsLeft } from '../../hooks/useBreakSecondsLeft';
 import { useFormat } from '../../hooks/useFormat';
-import { changeMatch, useScoreboard } from '../../store/scoreboard';
-import { Button, Card, Row, Tag, Text } from '../ui';
+import { useScoreboard } from '../../store/scoreboard';
+import { Card, Row, Stack, Tag, Text } from '../ui';
 
-/** Room for two lines, so that the targets keep still from one rally to the next. */
-const CALL_HEIGHT = 48;
-const HEADING_HEIGHT = 30;
+const TABLET_SHORT_SIDE = 600;
+
+/** Japanese wraps at any character, which would split a word that the umpire has to read aloud. */
+const splitIntoWords = (call: string): string[] => call.match(/[^ 、。・]+[ 、。・]*/g) ?? [];
 
 export function CallCard({ state }: { state: MatchState }): ReactElement {
   const { t } = useTranslation('scoreboard');
   const { language, clock } = useFormat();
+  const { width, height } = useWindowDimensions();
   const { log, names, callLanguage } = useScoreboard();
   const secondsLeft = useBreakSecondsLeft(state);
   const call = umpireCall(log, {
@@ -21,45 +25,47 @@ export function CallCard({ state }: { state: MatchState }): ReactElement {
     language: callLanguage ?? language,
     breakSecondsLeft: secondsLeft ?? 0,
   });
+  const callVariant = Math.min(width, height) >= TABLET_SHORT_SIDE ? 'display' : 'subheading';
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(call);
   }, [call]);
+  useEffect(() => {
+    if (secondsLeft === BREAK_WARNING_SECONDS || secondsLeft === 0) void notificationAsync();
+  }, [secondsLeft]);
 
-  const toss = (choice: 'firstServingSide' | 'firstLeftSide'): ReactElement => (
-    <Button
-      variant="tinted"
-      compact
-      grow
-      label={t(`toss.${choice}`)}
-      onPress={() => changeMatch(() => ({ ...log, [choice]: theOther(log[choice]) }))}
-    />
-  );
-
+  // The minimum heights keep the score targets from resizing between rallies.
   return (
-    <Card gap="xs" padding="md" tone={secondsLeft === null ? undefined : 'caution'}>
-      <Row wrap style={{ minHeight: HEADING_HEIGHT }}>
-        <Text variant="label" tone="secondary" grow>
-          {t('call')}
-        </Text>
-        {state.changeEnds && (
-          <Tag solid tone="caution" icon="swap-horizontal" label={t('changeEnds')} />
-        )}
+    <Card gap="none" padding="md" tone={secondsLeft === null ? undefined : 'caution'}>
+      <Row style={{ minHeight: typography.numeral.lineHeight }}>
+        <Stack grow align="flex-start">
+          {state.changeEnds ? (
+            <Tag solid tone="caution" icon="swap-horizontal" label={t('changeEnds')} />
+          ) : (
+            <Text variant="label" tone="secondary">
+              {t('call')}
+            </Text>
+          )}
+        </Stack>
         {secondsLeft !== null && (
           <Text role="timer" variant="numeral" tone="caution">
             {clock(secondsLeft)}
           </Text>
         )}
       </Row>
-      <Text testID="call" variant="subheading" style={{ minHeight: CALL_HEIGHT }}>
-        {call}
-      </Text>
-      {!hasMatchBegun(log) && (
-        <Row align="stretch">
-          {toss('firstServingSide')}
-          {toss('firstLeftSide')}
-        </Row>
-      )}
+      <Row
+        accessible
+        testID="call"
+        wrap
+        gap="none"
+        style={{ minHeight: 2 * typography[callVariant].lineHeight }}
+      >
+        {splitIntoWords(call).map((word, index) => (
+          <Text key={index} variant={callVariant}>
+            {word}
+          </Text>
+        ))}
+      </Row>
     </Card>
   );
 }

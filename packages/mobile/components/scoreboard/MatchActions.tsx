@@ -1,50 +1,78 @@
-import { hasMatchBegun, withLastStepUndone, withNextGame, type MatchState } from '@hanekumi/shared';
+import {
+  hasMatchBegun,
+  hasNamedPlayer,
+  withLastStepUndone,
+  withNextGame,
+  type MatchState,
+} from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeMatch, endBreak, useScoreboard } from '../../store/scoreboard';
-import { Button, Row } from '../ui';
+import { Button, IconButton, Row } from '../ui';
 import { SaveMatchButton } from './SaveMatchButton';
 
-export function MatchActions({
-  state: { phase, finishedGames },
-}: {
+interface MatchActionsProps {
   state: MatchState;
-}): ReactElement {
-  const { t } = useTranslation('scoreboard');
-  const { log, breakStartedAt } = useScoreboard();
-  const begun = hasMatchBegun(log);
+  onOpenToss: () => void;
+}
 
-  const nextStep = (): ReactElement | null => {
-    if (!begun)
-      return (
-        <Button grow label={t('setup.title')} onPress={() => router.push('/scoreboard/setup')} />
-      );
-    if (phase === 'matchOver') return <SaveMatchButton games={finishedGames} />;
-    if (phase === 'betweenGames') {
-      return (
+const UNDO_BUTTON_SIZE = 50;
+
+const undoLastStep = (): void => changeMatch(withLastStepUndone);
+
+export function MatchActions({ state, onOpenToss }: MatchActionsProps): ReactElement {
+  const { t } = useTranslation('scoreboard');
+  const { log, names, breakStartedAt } = useScoreboard();
+  const canChooseServer = log.doubles && hasNamedPlayer(names, log.doubles);
+
+  if (!hasMatchBegun(log)) {
+    return (
+      <Row align="stretch">
         <Button
           grow
-          label={t('startGame', { game: finishedGames.length + 1 })}
-          onPress={() => changeMatch(() => withNextGame(log))}
+          variant="outline"
+          label={t('setup.open')}
+          onPress={() => router.push('/scoreboard/setup')}
         />
-      );
-    }
-    return breakStartedAt === null ? null : <Button grow label={t('resume')} onPress={endBreak} />;
-  };
-  const next = nextStep();
+        <Button grow label={t('toss.title')} onPress={onOpenToss} />
+      </Row>
+    );
+  }
 
+  function startNextGame(): void {
+    changeMatch(() => withNextGame(log));
+    if (canChooseServer) onOpenToss();
+  }
+
+  function renderNextStep(): ReactElement | null {
+    if (state.phase === 'matchOver') return <SaveMatchButton games={state.finishedGames} />;
+    if (state.phase === 'betweenGames') {
+      const label = t('startGame', { game: state.finishedGames.length + 1 });
+      return <Button grow label={label} onPress={startNextGame} />;
+    }
+    if (breakStartedAt !== null) return <Button grow label={t('resume')} onPress={endBreak} />;
+    if (canChooseServer && log.game.rallies.length === 0) {
+      return <Button grow variant="outline" label={t('toss.chooseServer')} onPress={onOpenToss} />;
+    }
+    return null;
+  }
+
+  const nextStep = renderNextStep();
+  if (!nextStep) {
+    return <Button variant="outline" icon="undo" label={t('undo')} onPress={undoLastStep} />;
+  }
   return (
-    <Row align="stretch">
-      <Button
-        variant="outline"
+    <Row>
+      <IconButton
+        variant="tinted"
+        tone="brand"
+        size={UNDO_BUTTON_SIZE}
         icon="undo"
-        grow={!next}
         label={t('undo')}
-        disabled={!begun}
-        onPress={() => changeMatch(withLastStepUndone)}
+        onPress={undoLastStep}
       />
-      {next}
+      {nextStep}
     </Row>
   );
 }

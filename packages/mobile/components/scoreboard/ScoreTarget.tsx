@@ -1,6 +1,7 @@
 import {
   enteredNames,
   gamesToWin,
+  hasMatchBegun,
   SIDE_LETTERS,
   type MatchState,
   type ScoreSide,
@@ -84,8 +85,8 @@ export function ScoreTarget({ side, state }: { side: ScoreSide; state: MatchStat
           ))}
         </Stack>
         {log.rule.bestOf > 1 && (
-          <Row
-            gap="none"
+          <Stack
+            gap="xs"
             accessible
             role="img"
             aria-label={t('gamesWon', { games: state.gamesWon[side] })}
@@ -101,10 +102,19 @@ export function ScoreTarget({ side, state }: { side: ScoreSide; state: MatchStat
                 />
               );
             })}
-          </Row>
+          </Stack>
         )}
       </Row>
-      <Banner label={stake && t(`stake.${stake}`)} tone="caution" />
+      {hasMatchBegun(log) ? (
+        <Banner label={stake && t(`stake.${stake}`)} tone="caution" />
+      ) : (
+        <Row gap="xs" justify="center" style={styles.banner}>
+          <Icon name="gesture-tap" size={18} />
+          <Text variant="small" tone="secondary" maxFontSizeMultiplier={MOST_ENLARGED}>
+            {t('tapHint')}
+          </Text>
+        </Row>
+      )}
       <Stack grow onLayout={room.onLayout}>
         <Stack justify="center" style={StyleSheet.absoluteFill}>
           <Text

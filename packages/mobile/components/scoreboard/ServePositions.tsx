@@ -1,59 +1,36 @@
-import {
-  enteredNames,
-  SIDE_LETTERS,
-  theOther,
-  withPartnersSwapped,
-  type MatchState,
-  type ScoreSide,
-} from '@hanekumi/shared';
+import { getPlayerLabels, hasNamedPlayer, type MatchState } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { space, TOUCH_TARGET } from '../../constants/tokens';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { changeMatch, useScoreboard } from '../../store/scoreboard';
-import { ServeDiagram } from '../court/ServeDiagram';
-import { IconButton, Row } from '../ui';
+import { useScoreboard } from '../../store/scoreboard';
+import { SERVE_DIAGRAM_ASPECT_RATIO, ServeDiagram } from '../court/ServeDiagram';
+import { Stack } from '../ui';
 
-const WIDEST_COURT = 420;
+const MIN_HEIGHT = 96;
+const MAX_HEIGHT = 260;
+const WINDOW_HEIGHT_FRACTION = 0.17;
 
-/** The small court, once any name is entered. At love all each pair chooses who starts. */
+/** The small court, once any name is entered. It grows into the height that the call leaves. */
 export function ServePositions({ state }: { state: MatchState }): ReactElement | null {
-  const { t } = useTranslation('scoreboard');
   const { log, names } = useScoreboard();
-  const room = useMeasuredSize();
-  const named =
-    enteredNames(names, 0, log.doubles).length + enteredNames(names, 1, log.doubles).length;
-  if (named === 0 || state.gameOver) return null;
+  const windowHeight = useWindowDimensions().height;
+  const container = useMeasuredSize();
+  if (!hasNamedPlayer(names, log.doubles) || state.gameOver) return null;
 
-  const labels = (side: ScoreSide): [string, string] => [
-    names[side][0].trim() || `${SIDE_LETTERS[side]}1`,
-    names[side][1].trim() || `${SIDE_LETTERS[side]}2`,
-  ];
-  const swap = (side: ScoreSide): ReactElement | false =>
-    log.doubles &&
-    log.game.rallies.length === 0 && (
-      <IconButton
-        icon="swap-vertical"
-        variant="tinted"
-        tone="brand"
-        label={t(side === state.serve.side ? 'otherServer' : 'otherReceiver')}
-        onPress={() => changeMatch(() => withPartnersSwapped(log, side))}
-      />
-    );
-  const width = Math.min(WIDEST_COURT, room.width - 2 * (TOUCH_TARGET + space.xs));
-
+  const minHeight = Math.max(MIN_HEIGHT, windowHeight * WINDOW_HEIGHT_FRACTION);
+  const width = Math.min(container.width, container.height * SERVE_DIAGRAM_ASPECT_RATIO);
   return (
-    <Row gap="xs" justify="center" onLayout={room.onLayout}>
-      {swap(state.leftSide)}
-      {width > 0 && (
-        <ServeDiagram
-          state={state}
-          names={[labels(0), labels(1)]}
-          doubles={log.doubles}
-          width={width}
-        />
-      )}
-      {swap(theOther(state.leftSide))}
-    </Row>
+    <Stack onLayout={container.onLayout} style={{ flexGrow: 1, minHeight, maxHeight: MAX_HEIGHT }}>
+      <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
+        {width > 0 && (
+          <ServeDiagram
+            state={state}
+            names={[getPlayerLabels(names, 0), getPlayerLabels(names, 1)]}
+            doubles={log.doubles}
+            width={width}
+          />
+        )}
+      </Stack>
+    </Stack>
   );
 }

@@ -10,7 +10,7 @@ export type PlayerNames = readonly [readonly [string, string], readonly [string,
 
 export const SIDE_LETTERS = ['A', 'B'] as const;
 export const BREAK_SECONDS = { interval: 60, betweenGames: 120 } as const;
-const BREAK_WARNING_SECONDS = 20;
+export const BREAK_WARNING_SECONDS = 20;
 
 interface CallContext {
   names: PlayerNames;
@@ -24,6 +24,16 @@ export function enteredNames(names: PlayerNames, side: ScoreSide, doubles: boole
     .slice(0, doubles ? 2 : 1)
     .map((name) => name.trim())
     .filter(Boolean);
+}
+
+export function hasNamedPlayer(names: PlayerNames, doubles: boolean): boolean {
+  return enteredNames(names, 0, doubles).length + enteredNames(names, 1, doubles).length > 0;
+}
+
+/** The names of one side, with a label such as `A2` for a name that was not entered. */
+export function getPlayerLabels(names: PlayerNames, side: ScoreSide): [string, string] {
+  const [first, second] = names[side];
+  return [first.trim() || `${SIDE_LETTERS[side]}1`, second.trim() || `${SIDE_LETTERS[side]}2`];
 }
 
 /**
