@@ -120,7 +120,7 @@ for (const [timezoneId, offset] of [
         await page.clock.setFixedTime(`${day}T${time}${offset}`);
         await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
         await expect(shown(page, `${days} days since last restring`)).toBeVisible();
-        await press(page, 'All costs');
+        await press(page, 'Spent ¥320');
         await expect(page.getByTestId('month-total')).toHaveText('This month¥320');
         await press(page, 'Back');
       }
@@ -159,13 +159,14 @@ test('offline changes survive a restart and a lost answer, and reach the server 
   await press(page, /Mari \/ Goro.*Lost/);
   await field(page, 'Our points in game 1').fill('13');
   await press(page, 'Save');
-  await press(page, /BG80/);
+  const activity = page.getByTestId('recent-activity');
+  await press(activity, /BG80/);
   await field(page, 'Amount').fill('2200');
   await press(page, 'Save');
   for (const row of [/Aerobite/, /Grip tape/, /Ken \/ Mari/]) {
-    await press(page, row);
+    await press(activity, row);
     await press(page, 'Delete');
-    await expect(page.getByTestId('recent-activity')).not.toContainText(row);
+    await expect(activity).not.toContainText(row);
   }
   await press(page, 'Undo');
   await expect(shown(page, 'vs Ken / Mari')).toBeVisible();
@@ -243,4 +244,21 @@ test("a match deleted on one device does not return from another's queue", async
   expect(await server.query('select kind from matches where user_id = $1', [user.id])).toEqual([
     { kind: 'singles' },
   ]);
+});
+
+test("a restring's deleted cost does not return with an edit from another device", async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.addUser();
+  const racket = aRacket();
+  const restring = aRestring({ racketId: racket.id, costYen: 2400 });
+  await saveRecords(user, racket, restring);
+  const page = await openApp(user, `/costs/${restring.id}`);
+  const listCosts = () => server.query('select id from costs where user_id = $1', [user.id]);
+
+  await press(page, 'Delete');
+  await expect.poll(listCosts).toEqual([]);
+  await saveRecords(user, { ...restring, tensionKg: 11 });
+  expect(await listCosts()).toEqual([]);
 });

@@ -8,8 +8,7 @@ import { goBack } from '../../services/goBack';
 import { deleteRecords, newRecordIdentity, saveRecord } from '../../services/records/recordWrites';
 import { DraftNotice, FormDateField, FormNumberField, FormTextField } from '../form';
 import { RecordEditor } from '../records/RecordEditor';
-import { ChipGroup, Field, toast } from '../ui';
-import { categoryIcons } from './CostRow';
+import { Field, Segments, toast } from '../ui';
 
 const schema = z.object(costFields);
 
@@ -43,13 +42,9 @@ export function CostForm({ cost }: { cost?: RecordOf<'cost'> }): ReactElement {
         autoFocus={!cost}
       />
       <Field label={t('category')}>
-        <ChipGroup
+        <Segments
           label={t('category')}
-          options={COST_CATEGORIES.map((value) => ({
-            value,
-            label: t(`categories.${value}`),
-            icon: categoryIcons[value],
-          }))}
+          options={COST_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }))}
           value={category.value}
           onChange={category.onChange}
         />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { ListRow, Text, type IconName } from '../ui';
 
-export const categoryIcons: Record<CostCategory, IconName> = {
+const categoryIcons: Record<CostCategory, IconName> = {
   shuttle: 'badminton',
   string: 'grid',
   equipment: 'shoe-sneaker',

@@ -1,24 +1,26 @@
-import { newestRecordFirst, withRestringCosts } from '@hanekumi/shared';
+import { newestRecordFirst } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCosts } from '../../hooks/useCosts';
 import { useRecords } from '../../hooks/useRecords';
 import { CostRow } from '../costs/CostRow';
 import { MatchRow } from '../matches/MatchRow';
 import { NoRecords } from '../records/NoRecords';
+import { PullFailure } from '../records/PullFailure';
 import { Button, List, Row, Section } from '../ui';
 
-const SHOWN = 10;
+const ROW_COUNT = 10;
 
 export function RecentActivity(): ReactElement {
   const { t } = useTranslation(['home', 'matches']);
-  const costs = withRestringCosts(useRecords('cost').slice(0, SHOWN), useRecords('restring'));
-  const latest = [...useRecords('match').slice(0, SHOWN), ...costs]
-    .sort(newestRecordFirst)
-    .slice(0, SHOWN);
+  const matches = useRecords('match').slice(0, ROW_COUNT);
+  const costs = useCosts().slice(0, ROW_COUNT);
+  const latest = [...matches, ...costs].sort(newestRecordFirst).slice(0, ROW_COUNT);
 
   return (
     <Section title={t('activity')} testID="recent-activity">
+      {latest.length > 0 && <PullFailure />}
       {latest.length === 0 ? (
         <NoRecords
           compact

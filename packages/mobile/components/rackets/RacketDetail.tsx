@@ -1,22 +1,26 @@
-import { tensionFromKg, type RecordOf } from '@hanekumi/shared';
+import { getStringLife, type RecordOf } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { useFormatTension } from '../../hooks/useFormatTension';
 import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import { goBack } from '../../services/goBack';
 import { deleteRacket } from '../../services/records/racketWrites';
 import { setPreferences, usePreferences } from '../../store/preferences';
 import { NoRecords } from '../records/NoRecords';
-import { Button, ListRow, MenuButton, Screen, Section, Tag, VirtualList } from '../ui';
+import { Button, ListRow, MenuButton, Screen, Section, VirtualList } from '../ui';
 import { StringLifeCard } from './StringLifeCard';
 
 export function RacketDetail({ racket }: { racket: RecordOf<'racket'> }): ReactElement {
   const { t } = useTranslation('rackets');
   const { date, yen } = useFormat();
+  const formatTension = useFormatTension();
   const unit = usePreferences(({ tensionUnit }) => tensionUnit);
   const otherUnit = unit === 'lb' ? 'kg' : 'lb';
   const restrings = useRecords('restring').filter(({ racketId }) => racketId === racket.id);
+  const life = getStringLife(restrings, useToday());
   const remove = async (): Promise<void> => {
     if (await deleteRacket({ racket, restrings })) goBack();
   };
@@ -63,9 +67,9 @@ export function RacketDetail({ racket }: { racket: RecordOf<'racket'> }): ReactE
         items={restrings}
         keyOf={({ id }) => id}
         header={
-          restrings.length > 0 && (
+          life && (
             <>
-              <StringLifeCard restrings={restrings} />
+              <StringLifeCard {...life} />
               <Section title={t('history')} />
             </>
           )
@@ -74,12 +78,7 @@ export function RacketDetail({ racket }: { racket: RecordOf<'racket'> }): ReactE
         renderItem={(restring) => (
           <ListRow
             title={restring.stringName}
-            badges={
-              <Tag
-                label={t(`tensionIn.${unit}`, { value: tensionFromKg(restring.tensionKg, unit) })}
-              />
-            }
-            subtitle={date(restring.date)}
+            subtitle={`${formatTension(restring.tensionKg)} · ${date(restring.date)}`}
             value={restring.costYen === null ? undefined : yen(restring.costYen)}
             onPress={() => router.push(`/restrings/${restring.id}`)}
           />

@@ -1,10 +1,10 @@
-import { daysSinceRestring, type StrungRacket } from '@hanekumi/shared';
+import type { StrungRacket } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday';
 import { NoRecords } from '../records/NoRecords';
-import { List, ListRow } from '../ui';
+import { List } from '../ui';
+import { RacketRow } from './RacketRow';
 
 interface RacketListProps {
   rackets: StrungRacket[];
@@ -14,7 +14,6 @@ interface RacketListProps {
 
 export function RacketList({ rackets, compact }: RacketListProps): ReactElement {
   const { t } = useTranslation('rackets');
-  const today = useToday();
   if (rackets.length === 0) {
     return (
       <NoRecords
@@ -28,19 +27,9 @@ export function RacketList({ rackets, compact }: RacketListProps): ReactElement 
   }
   return (
     <List>
-      {rackets.map(({ racket, restrings }) => {
-        const days = daysSinceRestring(restrings, today);
-        return (
-          <ListRow
-            key={racket.id}
-            icon="tennis"
-            tone={days === null ? 'neutral' : 'brand'}
-            title={racket.name}
-            subtitle={days === null ? t('noRecord') : t('daysSince', { count: days })}
-            onPress={() => router.push(`/rackets/${racket.id}`)}
-          />
-        );
-      })}
+      {rackets.map(({ racket, restrings }) => (
+        <RacketRow key={racket.id} racket={racket} restrings={restrings} />
+      ))}
     </List>
   );
 }

@@ -13,6 +13,12 @@ export const home = {
     handbook: 'Rules',
     video: 'Video',
   },
+  month: {
+    title: 'This month',
+    results: 'Won – lost',
+    tally: '{{won}} – {{lost}}',
+    spending: 'Spent',
+  },
   activity: 'Recent activity',
   noActivity: 'No activity yet',
   noActivityHint: 'Your latest matches and costs will show here.',

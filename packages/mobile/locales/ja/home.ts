@@ -15,6 +15,7 @@ export const home: typeof english = {
     handbook: 'ルール',
     video: '動画',
   },
+  month: { title: '今月', results: '成績', tally: '{{won}}勝{{lost}}敗', spending: '出費' },
   activity: '最近の記録',
   noActivity: 'まだ記録がありません',
   noActivityHint: '最近の試合と費用がここに並びます。',

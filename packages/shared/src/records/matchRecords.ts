@@ -44,10 +44,13 @@ export type MatchRole = 'partner' | 'opponent';
 /** My results with or against each person, most played first, under their latest spelling. */
 export function tallyByPerson(matches: readonly Match[], role: MatchRole): PersonTally[] {
   const people = new Map<string, PersonTally>();
+  // The same few names recur in thousands of matches, so each is normalised once.
+  const keysByName = new Map<string, string>();
   for (const match of matches) {
     for (const name of role === 'partner' ? [match.partner] : splitOpponents(match.opponents)) {
       if (!name) continue;
-      const key = nameKey(name);
+      const key = keysByName.get(name) ?? nameKey(name);
+      keysByName.set(name, key);
       const tally = people.get(key) ?? { name, ...noMatches() };
       people.set(key, tally);
       count(tally, match);

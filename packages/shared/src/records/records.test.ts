@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   COST_CATEGORIES,
   daysSinceRestring,
+  getStringLife,
   matchOutcome,
   summariseCosts,
   supersedes,
@@ -36,6 +37,12 @@ test('the usual life of strings ignores an idle year and a same-day repeat', () 
   expect(usualStringLife(dated('2026-01-01', '2026-01-01'))).toBeNull();
   expect(usualStringLife(dated('2026-01-31', '2026-01-11', '2026-01-01'))).toBe(15);
   expect(usualStringLife(dated('2026-01-31', '2026-01-11', '2026-01-01', '2025-01-01'))).toBe(20);
+});
+
+test('a restring is due once the strings reach their usual life', () => {
+  const restrings = dated('2026-01-31', '2026-01-01');
+  expect(getStringLife(restrings, '2026-03-01')).toEqual({ days: 29, usualDays: 30, isDue: false });
+  expect(getStringLife(restrings, '2026-03-02').isDue).toBe(true);
 });
 
 test.each([

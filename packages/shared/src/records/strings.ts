@@ -46,6 +46,22 @@ export function usualStringLife(restrings: Restrings): number | null {
   return lower && upper ? Math.round((lower + upper) / 2) : null;
 }
 
+export interface StringLife {
+  /** Days since the latest restring. */
+  days: number;
+  /** Null until the racket has restrings on two different days. */
+  usualDays: number | null;
+  isDue: boolean;
+}
+
+/** Takes one racket's restrings, newest first. Returns null if there are none. */
+export function getStringLife(restrings: Restrings, today: string): StringLife | null {
+  const days = daysSinceRestring(restrings, today);
+  if (days === null) return null;
+  const usualDays = usualStringLife(restrings);
+  return { days, usualDays, isDue: usualDays !== null && days >= usualDays };
+}
+
 export interface StrungRacket {
   racket: RecordOf<'racket'>;
   /** Newest first. */

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextEventSection } from '../../../components/events/NextEventSection';
+import { MonthSummary } from '../../../components/home/MonthSummary';
 import { QuickActionTiles } from '../../../components/home/QuickActionTiles';
 import { RacketsSection } from '../../../components/home/RacketsSection';
 import { RecentActivity } from '../../../components/home/RecentActivity';
 import { InboxButton } from '../../../components/notifications/InboxButton';
 import { RefusedWritesNotice } from '../../../components/outbox/RefusedWritesNotice';
-import { Screen } from '../../../components/ui';
+import { Grid, Screen, Stack } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
 import { useAccount } from '../../../store/session';
+
+const MIN_COLUMN_WIDTH = 380;
 
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
@@ -19,15 +22,23 @@ export default function HomeScreen(): ReactElement {
   return (
     <Screen
       tab
+      width="board"
       title={t('greeting', { name: displayName })}
       subtitle={day(today)}
       actions={<InboxButton />}
     >
       <RefusedWritesNotice />
-      <NextEventSection />
-      <QuickActionTiles />
-      <RacketsSection />
-      <RecentActivity />
+      <Grid columns={2} minItemWidth={MIN_COLUMN_WIDTH} gap="xl">
+        <Stack gap="xl">
+          <NextEventSection />
+          <QuickActionTiles />
+          <RacketsSection />
+        </Stack>
+        <Stack gap="xl">
+          <MonthSummary />
+          <RecentActivity />
+        </Stack>
+      </Grid>
     </Screen>
   );
 }

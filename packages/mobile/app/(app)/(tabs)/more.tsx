@@ -6,6 +6,7 @@ import {
   Avatar,
   CountBadge,
   GenderMarker,
+  Grid,
   LevelBadge,
   List,
   ListRow,
@@ -17,6 +18,8 @@ import { moreSections } from '../../../constants/moreLinks';
 import { useSignOut } from '../../../hooks/useSignOut';
 import { useOutbox } from '../../../store/outbox';
 import { useAccount } from '../../../store/session';
+
+const MIN_COLUMN_WIDTH = 320;
 
 function UnsentCount(): ReactElement {
   const count = useOutbox(({ writes }) => writes.length);
@@ -44,21 +47,23 @@ export default function MoreScreen(): ReactElement {
           onPress={() => router.push('/profile')}
         />
       </List>
-      {moreSections.map(({ id: section, links }) => (
-        <Section key={section} title={t(`sections.${section}`)}>
-          <List>
-            {links.map(({ id, icon, href }) => (
-              <ListRow
-                key={id}
-                icon={icon}
-                title={t(`links.${id}`)}
-                trailing={id === 'unsent' && <UnsentCount />}
-                onPress={() => router.push(href)}
-              />
-            ))}
-          </List>
-        </Section>
-      ))}
+      <Grid columns={2} minItemWidth={MIN_COLUMN_WIDTH} gap="xl">
+        {moreSections.map(({ id: section, links }) => (
+          <Section key={section} title={t(`sections.${section}`)}>
+            <List>
+              {links.map(({ id, icon, href }) => (
+                <ListRow
+                  key={id}
+                  icon={icon}
+                  title={t(`links.${id}`)}
+                  trailing={id === 'unsent' && <UnsentCount />}
+                  onPress={() => router.push(href)}
+                />
+              ))}
+            </List>
+          </Section>
+        ))}
+      </Grid>
       <List>
         <ListRow
           icon="logout"

@@ -1,4 +1,4 @@
-import { monthOfDay, summariseCosts, withRestringCosts } from '@hanekumi/shared';
+import { monthOfDay, summariseCosts } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,8 @@ import { NoRecords } from '../../../components/records/NoRecords';
 import { PeriodPicker } from '../../../components/records/PeriodPicker';
 import { PullFailure } from '../../../components/records/PullFailure';
 import { Button, Row, Screen, Stack, StatTile, VirtualList } from '../../../components/ui';
+import { useCosts } from '../../../hooks/useCosts';
 import { useFormat } from '../../../hooks/useFormat';
-import { useRecords } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 
 export default function CostsScreen(): ReactElement {
@@ -19,9 +19,7 @@ export default function CostsScreen(): ReactElement {
   const thisMonth = monthOfDay(useToday());
   const [month, setMonth] = useState<string | null>(thisMonth);
 
-  const entered = useRecords('cost');
-  const restrings = useRecords('restring');
-  const costs = useMemo(() => withRestringCosts(entered, restrings), [entered, restrings]);
+  const costs = useCosts();
   const summary = useMemo(() => summariseCosts(costs), [costs]);
   const shown = month ? costs.filter(({ date }) => date.startsWith(month)) : costs;
   const totals = month ? summary.inMonth(month) : summary.allTime;
