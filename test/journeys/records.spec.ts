@@ -58,7 +58,7 @@ test('a new account starts empty, and counts the days since a restring @acceptan
   await press(page, 'More actions');
   await expectAccessible(page);
   await press(page, 'Show tension in kg');
-  await expect(shown(page, '10.89 kg')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'BG66 10.89 kg' })).toBeVisible();
   await press(page, 'Add a restring');
   await expect(field(page, 'String')).toHaveValue('BG66');
   await page.getByRole('radio', { name: 'lb' }).click();

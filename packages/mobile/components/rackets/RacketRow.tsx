@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatTension } from '../../hooks/useFormatTension';
 import { useToday } from '../../hooks/useToday';
-import { ListRow, Text } from '../ui';
+import { ListRow, Tag, Text } from '../ui';
 import { StringLifeGauge } from './StringLifeGauge';
 
 export function RacketRow({ racket, restrings }: StrungRacket): ReactElement {
@@ -16,15 +16,13 @@ export function RacketRow({ racket, restrings }: StrungRacket): ReactElement {
     <ListRow
       leading={<StringLifeGauge life={life} />}
       title={racket.name}
-      subtitle={latest && `${latest.stringName} · ${formatTension(latest.tensionKg)}`}
+      badges={life?.isDue && <Tag label={t('due')} tone="caution" />}
       onPress={() => router.push(`/rackets/${racket.id}`)}
     >
-      <Text variant="label" tone={life ? 'text' : 'secondary'}>
-        {life ? t('daysSince', { count: life.days }) : t('noRecord')}
-      </Text>
-      {life?.isDue && (
-        <Text variant="label" tone="caution">
-          {t('due')}
+      <Text>{life ? t('daysSince', { count: life.days }) : t('noRecord')}</Text>
+      {latest && (
+        <Text variant="small" tone="secondary" numberOfLines={1}>
+          {`${formatTension(latest.tensionKg)} · ${latest.stringName}`}
         </Text>
       )}
     </ListRow>

@@ -19,7 +19,7 @@ import { Icon, Row, Stack, Text, Touchable, type IconName } from '../ui';
 const DIGITS_WIDTH = 1.36;
 const DIGITS_HEIGHT = 1.25;
 /** The score keeps most of the target, however large the system's text is. */
-const MOST_ENLARGED = 1.2;
+const MAX_FONT_SCALE = 1.2;
 
 const styles = StyleSheet.create({
   target: { flex: 1, gap: space.xs, padding: space.sm, borderRadius: radius.card, borderWidth: 2 },
@@ -41,9 +41,31 @@ function Banner({
   return (
     <Row gap="xs" justify="center" rounded="tag" background={tone} style={styles.banner}>
       {icon && <Icon name={icon} size={18} tone="onSolid" />}
-      <Text variant="strong" tone="onSolid" align="center" maxFontSizeMultiplier={MOST_ENLARGED}>
+      <Text variant="strong" tone="onSolid" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
+    </Row>
+  );
+}
+
+function GamesWon({ count, total }: { count: number; total: number }): ReactElement {
+  const { t } = useTranslation('scoreboard');
+  return (
+    <Row
+      gap="xs"
+      justify="center"
+      accessible
+      role="img"
+      aria-label={t('gamesWon', { games: count })}
+    >
+      {Array.from({ length: total }, (_, index) => (
+        <Icon
+          key={index}
+          name={index < count ? 'circle' : 'circle-outline'}
+          size={14}
+          tone={index < count ? 'brand' : 'outline'}
+        />
+      ))}
     </Row>
   );
 }
@@ -71,46 +93,28 @@ export function ScoreTarget({ side, state }: { side: ScoreSide; state: MatchStat
 
   const face = (
     <>
-      <Row gap="xs" style={styles.names}>
-        <Stack gap="none" grow style={{ paddingLeft: space.xs }}>
-          {(players.length > 0 ? players : [t('side', { letter })]).map((name, index) => (
-            <Text
-              key={index}
-              variant="subheading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MOST_ENLARGED}
-            >
-              {name}
-            </Text>
-          ))}
-        </Stack>
-        {log.rule.bestOf > 1 && (
-          <Stack
-            gap="xs"
-            accessible
-            role="img"
-            aria-label={t('gamesWon', { games: state.gamesWon[side] })}
+      <Stack gap="none" justify="center" style={styles.names}>
+        {(players.length > 0 ? players : [t('side', { letter })]).map((name, index) => (
+          <Text
+            key={index}
+            variant="subheading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {Array.from({ length: gamesToWin(log.rule) }, (_, game) => {
-              const won = game < state.gamesWon[side];
-              return (
-                <Icon
-                  key={game}
-                  name={won ? 'circle' : 'circle-outline'}
-                  size={16}
-                  tone={won ? 'brand' : 'outline'}
-                />
-              );
-            })}
-          </Stack>
-        )}
-      </Row>
+            {name}
+          </Text>
+        ))}
+      </Stack>
+      {log.rule.bestOf > 1 && (
+        <GamesWon count={state.gamesWon[side]} total={gamesToWin(log.rule)} />
+      )}
       {hasMatchBegun(log) ? (
         <Banner label={stake && t(`stake.${stake}`)} tone="caution" />
       ) : (
         <Row gap="xs" justify="center" style={styles.banner}>
           <Icon name="gesture-tap" size={18} />
-          <Text variant="small" tone="secondary" maxFontSizeMultiplier={MOST_ENLARGED}>
+          <Text variant="small" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('tapHint')}
           </Text>
         </Row>
