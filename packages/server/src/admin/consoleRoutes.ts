@@ -3,7 +3,7 @@ import cookieParser from 'cookie-parser';
 import express from 'express';
 import multer from 'multer';
 import type { Dependencies } from '../dependencies';
-import { MAX_FILE_BYTES } from '../modules/imports/readSheets';
+import { MAX_FILE_BYTES } from '../modules/imports/fileLimits';
 import { assetRoutes } from './assets/assetRoutes';
 import { consoleRequest, languageOf } from './consoleRequest';
 import { consoleCookies } from './cookies';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import type { Logger } from 'winston';
 import { loggable } from '../logger';
 import { toApiError } from '../middleware/answerErrors';
-import { fileTooLarge } from '../modules/imports/readSheets';
+import { fileTooLarge } from '../modules/imports/fileLimits';
 import type { ConsoleCookies } from './cookies';
 import type { SendReply } from './sendReply';
 import { defineTexts } from './texts';

@@ -6,7 +6,7 @@ import { connectDatabase, type Database } from '../db/connection';
 import { migrateDatabase } from '../db/migrate';
 import { createLogger } from '../logger';
 import type { FileProblem } from '../modules/imports/FileProblem';
-import { MAX_FILE_BYTES } from '../modules/imports/readSheets';
+import { MAX_FILE_BYTES } from '../modules/imports/fileLimits';
 import { readTableFile } from '../modules/imports/readTableFile';
 import { grantOperator, revokeOperator } from '../modules/operators/operators.service';
 import { addVenues, countNewVenues } from '../modules/venues/venueEditing.service';
@@ -55,7 +55,7 @@ async function revoke(email: string): Promise<string> {
   return `${email} is no longer an operator.`;
 }
 
-function describeProblem({ place: { sheet, row }, message }: FileProblem): string {
+function describeProblem({ location: { sheet, row }, message }: FileProblem): string {
   return row ? `${sheet ? `Sheet ${sheet}, row` : 'Row'} ${row}: ${message}` : message;
 }
 

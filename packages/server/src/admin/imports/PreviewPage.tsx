@@ -57,7 +57,7 @@ export function PreviewPage<Item>({
         </Row>
       </Card>
       <Card title={items.length > ROWS_SHOWN ? t.firstRows(ROWS_SHOWN) : undefined}>
-        <Table label={t.rowsRead} items={items.slice(0, ROWS_SHOWN)} columns={columns} />
+        <Table stacked label={t.rowsRead} items={items.slice(0, ROWS_SHOWN)} columns={columns} />
       </Card>
     </Page>
   );

@@ -8,6 +8,7 @@ import {
   Form,
   LinkButton,
   Muted,
+  Notice,
   Page,
   Row,
   Table,
@@ -22,17 +23,18 @@ function Problems({ problems }: { problems: FileProblem[] }): ReactElement {
   const { language } = useViewer();
   const t = importTexts[language];
   return (
-    <Card title={t.problems}>
+    <Card>
+      <Notice tone="failure">{t.notImported}</Notice>
       <Table
         label={t.problems}
         items={problems}
         columns={[
           {
             heading: t.row,
-            cell: ({ place }) => (
+            cell: ({ location }) => (
               <>
-                <strong>{place.row}</strong>
-                <small>{place.sheet}</small>
+                <strong>{location.row}</strong>
+                <small>{location.sheet}</small>
               </>
             ),
           },
@@ -56,6 +58,7 @@ export function UploadPage({ importer, form, rowProblems }: UploadPageProps): Re
   const [headings = [], ...examples] = useTexts(importer.template);
   return (
     <Page title={title} back={{ href: importer.listPath, label: listTitle }}>
+      {rowProblems && <Problems problems={rowProblems} />}
       <Card>
         <Form action={importer.path} state={form} withFile>
           <TextField
@@ -71,7 +74,6 @@ export function UploadPage({ importer, form, rowProblems }: UploadPageProps): Re
           </Row>
         </Form>
       </Card>
-      {rowProblems && <Problems problems={rowProblems} />}
       <Card
         title={t.format}
         actions={<LinkButton href={`${importer.path}/template.csv`}>{t.template}</LinkButton>}

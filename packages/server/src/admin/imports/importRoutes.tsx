@@ -27,12 +27,12 @@ export function importRoutes<Options, Field extends string, Item>(
 
     const { problems, ...reading } = await readTableFile(file, importer.format(options));
     const [problem] = problems;
+    if (problem?.location.row) {
+      return <UploadPage importer={importer} form={{ values: body }} rowProblems={problems} />;
+    }
     if (problem) {
-      const rowProblems = problem.place.row ? problems : undefined;
-      const errors = { '': t.notImported, ...(!rowProblems && { file: problem.text[language] }) };
-      return (
-        <UploadPage importer={importer} form={{ values: body, errors }} rowProblems={rowProblems} />
-      );
+      const errors = { '': t.notImported, file: problem.text[language] };
+      return <UploadPage importer={importer} form={{ values: body, errors }} />;
     }
     const id = await holdImport(context.db, path, { ...reading, fileName: file.name });
     return redirect(`${path}/${id}`);

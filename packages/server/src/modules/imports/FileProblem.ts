@@ -5,7 +5,7 @@ export class FileProblem extends Error {
   constructor(
     readonly text: Record<Language, string>,
     /** Rows are numbered as a spreadsheet shows them. A CSV file's sheet has no name. */
-    readonly place: { sheet?: string; row?: number } = {},
+    readonly location: { sheet?: string; row?: number } = {},
   ) {
     super(text.en);
   }

@@ -18,10 +18,10 @@ const headingKey = (heading: string): string => nameKey(heading).replace(/[_・,
 
 /** Best first: 名称 outranks 施設名, and 緯度 outranks a heading with a remark, like 緯度(度). */
 function positionsOf({ ja, en }: Column, keys: string[]): number[] {
-  const wanted = `${ja} ${en}`.split(' ').map(headingKey);
+  const expectedKeys = `${ja} ${en}`.split(' ').map(headingKey);
   const withoutRemarks = keys.map((key) => (PRONUNCIATION.test(key) ? '' : key.split(/[(【[]/)[0]));
   const found = [keys, withoutRemarks].flatMap((headings) =>
-    wanted.map((heading) => headings.indexOf(heading)),
+    expectedKeys.map((heading) => headings.indexOf(heading)),
   );
   return [...new Set(found)].filter((position) => position >= 0);
 }

@@ -1,10 +1,11 @@
 import type { Column, FileFormat } from './fileFormat';
+import { MAX_FILLED_ROWS, tooManyRows } from './fileLimits';
 import { FileProblem } from './FileProblem';
 import { FileRow } from './FileRow';
 import { findHeadings, missingHeadings, type Headings } from './findHeadings';
-import { readSheets, type Sheet, type TableFile } from './readSheets';
+import { readSheets, type TableFile } from './readSheets';
+import type { Sheet } from './sheet';
 
-const MAX_ROWS = 100_000;
 export const MAX_PROBLEMS = 100;
 
 /** A file is fit to import only when it has no problems. */
@@ -73,12 +74,7 @@ function readTables<Field extends string, Item>(
   format: FileFormat<Field, Item>,
 ): FileReading<Item> {
   const filledRows = sheets.flatMap(({ rows }) => rows).filter((cells) => cells.some(Boolean));
-  if (filledRows.length > MAX_ROWS) {
-    throw new FileProblem({
-      en: 'The file has more than 100,000 rows. Split it and import the parts.',
-      ja: '10万行を超えています。分割して取り込んでください。',
-    });
-  }
+  if (filledRows.length > MAX_FILLED_ROWS) throw new FileProblem(tooManyRows);
 
   const tables = sheets.map((sheet) => ({ ...sheet, ...findHeadings(sheet.rows, format) }));
   const [closest] = tables.toSorted((a, b) => a.missing.length - b.missing.length);
@@ -104,7 +100,7 @@ export async function readTableFile<Field extends string, Item>(
   format: FileFormat<Field, Item>,
 ): Promise<FileReading<Item>> {
   try {
-    return readTables(await readSheets(file), format);
+    return readTables(await readSheets(file, format), format);
   } catch (error) {
     if (!(error instanceof FileProblem)) throw error;
     return { items: [], problems: [error], skippedSheets: [] };
