@@ -37,6 +37,7 @@ const wordsOf = (division: string): string =>
 
 export function readDivisionKind(division: string): PlayKind | undefined {
   const words = wordsOf(division);
+  if (/団体|\bteams?\b/.test(words)) return undefined;
   if (/混合|混複|ミックス|\b(mix|mixed|xd)\b/.test(words)) return 'mixed';
   if (/ダブルス|複|\b(doubles?|[mwl]d)\b/.test(words)) return 'doubles';
   return /シングル|単|\b(singles?|[mwl]s)\b/.test(words) ? 'singles' : undefined;

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { looseNameKey, nameKey } from '@hanekumi/shared';
+import { looseNameKey, nameKey, readAgeBracket, readDiscipline } from '@hanekumi/shared';
 import type { ResultPlayer, results } from './results.tables';
 
 export type ResultRow = typeof results.$inferInsert;
@@ -15,9 +15,17 @@ export function affiliationOf([player]: ResultPlayer[]): string {
   return `${player?.prefecture} ${nameKey(player?.club ?? '')}`;
 }
 
+/** 45MS and 45歳以上男子シングルス have the same key. */
+function getDivisionKey(division: string): string {
+  const ageBracket = readAgeBracket(division);
+  const discipline = readDiscipline(division);
+  return ageBracket && discipline ? `${ageBracket}${discipline}` : nameKey(division);
+}
+
 /** The same for a pair in either order, and for any spelling of their names. */
 export function entrantKey({ division, players }: Pick<ResultRow, 'division' | 'players'>): string {
-  return [nameKey(division), ...players.map(({ name }) => looseNameKey(name)).sort()].join(' ');
+  const playerKeys = players.map(({ name }) => looseNameKey(name)).sort();
+  return [getDivisionKey(division), ...playerKeys].join(' ');
 }
 
 /** Namesakes in one division are numbered by their club, so the order of rows does not matter. */

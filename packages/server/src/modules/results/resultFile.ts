@@ -81,6 +81,17 @@ function readPlayers(row: Row): ResultPlayer[] {
   });
 }
 
+/** Two joint third places in one cell would otherwise be imported as each other's partners. */
+function checkPlayerCount({ kind, players }: ImportedResult): void {
+  const maxCount = kind === 'singles' ? 1 : 2;
+  if (kind === null || players.length <= maxCount) return;
+  const names = players.map(({ name }) => name).join(' / ');
+  throw new FileProblem({
+    en: `The row has ${players.length} names (${names}), but this division takes ${maxCount}. Give each player or pair a row.`,
+    ja: `この種目は${maxCount}名ですが、氏名が${players.length}名分あります（${names}）。選手・ペアごとに行を分けてください。`,
+  });
+}
+
 function readResult(row: Row, options: ResultFileOptions): ImportedResult {
   const name = row.text('tournament') || options.tournament || row.required('tournament');
   const division = [
@@ -113,6 +124,7 @@ export function resultFile(options: ResultFileOptions): ResultFormat {
     ]),
     read(row) {
       const result = readResult(row, options);
+      checkPlayerCount(result);
       const [key, placing] = [fileRowKey(result), JSON.stringify(result.placement)];
       if ((placings.get(key) ?? placing) !== placing) {
         throw new FileProblem({
