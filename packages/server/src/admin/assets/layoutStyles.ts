@@ -13,7 +13,7 @@ main.bare .card { padding: 24px; }
   display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between;
   padding: 8px 4px 0 16px; background: var(--card); border-bottom: 1px solid var(--line);
 }
-.rail nav { order: 1; display: flex; width: 100%; margin-left: -12px; overflow-x: auto; }
+.rail nav { order: 1; display: flex; flex: 1 0 100%; flex-wrap: wrap; margin-left: -12px; }
 .rail nav a, .tabs a {
   display: flex; align-items: center; min-height: 44px; padding: 0 12px; outline-offset: -2px;
   color: var(--second); font-weight: 600; text-decoration: none; white-space: nowrap;
@@ -49,9 +49,14 @@ a.brand small { font-size: 0.75rem; }
 }
 .columns.tight { gap: 8px; }
 
+@media screen and (max-width: 767px) {
+  .rail nav a { flex: auto; justify-content: center; padding: 0 4px; font-size: 0.875rem; }
+}
 @media screen and (min-width: 768px) {
   .frame { display: grid; grid-template-columns: 220px minmax(0, 1fr); }
   main { padding: 32px 24px 40px; }
+  /* Narrow and wide pages share a left edge. */
+  .frame > main { margin-left: max(0px, (100% - 1100px) / 2); }
   .rail {
     position: sticky; top: 0; flex-flow: column; align-items: stretch; gap: 20px; height: 100vh;
     padding: 24px 12px 12px; border-right: 1px solid var(--line); border-bottom: 0;
@@ -61,7 +66,10 @@ a.brand small { font-size: 0.75rem; }
   .rail nav a { border-radius: 10px; }
   .rail nav a[aria-current] { background: var(--brand-tint); box-shadow: none; }
   .account { flex-wrap: wrap; }
-  .account > small { display: block; width: 100%; padding: 0 12px; }
+  .account > small {
+    display: block; width: 100%; padding: 0 12px; overflow: hidden;
+    font-size: 0.75rem; text-overflow: ellipsis; white-space: nowrap;
+  }
 }
 @media print {
   .rail, .tabs, .back, .button, .notice, .search, .no-print { display: none !important; }

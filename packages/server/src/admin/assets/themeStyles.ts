@@ -35,5 +35,6 @@ h3 { font-size: 1rem; }
 a { color: var(--brand); }
 small, .muted { color: var(--second); }
 small { font-size: 0.875rem; font-weight: 400; }
+::placeholder { color: var(--second); opacity: 0.85; }
 :focus-visible { outline: 2px solid var(--brand); outline-offset: 2px; }
 `;

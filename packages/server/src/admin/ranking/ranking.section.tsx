@@ -32,7 +32,7 @@ const pointsFormSchema = z
   });
 
 export const rankingSection: ConsoleSection = {
-  menu: { href: FINALS_PATH, position: 3, label: { en: en.title, ja: ja.title } },
+  menu: { href: FINALS_PATH, position: 3, label: { en: en.menuLabel, ja: ja.menuLabel } },
   routes: {
     'GET /admin/ranking': async ({ context: { db } }) => {
       const { finals } = await getSeniorOverview(db);

@@ -2,6 +2,7 @@ import { defineTexts } from '../texts';
 
 export const rankingTexts = defineTexts({
   en: {
+    menuLabel: 'Ranking',
     title: 'Senior ranking',
     subtitle: 'Computed from imported senior results. The app calls it unofficial.',
     finals: 'Finals',
@@ -17,6 +18,7 @@ export const rankingTexts = defineTexts({
     morePointsThanBetter: 'This cannot be more than a better placing earns.',
   },
   ja: {
+    menuLabel: 'ランキング',
     title: 'シニアランキング',
     subtitle: '取り込んだシニア大会の結果から集計します。アプリには非公式と表示されます。',
     finals: 'ファイナルズ',

@@ -26,6 +26,7 @@ export function ResultListPage({
           <Empty title={t.empty} hint={t.emptyHint} />
         ) : (
           <Table
+            stacked
             label={t.title}
             items={items}
             columns={[
@@ -40,11 +41,10 @@ export function ResultListPage({
               },
               {
                 heading: t.count,
-                align: 'end',
                 cell: ({ results, seniorResults }) => (
                   <Row>
                     {seniorResults > 0 && <Tag>{t.ranked}</Tag>}
-                    {results.toLocaleString(language)}
+                    {t.resultCount(results)}
                   </Row>
                 ),
               },

@@ -18,6 +18,7 @@ function DivisionResults({
   return (
     <Card title={division}>
       <Table
+        stacked
         label={division}
         items={results}
         columns={[

@@ -18,6 +18,8 @@ export const resultTexts = defineTexts({
     players: 'Players',
     season: (year: number) => `${year} season`,
     count: 'Results',
+    resultCount: (count: number) =>
+      `${count.toLocaleString('en')} ${count === 1 ? 'result' : 'results'}`,
     ranked: 'Senior ranking',
     published: 'Published here',
     deleteImported: 'Delete imported results',
@@ -44,6 +46,7 @@ export const resultTexts = defineTexts({
     players: '選手',
     season: (year) => `${year}年度`,
     count: '件数',
+    resultCount: (count) => `${count.toLocaleString('ja')}件`,
     ranked: 'ランキング対象',
     published: '大会から公開',
     deleteImported: '取り込んだ結果を削除',

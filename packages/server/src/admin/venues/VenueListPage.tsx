@@ -28,6 +28,7 @@ export function VenueListPage({ items, hasMore, page, search }: VenueListPagePro
           <Empty title={search ? t.noMatch : t.empty} hint={search ? t.noMatchHint : t.emptyHint} />
         ) : (
           <Table
+            stacked
             label={t.title}
             items={items}
             columns={[
@@ -40,7 +41,7 @@ export function VenueListPage({ items, hasMore, page, search }: VenueListPagePro
                   </p>
                 ),
               },
-              { heading: t.kind, align: 'end', cell: ({ kind }) => <Tag>{t.kinds[kind]}</Tag> },
+              { heading: t.kind, cell: ({ kind }) => <Tag>{t.kinds[kind]}</Tag> },
             ]}
           />
         )}

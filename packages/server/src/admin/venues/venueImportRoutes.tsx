@@ -52,7 +52,6 @@ export const venueImportRoutes = importRoutes({
       { heading: t.address, cell: ({ address }) => <p>{address}</p> },
       {
         heading: t.position,
-        align: 'end',
         cell: ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
       },
     ];
