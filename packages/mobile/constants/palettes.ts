@@ -49,7 +49,8 @@ const light = {
   chartBar: '#0F766E',
   chartBarMuted: '#4FA198',
 
-  mapWater: '#D6E8F5',
+  mapLand: '#F2F5EA',
+  mapWater: '#CBE3F4',
 };
 export type Palette = typeof light;
 export type ColorName = keyof Palette;
@@ -92,6 +93,7 @@ const dark: Palette = {
   chartBar: '#2DD4BF',
   chartBarMuted: '#1C857D',
 
+  mapLand: '#1B3038',
   mapWater: '#0A1424',
 };
 

@@ -4,10 +4,15 @@ import { setCached } from '../services/api/queries';
 import { toast } from '../store/toasts';
 import { useApiMutation } from './useApiMutation';
 
+interface AnswerResultMutation {
+  answerResult: (result: MyResult, confirmed: boolean) => void;
+  isPending: boolean;
+}
+
 /** Confirms or rejects a name match, with an Undo. */
-export function useAnswerResult(): (result: MyResult, confirmed: boolean) => void {
+export function useAnswerResult(): AnswerResultMutation {
   const { t } = useTranslation(['history', 'common']);
-  const { mutate } = useApiMutation('answerResultMatch', {
+  const { mutate, isPending } = useApiMutation('answerResultMatch', {
     refresh: ['listMyResults'],
     onSuccess: (_response, { params, body }) =>
       setCached('listMyResults', undefined, (results) =>
@@ -15,7 +20,7 @@ export function useAnswerResult(): (result: MyResult, confirmed: boolean) => voi
       ),
   });
 
-  return (result, confirmed) => {
+  function answerResult(result: MyResult, confirmed: boolean): void {
     const params = { resultId: result.id };
     const undo = {
       label: t('common:undo'),
@@ -25,5 +30,7 @@ export function useAnswerResult(): (result: MyResult, confirmed: boolean) => voi
       { params, body: { confirmed } },
       { onSuccess: () => toast.success(t(confirmed ? 'confirmed' : 'rejected'), undo) },
     );
-  };
+  }
+
+  return { answerResult, isPending };
 }

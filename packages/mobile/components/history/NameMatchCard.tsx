@@ -7,11 +7,12 @@ import { PlacementTag } from './PlacementTag';
 
 interface NameMatchCardProps {
   result: MyResult;
+  disabled?: boolean;
   onAnswer: (result: MyResult, confirmed: boolean) => void;
 }
 
 /** A result with what tells namesakes apart: the spelling, the club and the partner. */
-export function NameMatchCard({ result, onAnswer }: NameMatchCardProps): ReactElement {
+export function NameMatchCard({ result, disabled, onAnswer }: NameMatchCardProps): ReactElement {
   const { t } = useTranslation('history');
   const format = useFormat();
   const partners = result.partners.join(' / ');
@@ -47,10 +48,16 @@ export function NameMatchCard({ result, onAnswer }: NameMatchCardProps): ReactEl
             label={t('reject')}
             variant="outline"
             grow
+            disabled={disabled}
             onPress={() => onAnswer(result, false)}
           />
         )}
-        <Button label={t('confirm')} grow onPress={() => onAnswer(result, true)} />
+        <Button
+          label={t('confirm')}
+          grow
+          disabled={disabled}
+          onPress={() => onAnswer(result, true)}
+        />
       </Row>
     </Card>
   );

@@ -21,7 +21,7 @@ function recordMatchFrom({ tournamentId, date, kind, partners: [partner] }: MyRe
 export function ResultHistory({ results }: { results: MyResult[] }): ReactElement {
   const { t } = useTranslation('history');
   const { resultName } = useAccount();
-  const answer = useAnswerResult();
+  const { answerResult, isPending } = useAnswerResult();
   const [opened, setOpened] = useState<MyResult | null>(null);
 
   const answered = (confirmed: boolean | null): MyResult[] =>
@@ -39,7 +39,7 @@ export function ResultHistory({ results }: { results: MyResult[] }): ReactElemen
       icon: 'clipboard-plus-outline',
       onPress: () => recordMatchFrom(result),
     },
-    { label: t('reject'), icon: 'account-off-outline', onPress: () => answer(result, false) },
+    { label: t('reject'), icon: 'account-off-outline', onPress: () => answerResult(result, false) },
   ];
   const setResultName = { label: t('setResultName'), onPress: () => router.push('/profile') };
 
@@ -48,7 +48,12 @@ export function ResultHistory({ results }: { results: MyResult[] }): ReactElemen
       {waiting.length > 0 && (
         <Section title={t('waiting')}>
           {waiting.slice(0, WAITING_SHOWN).map((result) => (
-            <NameMatchCard key={result.id} result={result} onAnswer={answer} />
+            <NameMatchCard
+              key={result.id}
+              result={result}
+              disabled={isPending}
+              onAnswer={answerResult}
+            />
           ))}
           {waiting.length > WAITING_SHOWN && (
             <Text variant="small" tone="secondary" align="center">
@@ -84,7 +89,7 @@ export function ResultHistory({ results }: { results: MyResult[] }): ReactElemen
         footer={
           <MatchingSettings
             rejected={answered(false)}
-            onConfirm={(result) => answer(result, true)}
+            onConfirm={(result) => answerResult(result, true)}
           />
         }
       />

@@ -1,9 +1,13 @@
 import type { MyResult } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../../constants/tokens';
 import { useFormat } from '../../hooks/useFormat';
-import { ListRow, Text } from '../ui';
+import { ListRow, Row, Text } from '../ui';
 import { PlacementTag } from './PlacementTag';
+
+const styles = StyleSheet.create({ placement: { marginTop: space.xs } });
 
 export function ResultRow({
   result,
@@ -18,15 +22,16 @@ export function ResultRow({
     <ListRow
       title={result.tournamentName}
       subtitle={`${format.date(result.date)} · ${result.division}`}
-      trailing={<PlacementTag placement={result.placement} />}
-      chevron={false}
       onPress={onPress}
     >
-      {result.partners.length > 0 && (
-        <Text variant="small" tone="secondary">
-          {t('withPartner', { names: result.partners.join(' / ') })}
-        </Text>
-      )}
+      <Row wrap style={styles.placement}>
+        <PlacementTag placement={result.placement} />
+        {result.partners.length > 0 && (
+          <Text variant="small" tone="secondary">
+            {t('withPartner', { names: result.partners.join(' / ') })}
+          </Text>
+        )}
+      </Row>
     </ListRow>
   );
 }

@@ -11,7 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MapContainer, TileLayer, useMap } from 'react-leaflet';
+import { MapContainer, ScaleControl, TileLayer, useMap } from 'react-leaflet';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { space } from '../../constants/tokens';
@@ -59,7 +59,7 @@ function Camera({
 }
 
 const styles = StyleSheet.create({
-  credit: { position: 'absolute', left: 0, bottom: 0, paddingHorizontal: space.sm },
+  credit: { position: 'absolute', right: 0, bottom: 0, paddingHorizontal: space.sm },
 });
 
 export function MapCanvas({ view, markers, ...camera }: MapCanvasProps): ReactElement {
@@ -80,6 +80,7 @@ export function MapCanvas({ view, markers, ...camera }: MapCanvasProps): ReactEl
         style={{ flex: 1, zIndex: 0, background: 'none' }}
       >
         <Camera {...camera} />
+        <ScaleControl imperial={false} />
         {tiles && <TileLayer url={tiles.url} />}
         <Suspense>{!tiles && !isLoading && <PrefectureOutline />}</Suspense>
         {markers.map((marker) => (

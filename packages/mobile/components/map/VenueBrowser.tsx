@@ -1,127 +1,146 @@
 import {
   centreOfBounds,
   isWithinBounds,
-  venueKinds,
   type Bounds,
   type Position,
   type VenueKind,
   type VenuePin,
 } from '@hanekumi/shared';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '../../constants/tokens';
-import { neighbourhoodOf, openingMapView, rememberMapView, streetOf } from '../../store/mapView';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLocate } from '../../hooks/useLocate';
+import { getInitialViewport, getViewportAround, saveViewport } from '../../store/mapViewport';
 import { useAccount } from '../../store/session';
-import { Button, ChipGroup, Screen, SearchField, Stack } from '../ui';
+import { Button, Screen } from '../ui';
+import type { MapCamera } from './mapCanvasProps';
+import { VenueFilters } from './VenueFilters';
 import { VenueList } from './VenueList';
 import { VenueMapView } from './VenueMapView';
 import { VenueSheet } from './VenueSheet';
 
+/** From this window width the list and the map are side by side. */
+const SPLIT_BREAKPOINT = 1024;
+
 interface VenueBrowserProps {
-  /** A venue to open on, with its sheet up. */
-  startAt?: VenuePin;
-  /** Makes it a picker. */
+  /** Centres the map on this venue and opens its sheet. */
+  initialVenue?: VenuePin;
+  /** Replaces the sheet's directions button with a button that picks the venue. */
   onPick?: (venue: VenuePin) => void;
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  panes: { flex: 1, flexDirection: 'row' },
+  fullList: { flex: 1 },
+  sideList: { width: 420 },
 });
 
-/** The venues as a map or as a list by distance, with one set of filters for both. */
-export function VenueBrowser({ startAt, onPick }: VenueBrowserProps): ReactElement {
-  const { t } = useTranslation(['venues', 'common']);
+/** The venues on a map and in a list by distance, with one set of filters for both. */
+export function VenueBrowser({ initialVenue, onPick }: VenueBrowserProps): ReactElement {
+  const { t } = useTranslation('venues');
   const account = useAccount();
-  const [view, setView] = useState(() => (startAt ? streetOf(startAt) : openingMapView(account)));
-  const [isList, setIsList] = useState(false);
-  const [filter, setFilter] = useState<VenueKind | 'all'>('all');
+  const isSplit = useWindowDimensions().width >= SPLIT_BREAKPOINT;
+  const camera = useRef<MapCamera>(null);
+  const [viewport, setViewport] = useState(() =>
+    initialVenue ? getViewportAround(initialVenue, 'street') : getInitialViewport(account),
+  );
+  const [mode, setMode] = useState<'map' | 'list'>('map');
+  const [kind, setKind] = useState<VenueKind>();
   const [search, setSearch] = useState('');
   const [myPosition, setMyPosition] = useState<Position>();
-  const [opened, setOpened] = useState(startAt ?? null);
+  const [selectedVenue, setSelectedVenue] = useState(initialVenue ?? null);
+  const locate = useLocate((position) => {
+    setMyPosition(position);
+    moveViewport(getViewportAround(position, 'district'));
+  });
+  useEffect(() => saveViewport(account.id, viewport), [account.id, viewport]);
 
-  function show(as: 'map' | 'list', bounds = view): void {
-    moveTo(bounds);
-    setIsList(as === 'list');
-    if (as === 'map') setSearch('');
+  /** A mounted map animates to `bounds`, and then reports its new viewport. */
+  function moveViewport(bounds: Bounds): void {
+    if (camera.current) camera.current.show(bounds);
+    else setViewport(bounds);
+  }
+  function showMap(): void {
+    setMode('map');
+    setSearch('');
   }
   function showOnMap(venue: VenuePin): void {
-    setOpened(null);
-    show('map', streetOf(venue));
+    setSelectedVenue(null);
+    moveViewport(getViewportAround(venue, 'street'));
+    showMap();
   }
-  function moveTo(bounds: Bounds): void {
-    setView(bounds);
-    rememberMapView(account.id, bounds);
+  function showListAround(bounds: Bounds): void {
+    if (isSplit) return moveViewport(bounds);
+    setViewport(bounds);
+    setMode('list');
+  }
+  function searchVenues(text: string): void {
+    setSearch(text);
+    setMode('list');
   }
 
-  const kind = filter === 'all' ? undefined : filter;
-  const isFromMe = myPosition !== undefined && isWithinBounds(myPosition, view);
-  const other = isList ? 'map' : 'list';
-
-  const filters = (
-    <Stack gap="xs" style={styles.filters}>
-      <SearchField
-        label={t('search')}
-        value={search}
-        maxLength={100}
-        onChange={(typed) => {
-          setSearch(typed);
-          setIsList(true);
-        }}
-      />
-      <ChipGroup
-        scroll
-        label={t('kind')}
-        value={filter}
-        onChange={setFilter}
-        options={[
-          { value: 'all' as const, label: t('common:all') },
-          ...venueKinds.map((value) => ({ value, label: t(`filters.${value}`) })),
-        ]}
-      />
-    </Stack>
+  const hasList = isSplit || mode === 'list';
+  const hasMap = isSplit || mode === 'map';
+  const isFromMe = myPosition !== undefined && isWithinBounds(myPosition, viewport);
+  const paneProps = {
+    kind,
+    isLocating: locate.isPending,
+    onLocate: () => locate.mutate(),
+    onOpen: setSelectedVenue,
+  };
+  const modeSwitch = (
+    <Button
+      label={t(hasList ? 'map' : 'list')}
+      icon={hasList ? 'map-outline' : 'format-list-bulleted'}
+      variant="text"
+      compact
+      onPress={hasList ? showMap : () => setMode('list')}
+    />
   );
 
   return (
     <Screen
       fill
-      width="board"
+      width="full"
       title={t(onPick ? 'pickTitle' : 'title')}
-      top={filters}
-      actions={
-        <Button
-          label={t(other)}
-          icon={isList ? 'map-outline' : 'format-list-bulleted'}
-          variant="text"
-          compact
-          onPress={() => show(other)}
+      actions={!isSplit && modeSwitch}
+      top={
+        <VenueFilters
+          search={search}
+          kind={kind}
+          onSearchChange={searchVenues}
+          onKindChange={setKind}
         />
       }
     >
-      {isList ? (
-        <VenueList
-          origin={isFromMe ? myPosition : centreOfBounds(view)}
-          {...{ isFromMe, kind, search }}
-          onOpen={setOpened}
-          onLocated={(position) => {
-            setMyPosition(position);
-            moveTo(neighbourhoodOf(position));
-          }}
-        />
-      ) : (
-        <VenueMapView
-          {...{ view, kind, myPosition }}
-          onViewChange={moveTo}
-          onOpen={setOpened}
-          onLocated={setMyPosition}
-          onListAround={(bounds) => show('list', bounds)}
-        />
-      )}
+      <View style={styles.panes}>
+        {hasList && (
+          <View style={isSplit ? styles.sideList : styles.fullList}>
+            <VenueList
+              {...paneProps}
+              origin={isFromMe ? myPosition : centreOfBounds(viewport)}
+              isFromMe={isFromMe}
+              search={search}
+            />
+          </View>
+        )}
+        {hasMap && (
+          <VenueMapView
+            {...paneProps}
+            camera={camera}
+            view={viewport}
+            myPosition={myPosition}
+            onViewChange={setViewport}
+            onListAround={showListAround}
+            hasList={hasList}
+          />
+        )}
+      </View>
       <VenueSheet
-        venue={opened}
-        onClose={() => setOpened(null)}
+        venue={selectedVenue}
+        onClose={() => setSelectedVenue(null)}
         onPick={onPick}
-        onShowOnMap={isList ? showOnMap : undefined}
+        onShowOnMap={hasList ? showOnMap : undefined}
       />
     </Screen>
   );

@@ -8,7 +8,8 @@ import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useLocate } from '../../hooks/useLocate';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsOffline } from '../../store/connection';
 import { QueryView } from '../data/QueryView';
 import { Button, EmptyState, ListRow, Row, Skeleton, Text, VirtualList } from '../ui';
 import { venueKindLooks } from './venueKindLooks';
@@ -18,11 +19,12 @@ interface VenueListProps {
   isFromMe: boolean;
   kind?: VenueKind;
   search: string;
-  onLocated: (position: Position) => void;
+  isLocating: boolean;
+  onLocate: () => void;
   onOpen: (venue: VenuePin) => void;
 }
 
-function distanceText(km: number): string {
+function formatDistance(km: number): string {
   if (km < 0.995) return `${Math.round(km * 100) * 10} m`;
   return `${km.toFixed(km < 9.95 ? 1 : 0)} km`;
 }
@@ -32,15 +34,18 @@ export function VenueList({
   isFromMe,
   kind,
   search,
-  onLocated,
+  isLocating,
+  onLocate,
   onOpen,
 }: VenueListProps): ReactElement {
   const { t } = useTranslation('venues');
-  const locate = useLocate(onLocated);
+  const debouncedSearch = useDebouncedValue(search);
+  // An offline query never resolves, so the previous rows would pass for the new filter's result.
+  const placeholderData = useIsOffline() ? undefined : keepPreviousData;
   const query = useApiQuery(
     'listNearbyVenues',
-    { query: { ...origin, kind, search } },
-    { placeholderData: keepPreviousData },
+    { query: { ...origin, kind, search: debouncedSearch } },
+    { placeholderData },
   );
 
   const header = (
@@ -54,8 +59,8 @@ export function VenueList({
           icon="crosshairs-gps"
           variant="tinted"
           compact
-          busy={locate.isPending}
-          onPress={() => locate.mutate()}
+          busy={isLocating}
+          onPress={onLocate}
         />
       )}
     </Row>
@@ -83,7 +88,7 @@ export function VenueList({
               {...venueKindLooks[venue.kind]}
               title={venue.name}
               subtitle={venue.address || t(`kinds.${venue.kind}`)}
-              value={distanceText(venue.distanceKm)}
+              value={formatDistance(venue.distanceKm)}
               chevron={false}
               onPress={() => onOpen(venue)}
             />

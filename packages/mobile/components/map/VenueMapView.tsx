@@ -8,15 +8,13 @@ import {
   type VenuePin,
 } from '@hanekumi/shared';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/tokens';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useLocate } from '../../hooks/useLocate';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { errorText } from '../../services/errorText';
-import { neighbourhoodOf } from '../../store/mapView';
 import { Notice } from '../ui';
 import { MapCanvas } from './MapCanvas';
 import type { MapCamera } from './mapCanvasProps';
@@ -27,11 +25,15 @@ import { useVenueMarkers } from './useVenueMarkers';
 const SAME_SITE_DEGREES = 0.0005;
 
 interface VenueMapViewProps {
+  camera: RefObject<MapCamera | null>;
   view: Bounds;
   kind?: VenueKind;
   myPosition?: Position;
+  isLocating: boolean;
+  /** Whether the list is already visible beside the map. */
+  hasList: boolean;
   onViewChange: (view: Bounds) => void;
-  onLocated: (position: Position) => void;
+  onLocate: () => void;
   onOpen: (venue: VenuePin) => void;
   onListAround: (view: Bounds) => void;
 }
@@ -48,20 +50,25 @@ const onGlobe = ({ south, north, west, east }: Bounds): Bounds => ({
   east: Math.min(east, 180),
 });
 
-export function VenueMapView(props: VenueMapViewProps): ReactElement {
-  const { view, kind, myPosition, onViewChange, onLocated, onOpen, onListAround } = props;
+export function VenueMapView({
+  camera,
+  view,
+  kind,
+  myPosition,
+  isLocating,
+  hasList,
+  onViewChange,
+  onLocate,
+  onOpen,
+  onListAround,
+}: VenueMapViewProps): ReactElement {
   const { t } = useTranslation(['venues', 'common']);
-  const camera = useRef<MapCamera>(null);
   const size = useMeasuredSize();
   const query = useApiQuery(
     'getVenueMap',
     { query: { ...onGlobe(view), kind } },
     { placeholderData: keepPreviousData, gcTime: 10_000 },
   );
-  const locate = useLocate((position) => {
-    onLocated(position);
-    camera.current?.show(neighbourhoodOf(position));
-  });
 
   function openCluster({ bounds }: VenueCluster): void {
     const spread = Math.max(bounds.north - bounds.south, bounds.east - bounds.west);
@@ -77,7 +84,7 @@ export function VenueMapView(props: VenueMapViewProps): ReactElement {
     onCluster: openCluster,
   });
 
-  function notice(): ReactNode {
+  function renderNotice(): ReactNode {
     if (query.isPaused) return <Notice icon="wifi-off" message={t('offline')} />;
     if (query.error) {
       const retry = { label: t('common:retry'), onPress: () => query.refetch() };
@@ -85,17 +92,19 @@ export function VenueMapView(props: VenueMapViewProps): ReactElement {
     }
     const isEmpty = query.data?.pins.length === 0 && query.data.clusters.length === 0;
     const listNearest = { label: t('listNearest'), onPress: () => onListAround(view) };
-    return isEmpty && <Notice message={t('noneInView')} action={listNearest} />;
+    return (
+      isEmpty && <Notice message={t('noneInView')} action={hasList ? undefined : listNearest} />
+    );
   }
 
   return (
     <View style={{ flex: 1 }} onLayout={size.onLayout}>
       <MapCanvas camera={camera} view={view} onViewChange={onViewChange} markers={markers} />
-      <View style={styles.notice}>{notice()}</View>
+      <View style={styles.notice}>{renderNotice()}</View>
       <MapControls
         onZoom={(steps) => camera.current?.zoom(steps)}
-        onLocate={() => locate.mutate()}
-        isLocating={locate.isPending}
+        onLocate={onLocate}
+        isLocating={isLocating}
       />
     </View>
   );

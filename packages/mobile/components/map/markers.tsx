@@ -6,12 +6,10 @@ import { space, TOUCH_TARGET } from '../../constants/tokens';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, Stack, Text } from '../ui';
 import type { MapMarker } from './mapCanvasProps';
+import { LABELLED_MARKER_SIZE, MARKER_SIZE } from './selectLabelledPins';
 import { venueKindLooks } from './venueKindLooks';
 
 type MarkerLook = Omit<MapMarker, 'label' | 'onPress'>;
-
-const BARE = { width: TOUCH_TARGET, height: TOUCH_TARGET };
-export const NAMED = { width: 112, height: TOUCH_TARGET + 34 };
 
 const styles = StyleSheet.create({
   name: { maxWidth: '100%', paddingHorizontal: space.xs },
@@ -28,7 +26,7 @@ function Disc({ size, fill, ring, children }: DiscProps): ReactElement {
   const { colors } = useTheme();
   const disc = { width: size, height: size, borderWidth: 2, borderColor: colors[ring] };
   return (
-    <Stack align="center" justify="center" collapsable={false} style={BARE}>
+    <Stack align="center" justify="center" collapsable={false} style={MARKER_SIZE}>
       <Stack align="center" justify="center" background={fill} rounded="round" style={disc}>
         {children}
       </Stack>
@@ -36,15 +34,15 @@ function Disc({ size, fill, ring, children }: DiscProps): ReactElement {
   );
 }
 
-export function pinMarker({ id, kind, name, lat, lng }: VenuePin, isNamed: boolean): MarkerLook {
+export function pinMarker({ id, kind, name, lat, lng }: VenuePin, isLabelled: boolean): MarkerLook {
   const { icon, tone } = venueKindLooks[kind];
-  const size = isNamed ? NAMED : BARE;
+  const size = isLabelled ? LABELLED_MARKER_SIZE : MARKER_SIZE;
   const content = (
     <Stack gap="none" align="center" collapsable={false} style={size}>
       <Disc size={38} fill={tone} ring="card">
         <Icon name={icon} size={20} tone="onSolid" />
       </Disc>
-      {isNamed && (
+      {isLabelled && (
         <Stack background="card" rounded="tag" style={styles.name}>
           <Text variant="tag" align="center" numberOfLines={2} allowFontScaling={false}>
             {name}
@@ -53,7 +51,7 @@ export function pinMarker({ id, kind, name, lat, lng }: VenuePin, isNamed: boole
       )}
     </Stack>
   );
-  return { key: `${id} ${kind} ${isNamed}`, lat, lng, ...size, content };
+  return { key: `${id} ${kind} ${isLabelled}`, lat, lng, ...size, content };
 }
 
 export function clusterMarker({ lat, lng, count }: VenueCluster): MarkerLook {
@@ -64,9 +62,14 @@ export function clusterMarker({ lat, lng, count }: VenueCluster): MarkerLook {
       </Text>
     </Disc>
   );
-  return { key: `${lat} ${lng} ${count}`, lat, lng, ...BARE, content };
+  return { key: `${lat} ${lng} ${count}`, lat, lng, ...MARKER_SIZE, content };
 }
 
 export function myPositionMarker(position: Position): MarkerLook {
-  return { key: 'me', ...position, ...BARE, content: <Disc size={20} fill="male" ring="card" /> };
+  return {
+    key: 'me',
+    ...position,
+    ...MARKER_SIZE,
+    content: <Disc size={20} fill="male" ring="card" />,
+  };
 }

@@ -1,7 +1,8 @@
 import type { Bounds, Position, VenueCluster, VenueMap, VenuePin } from '@hanekumi/shared';
 import { useTranslation } from 'react-i18next';
 import type { MapMarker } from './mapCanvasProps';
-import { clusterMarker, myPositionMarker, NAMED, pinMarker } from './markers';
+import { clusterMarker, myPositionMarker, pinMarker } from './markers';
+import { selectLabelledPins } from './selectLabelledPins';
 
 interface Scene {
   view: Bounds;
@@ -16,17 +17,7 @@ export function useVenueMarkers(
   { view, size, myPosition, onPin, onCluster }: Scene,
 ): MapMarker[] {
   const { t } = useTranslation('venues');
-
-  const nameLat = (NAMED.height / size.height) * (view.north - view.south);
-  const nameLng = (NAMED.width / size.width) * (view.east - view.west);
-  const everything = [...pins, ...clusters];
-  const hasRoomForName = (pin: Position): boolean =>
-    everything.every(
-      (other) =>
-        other === pin ||
-        Math.abs(other.lat - pin.lat) > nameLat ||
-        Math.abs(other.lng - pin.lng) > nameLng,
-    );
+  const labelledPins = selectLabelledPins({ pins, clusters }, view, size);
 
   return [
     ...(myPosition ? [{ ...myPositionMarker(myPosition), label: t('myPosition') }] : []),
@@ -36,7 +27,7 @@ export function useVenueMarkers(
       onPress: () => onCluster(cluster),
     })),
     ...pins.map((pin) => ({
-      ...pinMarker(pin, hasRoomForName(pin)),
+      ...pinMarker(pin, labelledPins.has(pin)),
       label: pin.name,
       onPress: () => onPin(pin),
     })),

@@ -1,6 +1,7 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../../hooks/useApiQuery';
 import { fieldErrorText } from '../../../services/validationText';
 import { openVenuePicker } from '../../../services/venues/venuePicker';
 import { IconButton, TextField } from '../../ui';
@@ -8,38 +9,43 @@ import type { EventFormProps } from './eventFormProps';
 
 export function VenueFields({ form: { control } }: EventFormProps): ReactElement {
   const { t } = useTranslation(['eventEditor', 'venues']);
-  const { field: name, fieldState } = useController({ control, name: 'venueName' });
-  const { field: pin } = useController({ control, name: 'venueId' });
-  const shown = name.value ?? '';
-  const pickedName = useRef(shown);
+  const { field: nameField, fieldState } = useController({ control, name: 'venueName' });
+  const { field: idField } = useController({ control, name: 'venueId' });
+  const venueName = nameField.value ?? '';
+  const venueId = idField.value ?? '';
+  const { data: linkedVenue } = useApiQuery(
+    'getVenue',
+    { params: { venueId } },
+    { enabled: venueId !== '' },
+  );
 
-  function type(typed: string): void {
-    // Adding a hall to the name keeps the pin; any other edit may mean another place.
-    if (!typed.startsWith(pickedName.current)) pin.onChange(null);
-    name.onChange(typed);
+  function changeName(text: string): void {
+    // A suffix such as a hall keeps `venueId`. Any other edit may name a different venue.
+    if (!text.startsWith(linkedVenue?.name ?? venueName)) idField.onChange(null);
+    nameField.onChange(text);
   }
-  const pick = (): void =>
+  function pickVenue(): void {
     openVenuePicker((venue) => {
-      pickedName.current = venue.name;
-      name.onChange(venue.name);
-      pin.onChange(venue.id);
+      nameField.onChange(venue.name);
+      idField.onChange(venue.id);
     });
+  }
 
   return (
     <TextField
-      ref={name.ref}
+      ref={nameField.ref}
       label={t('venue')}
       optional
-      value={shown}
-      onChange={type}
-      hint={t(pin.value ? 'venues:picked' : 'venues:typeOrPick')}
+      value={venueName}
+      onChange={changeName}
+      hint={t(venueId ? 'venues:picked' : 'venues:typeOrPick')}
       error={fieldErrorText(fieldState.error)}
       trailing={
         <IconButton
           icon="map-search-outline"
           tone="brand"
           label={t('venues:pickFromMap')}
-          onPress={pick}
+          onPress={pickVenue}
         />
       }
     />
