@@ -1,4 +1,5 @@
 import { recordedCalendar } from './recordedCalendar';
+import { createWidgetRecorder } from './widgetRecorder';
 
 /** Refuses, until a test sets `position` to `{ lat, lng }`. */
 function settableLocation() {
@@ -8,5 +9,9 @@ function settableLocation() {
 
 /** Device parts that record what the app does with them, for screen tests and journeys alike. */
 export function createRecorders() {
-  return { calendar: recordedCalendar(), location: settableLocation() };
+  return {
+    calendar: recordedCalendar(),
+    location: settableLocation(),
+    widgets: createWidgetRecorder(),
+  };
 }

@@ -76,3 +76,19 @@ jest.mock('react-native-maps', () => {
   const MapView = (props) => createElement(View, { ...props, testID: 'map' });
   return { __esModule: true, default: MapView, Marker: Pressable };
 });
+
+jest.mock('expo-widgets', () => {
+  const widgets = {};
+  const createWidget = (name, layout) => (widgets[name] = { layout, updateTimeline: jest.fn() });
+  return { createWidget, widgets };
+});
+// Only the widget extension evaluates these modules.
+jest.mock('@expo/ui/swift-ui', () => ({}));
+jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
+
+jest.mock('expo-quick-actions', () => ({
+  __esModule: true,
+  initial: undefined,
+  setItems: jest.fn(async () => {}),
+  addListener: jest.fn(() => ({ remove() {} })),
+}));

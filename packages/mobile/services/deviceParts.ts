@@ -1,3 +1,4 @@
+import { widgetHost } from '../widgets/widgetHost';
 import { createHttpBackend } from './api/httpBackend';
 import { serverUrl } from './api/serverUrl';
 import { systemCalendar } from './calendar/systemCalendar';
@@ -12,4 +13,5 @@ export const deviceParts: AppParts = {
   location: deviceLocation,
   pushChannel: feedPushChannel,
   tokenStore,
+  widgets: widgetHost,
 };

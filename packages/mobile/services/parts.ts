@@ -1,3 +1,4 @@
+import type { WidgetHost } from '../widgets/widgetContent';
 import type { Backend } from './api/backend';
 import type { DeviceCalendar } from './calendar/deviceCalendar';
 import type { DeviceLocation } from './location/deviceLocation';
@@ -16,6 +17,7 @@ export interface AppParts {
   location: DeviceLocation;
   pushChannel: PushChannel;
   tokenStore: TokenStore;
+  widgets: WidgetHost | null;
 }
 
 let handedIn: AppParts;

@@ -1,3 +1,4 @@
+import { syncWidgets } from '../widgets/syncWidgets';
 import { watchConnection } from './connection';
 import { handInParts, type AppParts } from './parts';
 import { restoreSession } from './session/sessionLifecycle';
@@ -6,5 +7,6 @@ import { restoreSession } from './session/sessionLifecycle';
 export function startServices(parts: AppParts): () => void {
   handInParts(parts);
   const stops = [watchConnection(), restoreSession()];
+  if (parts.widgets) stops.unshift(syncWidgets(parts.widgets));
   return () => stops.forEach((stop) => stop());
 }

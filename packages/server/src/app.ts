@@ -6,6 +6,7 @@ import { consoleRoutes } from './admin/consoleRoutes';
 import type { Dependencies } from './dependencies';
 import { apiRoutes } from './http/apiRoutes';
 import { createOpenApiRoutes } from './http/openApi';
+import { createAppLinkRoutes } from './http/appLinkFiles';
 import { signInCallback } from './http/signInCallback';
 import { createWebAppRoutes } from './http/webApp';
 import { answerErrors } from './middleware/answerErrors';
@@ -29,6 +30,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(API_PREFIX, createOpenApiRoutes());
   app.use(consoleRoutes(dependencies));
   app.use(signInCallback(settings));
+  app.use(createAppLinkRoutes(settings));
   app.use(createPrivacyPageRoutes(settings));
   app.use(createWebAppRoutes(settings.WEB_DIR));
 

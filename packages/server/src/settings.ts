@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { webUrlSchema } from '@hanekumi/shared';
+import { appIdentitySettings, webUrlSchema } from '@hanekumi/shared';
 import { z } from 'zod';
 import { providerSettingsSchema } from './adapters/identityProvider';
 
@@ -20,6 +20,13 @@ const json = z.string().transform((text, context): unknown => {
   }
 });
 
+const fingerprints = z
+  .string()
+  .transform((text) => text.toUpperCase().split(/\s*,\s*/))
+  .pipe(
+    z.array(z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be a SHA-256 fingerprint')),
+  );
+
 export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   PUBLIC_URL: origin,
@@ -39,6 +46,8 @@ export const settingsSchema = z.object({
     .regex(/^https?:\/\/.*\{z\}/, 'must be a tile address with {z}/{x}/{y}')
     .optional(),
   MAP_TILE_ATTRIBUTION: z.string().default(''),
+  ...appIdentitySettings,
+  ANDROID_CERT_FINGERPRINTS: fingerprints.optional(),
 });
 
 /** `APP_URL` is where the browser build is served, which by default is the server itself. */

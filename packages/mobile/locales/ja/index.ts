@@ -33,6 +33,7 @@ import { timer } from './timer';
 import { tournaments, tournamentErrorTexts } from './tournaments';
 import { venues } from './venues';
 import { videos, videosErrorTexts } from './videos';
+import { widgets } from './widgets';
 
 const errors = {
   ...accountErrorTexts,
@@ -83,5 +84,6 @@ export const ja = {
   tournaments,
   venues,
   videos,
+  widgets,
   errors,
 };

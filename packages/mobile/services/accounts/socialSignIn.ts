@@ -1,4 +1,4 @@
-import { ApiError, type SignInProvider } from '@hanekumi/shared';
+import { ApiError, APP_SCHEME, type SignInProvider } from '@hanekumi/shared';
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -26,7 +26,7 @@ export async function signInWithProvider({
   const url = await request.makeAuthUrlAsync({ authorizationEndpoint });
   const visit = await openAuthSessionAsync(
     url,
-    makeRedirectUri({ scheme: 'hanekumi', path: 'sign-in-return' }),
+    makeRedirectUri({ scheme: APP_SCHEME, path: 'sign-in-return' }),
   );
   if (visit.type !== 'success') return;
 

@@ -1,6 +1,12 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
-const configured = Constants.expoConfig?.extra?.serverUrl as string | undefined;
+function readServerUrl(): string {
+  const configuredUrl = Constants.expoConfig?.extra?.serverUrl as string | undefined;
+  if (configuredUrl) return configuredUrl;
+  // A browser build without SERVER_URL calls the server that served it.
+  if (Platform.OS === 'web') return location.origin;
+  throw new Error('SERVER_URL was not set when this app was built.');
+}
 
-/** A browser build with no address set talks to the server that served it. */
-export const serverUrl: string = configured ?? location.origin;
+export const serverUrl = readServerUrl();
