@@ -92,3 +92,15 @@ jest.mock('expo-quick-actions', () => ({
   setItems: jest.fn(async () => {}),
   addListener: jest.fn(() => ({ remove() {} })),
 }));
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'hanekumi', extra: { hasAndroidMapsKey: true } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

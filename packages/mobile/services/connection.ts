@@ -1,6 +1,6 @@
 import { API_PREFIX, contract } from '@hanekumi/shared';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { useConnection, type ConnectionState } from '../store/connection';
 import { serverUrl } from './api/serverUrl';
@@ -34,6 +34,8 @@ export function watchConnection(): () => void {
   });
 
   const foreground = AppState.addEventListener('change', (appState) => {
+    // Pauses `refetchInterval` polling in the background.
+    focusManager.setFocused(appState !== 'background');
     if (appState !== 'active') return;
     // NetInfo can miss a change that happened in the background.
     recheckConnection();

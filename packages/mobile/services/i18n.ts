@@ -2,6 +2,7 @@ import type { Language } from '@hanekumi/shared';
 import { getLocales } from 'expo-localization';
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { AppState } from 'react-native';
 import { en } from '../locales/en';
 import { ja } from '../locales/ja';
 import { usePreferences } from '../store/preferences';
@@ -24,6 +25,10 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-usePreferences.subscribe(() => {
+function applyCurrentLanguage(): void {
   if (i18n.language !== currentLanguage()) void i18n.changeLanguage(currentLanguage());
-});
+}
+
+usePreferences.subscribe(applyCurrentLanguage);
+// Android keeps the app running while the system's language changes.
+AppState.addEventListener('change', applyCurrentLanguage);

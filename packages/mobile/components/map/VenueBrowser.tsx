@@ -10,6 +10,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocate } from '../../hooks/useLocate';
+import { isMapAvailable } from '../../services/venues/mapAvailability';
 import { getInitialViewport, getViewportAround, saveViewport } from '../../store/mapViewport';
 import { useAccount } from '../../store/session';
 import { Button, Screen } from '../ui';
@@ -39,12 +40,13 @@ const styles = StyleSheet.create({
 export function VenueBrowser({ initialVenue, onPick }: VenueBrowserProps): ReactElement {
   const { t } = useTranslation('venues');
   const account = useAccount();
-  const isSplit = useWindowDimensions().width >= SPLIT_BREAKPOINT;
+  const canShowMap = isMapAvailable();
+  const isSplit = useWindowDimensions().width >= SPLIT_BREAKPOINT && canShowMap;
   const camera = useRef<MapCamera>(null);
   const [viewport, setViewport] = useState(() =>
     initialVenue ? getViewportAround(initialVenue, 'street') : getInitialViewport(account),
   );
-  const [mode, setMode] = useState<'map' | 'list'>('map');
+  const [mode, setMode] = useState<'map' | 'list'>(canShowMap ? 'map' : 'list');
   const [kind, setKind] = useState<VenueKind>();
   const [search, setSearch] = useState('');
   const [myPosition, setMyPosition] = useState<Position>();
@@ -103,7 +105,7 @@ export function VenueBrowser({ initialVenue, onPick }: VenueBrowserProps): React
       fill
       width="full"
       title={t(onPick ? 'pickTitle' : 'title')}
-      actions={!isSplit && modeSwitch}
+      actions={canShowMap && !isSplit && modeSwitch}
       top={
         <VenueFilters
           search={search}
@@ -140,7 +142,7 @@ export function VenueBrowser({ initialVenue, onPick }: VenueBrowserProps): React
         venue={selectedVenue}
         onClose={() => setSelectedVenue(null)}
         onPick={onPick}
-        onShowOnMap={hasList ? showOnMap : undefined}
+        onShowOnMap={canShowMap && hasList ? showOnMap : undefined}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/palettes';
 import { space } from '../../constants/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -40,6 +41,7 @@ export function Notice({
   onDismiss,
 }: NoticeProps): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(tone === 'danger' ? message : '', { onMount: true });
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

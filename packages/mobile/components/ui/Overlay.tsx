@@ -25,9 +25,13 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
   useEffect(() => {
     const mine = Symbol();
     setTicket(mine);
-    Keyboard.dismiss();
     return queueOverlay(mine);
   }, []);
+
+  // An open keyboard would cover a new sheet, or the buttons of a question asked over a sheet.
+  useEffect(() => Keyboard.dismiss(), [question]);
+
+  const dismissTopLayer = (): void => (question ? question.answer(false) : onRequestClose?.());
 
   if (!hasTurn) return null;
   return (
@@ -37,10 +41,10 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      onRequestClose={() => (question ? question.answer(false) : onRequestClose?.())}
+      onRequestClose={dismissTopLayer}
     >
       <SafeAreaProvider>
-        <GestureHandlerRootView style={{ flex: 1 }}>
+        <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={dismissTopLayer}>
           <View aria-hidden={question !== null} style={{ flex: 1 }}>
             {children}
           </View>

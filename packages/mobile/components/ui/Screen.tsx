@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -22,11 +22,18 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   children?: ReactNode;
 }
 
+/** Of the window's height: room under a focused field for its error and the button after it. */
+const KEYBOARD_CLEARANCE_RATIO = 0.18;
+
 /** The frame of every screen, and the one place that minds the system bars and the keyboard. */
 export function Screen(props: ScreenProps): ReactElement {
   const { title, top, footer, fill, width = 'reading', children, ...header } = props;
   const insets = useSafeAreaInsets();
   const footerSize = useMeasuredSize();
+  const { height } = useWindowDimensions();
+  const keyboardClearance = footer
+    ? footerSize.height + space.huge
+    : height * KEYBOARD_CLEARANCE_RATIO;
   const bottomInset = header.tab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
   const column: ViewStyle = {
@@ -79,7 +86,7 @@ export function Screen(props: ScreenProps): ReactElement {
       ) : (
         <>
           <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerSize.height : 0) + space.huge}
+            bottomOffset={keyboardClearance}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
             contentContainerStyle={[column, { flexGrow: 1, paddingBottom: contentInset }]}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space } from '../../constants/tokens';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { goBack } from '../../services/goBack';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
@@ -12,13 +13,14 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
   /** One of the four tabs: a large title, and no way back. */
   tab?: boolean;
-  /** Replaces going back; `null` hides the chevron. */
+  /** Replaces going back, for Android's back button too; `null` hides the chevron. */
   onBack?: (() => unknown) | null;
 }
 
 export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   const { title, subtitle, actions, tab, onBack = tab ? null : goBack } = props;
   const { t } = useTranslation();
+  useHardwareBack(onBack);
   return (
     <Row
       gap="xs"

@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 export interface SheetPanelProps {
   open: boolean;
@@ -63,6 +65,9 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
+  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
+  const body = useRef<View>(null);
+  useScrollToFocusedInput(scrollView, body);
   // Counted so that the sheet comes back up if its owner keeps it open after a swipe down.
   const [swipes, setSwipes] = useState(0);
 
@@ -97,7 +102,11 @@ export function SheetPanel({
             setSwipes((count) => count + 1);
           }}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+          <BottomSheetScrollView
+            ref={scrollView}
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}
+          >
             <View>
               <Row background="card" style={styles.heading}>
                 <Text variant="heading" role="heading" aria-level={2} grow>
@@ -106,7 +115,11 @@ export function SheetPanel({
                 <IconButton icon="close" label={t('close')} onPress={onClose} />
               </Row>
             </View>
-            <Stack gap="lg" style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}>
+            <Stack
+              ref={body}
+              gap="lg"
+              style={[styles.body, { paddingBottom: insets.bottom + space.xl }]}
+            >
               {children}
               {footer ? <Stack gap="sm">{footer}</Stack> : null}
             </Stack>

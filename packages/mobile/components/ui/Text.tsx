@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../constants/palettes';
 import { typography, type TextVariant } from '../../constants/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -26,6 +27,12 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
 });
 
+function AnnouncedText(props: NativeTextProps): ReactElement {
+  const strings = Children.toArray(props.children).filter((child) => typeof child !== 'object');
+  useAnnouncement(strings.join(''), { onMount: props.role === 'alert' });
+  return <NativeText {...props} />;
+}
+
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -37,8 +44,9 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const BaseText = rest['aria-live'] || rest.role === 'alert' ? AnnouncedText : NativeText;
   return (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={size || typography[variant].fontSize >= POSTER_SIZE ? 1 : 2}
       {...rest}
       style={[

@@ -1,10 +1,12 @@
 import { noticePath, type InboxItem } from '@hanekumi/shared';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '../i18n';
 import { describeNotice, toastNotice } from './describeNotice';
 
 const CHANNEL = 'club';
+const PERMISSION_REQUESTED_KEY = 'v1/alert-permission-requested';
 
 Notifications.setNotificationHandler({
   handleNotification: () =>
@@ -35,13 +37,18 @@ export async function askForAlerts(): Promise<void> {
   await (canAskAgain ? Notifications.requestPermissionsAsync() : Linking.openSettings());
 }
 
+/** Android 13 and later report `denied` before the first request, so the app records that itself. */
+async function requestPermissionOnce(): Promise<void> {
+  if (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) return;
+  await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+  await Notifications.requestPermissionsAsync();
+}
+
 /** The first alert asks for permission. After a refusal, alerts show inside the app. */
 export async function showAlert({ id, notice, read }: InboxItem): Promise<void> {
   if (read) return;
   await createChannel();
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === Notifications.PermissionStatus.UNDETERMINED)
-    await Notifications.requestPermissionsAsync();
+  await requestPermissionOnce();
   if (!(await alertsAllowed())) return toastNotice(notice);
 
   await Notifications.scheduleNotificationAsync({

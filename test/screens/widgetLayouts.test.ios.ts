@@ -26,6 +26,7 @@ beforeAll(async () => {
       react: './react-stub.ts',
       'react/jsx-runtime': './jsx-runtime-stub.ts',
       'react-native': './react-native-stub.ts',
+      'react-native/Libraries/Components/TextInput/TextInputState': './react-native-stub.ts',
     },
     external: ['react-native-worklets', 'react-native-reanimated'],
   });

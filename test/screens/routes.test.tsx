@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { queryClient } from '@hanekumi/mobile/services/api/queries';
+import { BOARD_FORMATIONS, sentRecordSchema } from '@hanekumi/shared';
+import { screen } from 'expo-router/testing-library';
+import { aCost, aMatch, aRacket, aRestring } from '../api/recordBuilders';
+import { renderApp, wait } from '../app/renderApp';
+
+const routeFiles = readdirSync(path.join(__dirname, '../../packages/mobile/app'), {
+  recursive: true,
+}).filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'));
+
+const buildRecord = (fields) =>
+  sentRecordSchema.parse({
+    id: randomUUID(),
+    createdAt: new Date().toISOString(),
+    generation: 0,
+    ...fields,
+  });
+
+const racket = aRacket();
+const restring = aRestring({ racketId: racket.id });
+const cost = aCost();
+const match = aMatch();
+const drill = buildRecord({ type: 'drill', name: 'Clears', board: BOARD_FORMATIONS.singles });
+const menu = buildRecord({
+  type: 'practiceMenu',
+  name: 'Warm-up',
+  items: [{ drillId: drill.id, seconds: 300 }],
+  restSeconds: 60,
+});
+
+/** The value of each dynamic segment. `arrangeData` creates what they identify. */
+const params = {
+  articleId: 'deuce',
+  category: 'scoring',
+  costId: cost.id,
+  drillId: drill.id,
+  eventId: randomUUID(),
+  groupId: randomUUID(),
+  matchId: match.id,
+  menuId: menu.id,
+  racketId: racket.id,
+  restringId: restring.id,
+  token: 'link-token',
+  videoJobId: randomUUID(),
+};
+
+const queryStrings = { '/restrings/new': `?racketId=${racket.id}` };
+
+function arrangeData({ world }) {
+  const { eventId, groupId, token, videoJobId } = params;
+  world.addGroup({ id: groupId, members: [world.addUser()] });
+  world.addEvent({ id: eventId, groupId });
+  world.invites.push({ token, groupId });
+  world.addRecords(world.me.id, racket, restring, cost, match, drill, menu);
+  world.addCutVideo().id = videoJobId;
+}
+
+function getPathname(routeFile) {
+  const pathname = routeFile
+    .replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '')
+    .replace(/\[(\w+)\]/g, (_segment, name) => {
+      if (!params[name]) throw new Error(`params.${name} is missing for ${routeFile}`);
+      return params[name];
+    });
+  return `/${pathname}`;
+}
+
+/** A browser renders such strings, but a phone throws. */
+function findStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findStringsOutsideText);
+}
+
+function listQueryErrors() {
+  const queries = queryClient.getQueryCache().getAll();
+  return queries.flatMap(({ queryKey, state }) =>
+    state.error ? `${queryKey[0]}: ${state.error}` : [],
+  );
+}
+
+const consoleError = jest.spyOn(console, 'error');
+beforeEach(() => consoleError.mockClear());
+
+test.each(routeFiles)('%s renders', async (routeFile) => {
+  const pathname = getPathname(routeFile);
+  await renderApp(pathname + (queryStrings[pathname] ?? ''), {
+    signedIn: pathname !== '/sign-in',
+    arrange(fake) {
+      arrangeData(fake);
+      if (pathname === '/welcome') fake.world.me.displayName = '';
+    },
+  });
+  await wait(100);
+
+  // This route only forwards a provider's response, and then leaves.
+  expect(screen).toHavePathname(pathname === '/sign-in-return' ? '/' : pathname);
+  expect(listQueryErrors()).toEqual([]);
+  expect([screen.toJSON()].flat().flatMap(findStringsOutsideText)).toEqual([]);
+  expect(consoleError).not.toHaveBeenCalled();
+});
