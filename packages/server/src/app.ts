@@ -32,7 +32,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(signInCallback(settings));
   app.use(createAppLinkRoutes(settings));
   app.use(createPrivacyPageRoutes(settings));
-  app.use(createWebAppRoutes(settings.WEB_DIR));
+  app.use(createWebAppRoutes(settings));
 
   app.use(() => {
     throw new ApiError('not_found');
