@@ -49,5 +49,6 @@ export const systemErrorTexts = {
   too_large: 'That is too much to send at once. Make it smaller.',
   rate_limited: 'Too many tries. Wait a while and try again.',
   internal: 'The server had a problem. Try again in a moment.',
+  storage_full: 'The server has no room for this video. Try a shorter one, or try again later.',
   unavailable: 'The server is not available. Try again in a moment.',
 };

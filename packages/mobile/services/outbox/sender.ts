@@ -9,15 +9,18 @@ import { useOutbox, type QueuedWrite } from '../../store/outbox';
 import { useSession } from '../../store/session';
 import { api, callApi } from '../api/api';
 import { createSignal } from '../signal';
-import { isStillStored, removeWrite, storeWrite } from './storedWrites';
+import { isStillStored, removeWrite, storeRefusal } from './storedWrites';
 
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 60_000;
-const SERVER_FAILURES_ALLOWED = 3;
+const MAX_SERVER_ERROR_RETRIES = 3;
+/** An expired token, a rate limit and a lost database say nothing about the write itself. */
+const RETRYABLE_STATUSES = [401, 429, 503];
 
 const sent = createSignal<[QueuedWrite, unknown]>();
 let sending: QueuedWrite | undefined;
 let failures = 0;
+let serverErrorCount = 0;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** The listener finishes before the write leaves the queue, so screens never lack both copies. */
@@ -37,9 +40,10 @@ export function isBeingSent(write: QueuedWrite): boolean {
 
 /** Returns the error if it is the server's last word on this write, and throws it otherwise. */
 async function asRefusal(error: unknown): Promise<ApiError> {
-  if (!(error instanceof ApiError) || error.status === 401 || error.status === 429) throw error;
+  if (!(error instanceof ApiError) || RETRYABLE_STATUSES.includes(error.status)) throw error;
   if (error.status < 500) return error;
-  if (failures < SERVER_FAILURES_ALLOWED) throw error;
+  serverErrorCount += 1;
+  if (serverErrorCount <= MAX_SERVER_ERROR_RETRIES) throw error;
   // A write that keeps failing on a healthy server must not hold up the rest.
   await api.getHealth();
   return error;
@@ -58,7 +62,7 @@ async function send(write: QueuedWrite): Promise<void> {
       .getState()
       .writes.filter(({ key }) => key === write.key)
       .at(-1);
-    if (newest?.id === write.id) return storeWrite({ ...write, refusal: outcome.toJSON() });
+    if (newest?.id === write.id) return storeRefusal(write, outcome.toJSON());
   } else {
     await sent.emit(write, outcome);
   }
@@ -76,6 +80,7 @@ export function drainOutbox(): void {
     () => {
       sending = undefined;
       failures = 0;
+      serverErrorCount = 0;
       drainOutbox();
     },
     () => {
@@ -89,5 +94,6 @@ export function drainOutbox(): void {
 export function stopSending(): void {
   clearTimeout(retryTimer);
   failures = 0;
+  serverErrorCount = 0;
   useOutbox.setState({ writes: [] });
 }

@@ -1,9 +1,11 @@
+import type { ErrorBody } from '@hanekumi/shared';
 import { useOutbox, type QueuedWrite } from '../../store/outbox';
 import { emptyOfflineCache } from '../api/offlineCache';
 import { userStorage } from '../storage/userStorage';
 
 const storage = userStorage<QueuedWrite>('outbox');
 let lastId = 0;
+let earlierStores: Promise<unknown> = Promise.resolve();
 
 function show(writes: QueuedWrite[]): void {
   useOutbox.setState({ writes: writes.sort((a, b) => Number(a.id) - Number(b.id)) });
@@ -25,11 +27,21 @@ export function nextWriteId(): string {
 }
 
 export async function storeWrite(write: QueuedWrite): Promise<void> {
-  await storage.write(write.id, write).catch(async () => {
+  const stored = storage.write(write.id, write).catch(async () => {
     await emptyOfflineCache();
     await storage.write(write.id, write);
   });
+  // The sender must not see this write before an earlier one that is slower to store.
+  earlierStores = Promise.allSettled([earlierStores, stored]).then(() => undefined);
+  await earlierStores;
+  await stored;
   show([...allExcept(write.id), write]);
+}
+
+/** On a full device the refusal is kept in memory only, and the next launch resends the write. */
+export async function storeRefusal(write: QueuedWrite, refusal: ErrorBody): Promise<void> {
+  const refusedWrite = { ...write, refusal };
+  await storeWrite(refusedWrite).catch(() => show([...allExcept(write.id), refusedWrite]));
 }
 
 export async function removeWrite(id: string): Promise<void> {

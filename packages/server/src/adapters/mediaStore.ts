@@ -1,4 +1,4 @@
-import { readdir, rm } from 'node:fs/promises';
+import { readdir, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
 import { FileStore } from '@tus/file-store';
 import { Upload } from '@tus/server';
@@ -12,6 +12,7 @@ export const uploadIdOf = (jobId: string): string => `${jobId}/${SOURCE}`;
 export interface MediaStore {
   uploads: FileStore;
   pathOf(jobId: string, file?: string): string;
+  getFreeBytes(): Promise<number>;
   openUpload(jobId: string, sizeBytes: number): Promise<unknown>;
   list(jobId: string): Promise<string[]>;
   /** Without `file`, the whole folder. */
@@ -25,6 +26,10 @@ export function createMediaStore(mediaDir: string): MediaStore {
   return {
     uploads,
     pathOf,
+    async getFreeBytes() {
+      const { bavail: freeBlockCount, bsize: blockSize } = await statfs(directory);
+      return freeBlockCount * blockSize;
+    },
     openUpload: (jobId, size) =>
       uploads.create(new Upload({ id: uploadIdOf(jobId), size, offset: 0 })),
     list: (jobId) => readdir(pathOf(jobId)),

@@ -24,6 +24,7 @@ const failureTexts = defineTexts({
       forbidden: 'The form is out of date. Go back, reload the page and send it again.',
       too_large: fileTooLarge.en,
       internal: 'Something went wrong on the server. Wait a moment and try again.',
+      unavailable: 'The database is not available. Wait a moment and try again.',
     } as Explanations,
   },
   ja: {
@@ -36,6 +37,7 @@ const failureTexts = defineTexts({
       forbidden:
         'フォームの有効期限が切れました。前のページを再読み込みして、もう一度送信してください。',
       too_large: fileTooLarge.ja,
+      unavailable: 'データベースに接続できません。しばらくしてから、もう一度お試しください。',
       internal: 'サーバーでエラーが発生しました。しばらくしてから、もう一度お試しください。',
     },
   },
@@ -71,8 +73,7 @@ export function showFailure(
 
   return (error, { method, path }, response, _next) => {
     const { code, status } = refusalFor(error);
-    if (code === 'internal')
-      logger.error('Console page failed', { method, path, ...loggable(error) });
+    if (status >= 500) logger.error('Console page failed', { method, path, ...loggable(error) });
     send(response.status(status), <FailurePage code={code} />);
   };
 }

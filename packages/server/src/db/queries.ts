@@ -1,5 +1,5 @@
 import { ApiError } from '@hanekumi/shared';
-import type { Database } from './connection';
+import { getConnection, type Database } from './connection';
 
 /** The first row; none means that the request named something that does not exist. */
 export function firstRow<Row>(rows: Row[]): Row {
@@ -14,8 +14,9 @@ export function prepared<Statement>(
 ): (db: Database) => Statement {
   const statements = new WeakMap<Database, Statement>();
   return (db) => {
-    const statement = statements.get(db) ?? build(db).prepare(name);
-    statements.set(db, statement);
+    const connection = getConnection(db);
+    const statement = statements.get(connection) ?? build(connection).prepare(name);
+    statements.set(connection, statement);
     return statement;
   };
 }

@@ -41,4 +41,5 @@ export const systemErrors = {
   rate_limited: { status: 429, message: 'Too many requests; try again later' },
   internal: { status: 500, message: 'Something went wrong on the server' },
   unavailable: { status: 503, message: 'The server cannot reach its database' },
+  storage_full: { status: 507, message: 'The media directory has too little free space' },
 };

@@ -46,6 +46,7 @@ export async function createJob(
       .returning();
     if (!job) return getJob(tx, userId, video.id);
     await chargeQuota(tx, job);
+    if (job.sizeBytes > (await mediaStore.getFreeBytes())) throw new ApiError('storage_full');
     await mediaStore.openUpload(job.id, job.sizeBytes);
     return job;
   });

@@ -50,6 +50,7 @@ describe('quota', () => {
   });
 
   test('a repeated request is charged once, and a refused one not at all', async () => {
+    jest.spyOn(server.dependencies.mediaStore, 'getFreeBytes').mockResolvedValue(Infinity);
     const body = newVideo({ durationSec: 600, sizeBytes: 4 * 1024 ** 3 });
     await Promise.all([create(body), create(body)]);
     await expect(create({ durationSec: 601 })).rejects.toMatchObject({ code: 'video_too_long' });
