@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import type { DatabaseError } from 'pg';
 
 /** Connection exception, deadlock, insufficient resources, shutdown, and read-only standby. */
 const TRANSIENT_SQLSTATE = /^(08...|40...|53...|57...|25006)$/;
@@ -10,8 +11,14 @@ const DRIVER_MESSAGE =
 /** Whether `error` is due to the database's state, so that the same request may succeed later. */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof DrizzleQueryError) return isTransientDatabaseError(error.cause);
-  const { code = '', syscall, message } = (error ?? {}) as NodeJS.ErrnoException;
+  const {
+    code = '',
+    severity,
+    syscall,
+    message,
+  } = (error ?? {}) as NodeJS.ErrnoException & DatabaseError;
   return (
+    severity === 'FATAL' ||
     syscall === 'connect' ||
     TRANSIENT_SQLSTATE.test(code) ||
     SOCKET_ERROR_CODE.test(code) ||

@@ -5,6 +5,7 @@ import { listFields, replaceField } from '@hanekumi/test/api/requestFields';
 import { useTestServer } from '@hanekumi/test/api/testServer';
 import { rightfulCaller, twoClubs } from '@hanekumi/test/api/twoClubs';
 import { contract, idSchema, REQUEST_PARTS } from '@hanekumi/shared';
+import { z } from 'zod';
 
 const server = useTestServer();
 
@@ -55,12 +56,15 @@ test('a removed member is refused on the next poll', async () => {
   await expect(member.api.pollChat(request)).rejects.toMatchObject({ status: 404 });
 });
 
-const endpointsWithInput = Object.entries(contract).filter(([, endpoint]) =>
-  REQUEST_PARTS.some((part) => part in endpoint),
+const hasIdField = (schema) =>
+  JSON.stringify(z.toJSONSchema(schema, { io: 'input' })).includes('"format":"uuid"');
+
+const endpointsWithIds = Object.entries(contract).filter(([, endpoint]) =>
+  REQUEST_PARTS.some((part) => part in endpoint && hasIdField(endpoint[part])),
 );
 
 // Each id of a valid request is replaced in turn by the id in the same field of another club's.
-describe.each(endpointsWithInput)("%s with another club's ids", (name, endpoint) => {
+describe.each(endpointsWithIds)("%s with another club's ids", (name, endpoint) => {
   const FOREIGN_PREFIX = 'Foreign';
   const responses = [];
   let foreignRows;

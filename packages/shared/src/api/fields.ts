@@ -14,10 +14,12 @@ export const monthSchema = z
   .refine(inSupportedYears);
 
 /** Any ISO 8601 instant, rewritten in UTC so that instants compare as strings. */
-export const instantSchema = z.iso
-  .datetime({ offset: true })
-  .refine(inSupportedYears)
-  .pipe(z.string().overwrite((value) => new Date(value).toISOString()));
+export const instantSchema = z.iso.datetime({ offset: true }).pipe(
+  z
+    .string()
+    .overwrite((value) => new Date(value).toISOString())
+    .refine(inSupportedYears),
+);
 
 /** Free text, possibly empty. Kana with a separate voicing mark is composed, or it draws broken. */
 export function textSchema(maxLength: number): z.ZodString {
