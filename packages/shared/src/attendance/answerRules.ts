@@ -29,13 +29,18 @@ export function answerObstacle(
   return isLate && answer !== 'no' && answer !== event.myAnswer?.answer ? 'answers_closed' : null;
 }
 
+type Occupancy = Pick<ClubEvent, 'capacity' | 'attendingCount'>;
+
+export function isEventFull({ capacity, attendingCount }: Occupancy): boolean {
+  return capacity !== null && attendingCount >= capacity;
+}
+
 /** A new "yes" waits if the event is full. A repeated one stays where it was. */
 export function placeAnswer(
-  { capacity, attendingCount }: Pick<ClubEvent, 'capacity' | 'attendingCount'>,
+  event: Occupancy,
   previous: StoredAnswer | null | undefined,
   given: GivenAnswer,
 ): StoredAnswer {
-  const isFull = capacity !== null && attendingCount >= capacity;
-  const wouldWait = previous?.answer === 'yes' ? previous.waiting : isFull;
+  const wouldWait = previous?.answer === 'yes' ? previous.waiting : isEventFull(event);
   return { ...given, waiting: given.answer === 'yes' && wouldWait };
 }

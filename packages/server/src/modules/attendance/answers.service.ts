@@ -1,10 +1,12 @@
 import {
   answerObstacle,
   ApiError,
+  isEventFull,
   placeAnswer,
   type ClubEvent,
   type GivenAnswer,
   type PersonAnswer,
+  type StoredAnswer,
 } from '@hanekumi/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
@@ -45,33 +47,61 @@ const answerOpenEvent = prepared('answer_open_event', (db) =>
     .returning(answerColumns),
 );
 
-type Answerer = Pick<typeof attendance.$inferInsert, 'personId' | 'userId' | 'rosterId'>;
+const answerOfPerson = prepared('answer_of_person', (db) =>
+  db
+    .select(answerColumns)
+    .from(attendance)
+    .where(
+      and(
+        eq(attendance.eventId, sql.placeholder('eventId')),
+        eq(attendance.personId, sql.placeholder('personId')),
+      ),
+    ),
+);
+
+const storeAnswer = prepared('store_answer', (db) =>
+  db
+    .insert(attendance)
+    .values({
+      eventId: sql.placeholder('eventId'),
+      personId: sql.placeholder('personId'),
+      userId: sql.placeholder('userId'),
+      rosterId: sql.placeholder('rosterId'),
+      answer: sql.placeholder('answer'),
+      note: sql.placeholder('note'),
+      waiting: sql.placeholder('waiting'),
+      // `now()` is when the transaction began, which can be before its turn at the lock.
+      answeredAt: sql`clock_timestamp()`,
+    })
+    .onConflictDoUpdate(replacingEarlierAnswer)
+    .returning(answerColumns),
+);
+
+interface Answerer {
+  personId: string;
+  hasAccount: boolean;
+  previousAnswer?: StoredAnswer | null;
+}
 
 async function answerLockedEvent(
   tx: Database,
   event: ClubEvent,
-  person: Answerer,
+  { personId, hasAccount, previousAnswer }: Answerer,
   given: GivenAnswer,
 ): Promise<PersonAnswer> {
   const obstacle = answerObstacle(event, given.answer, new Date().toISOString());
   if (obstacle) throw new ApiError(obstacle);
 
-  const [previous] = await tx
-    .select(answerColumns)
-    .from(attendance)
-    .where(and(eq(attendance.eventId, event.id), eq(attendance.personId, person.personId)));
-  const stored = await tx
-    .insert(attendance)
-    .values({
-      eventId: event.id,
-      ...person,
-      ...placeAnswer(event, previous, given),
-      // `now()` is when the transaction began, which can be before its turn at the lock.
-      answeredAt: sql`clock_timestamp()`,
-    })
-    .onConflictDoUpdate(replacingEarlierAnswer)
-    .returning(answerColumns);
-  if (previous?.answer === 'yes' && given.answer !== 'yes') await fillFreePlaces(tx, event);
+  const stored = await storeAnswer(tx).execute({
+    eventId: event.id,
+    personId,
+    userId: hasAccount ? personId : null,
+    rosterId: hasAccount ? null : personId,
+    ...placeAnswer(event, previousAnswer, given),
+  });
+  const isWithdrawal = previousAnswer?.answer === 'yes' && given.answer !== 'yes';
+  // Only a full event has a waiting list.
+  if (isWithdrawal && isEventFull(event)) await fillFreePlaces(tx, event);
   return firstRow(stored);
 }
 
@@ -86,7 +116,8 @@ export async function answerEvent(
   return db.transaction(async (tx) => {
     const event = await lockEvent(tx, eventId, userId);
     if (!event.groupId) throw new ApiError('forbidden');
-    return answerLockedEvent(tx, event, { personId: userId, userId }, given);
+    const answerer = { personId: userId, hasAccount: true, previousAnswer: event.myAnswer };
+    return answerLockedEvent(tx, event, answerer, given);
   });
 }
 
@@ -100,10 +131,9 @@ export function answerEventFor(
   return db.transaction(async (tx) => {
     const event = await lockEvent(tx, eventId, adminId);
     if (!event.groupId || !event.canEdit) throw new ApiError('forbidden');
-    if (await isOnRoster(tx, event.groupId, personId)) {
-      return answerLockedEvent(tx, event, { personId, rosterId: personId }, given);
-    }
-    await requireMember(tx, event.groupId, personId);
-    return answerLockedEvent(tx, event, { personId, userId: personId }, given);
+    const hasAccount = !(await isOnRoster(tx, event.groupId, personId));
+    if (hasAccount) await requireMember(tx, event.groupId, personId);
+    const [previousAnswer] = await answerOfPerson(tx).execute({ eventId, personId });
+    return answerLockedEvent(tx, event, { personId, hasAccount, previousAnswer }, given);
   });
 }

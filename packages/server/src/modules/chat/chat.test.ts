@@ -67,7 +67,7 @@ test('a poll with nothing new costs one prepared query after the token look-up',
   const { member, poll } = await chatRoom();
   const queries = jest.spyOn(server.db.$client, 'query');
   await poll(member, 0);
-  expect(queries.mock.calls.map(([{ name }]) => name)).toEqual(['live_session', 'chat_changes']);
+  expect(queries.mock.calls.map(([{ name }]) => name)).toEqual(['live_session', 'chat_revision']);
   queries.mockRestore();
 });
 

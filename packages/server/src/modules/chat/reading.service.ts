@@ -1,6 +1,7 @@
 import { CHAT_PAGE_SIZE, type ChatMessage, type ChatPage } from '@hanekumi/shared';
 import { and, asc, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { aggregateJsonArray, buildJsonObject } from '../../db/json';
 import { firstRow, prepared } from '../../db/queries';
 import { users } from '../accounts/accounts.tables';
 import { isNotBlocked } from '../friends/relations';
@@ -17,10 +18,16 @@ interface PageShape {
 type PageValues = { groupId: string; userId: string; bound?: number };
 type PageReader = (db: Database, values: PageValues) => Promise<ChatPage>;
 
-/**
- * Reads a page in one query. It starts from the reader's membership, so an outsider gets no row,
- * and a member with nothing to read gets one row without a message.
- */
+const isReadersMembership = isMembership(sql.placeholder('groupId'), sql.placeholder('userId'));
+
+const chatRevision = sql<number>`coalesce(
+  (select ${chats.revision} from ${chats} where ${eq(chats.groupId, memberships.groupId)}), 0)`;
+
+const currentRevision = prepared('chat_revision', (db) =>
+  db.select({ cursor: chatRevision }).from(memberships).where(isReadersMembership),
+);
+
+/** Reads a page in one query. It starts from the reader's membership, so an outsider gets no row. */
 function pageReader(name: string, { filter, sortBy, direction }: PageShape): PageReader {
   const query = prepared(name, (db) => {
     const page = db
@@ -30,31 +37,25 @@ function pageReader(name: string, { filter, sortBy, direction }: PageShape): Pag
       .orderBy(direction(chatMessages[sortBy]))
       .limit(CHAT_PAGE_SIZE + 1)
       .as('page');
-    const { id, position, revision, body, reported, sentAt } = page;
+    const { id, position, revision, body, sentAt } = page;
+    const reported = sql<boolean>`${page.reported} and ${memberships.role} = 'admin'`;
+    const author = sql<ChatMessage['author']>`(
+      select ${buildJsonObject({ id: users.id, displayName: users.displayName })}
+      from ${users} where ${eq(users.id, page.userId)})`;
+    const fields = { id, position, revision, author, body, reported, sentAt };
+    const messages = db
+      .select({ list: aggregateJsonArray(fields, direction(page[sortBy])) })
+      .from(page);
     return db
-      .select({
-        role: memberships.role,
-        chatRevision: chats.revision,
-        message: { id, position, revision, body, reported, sentAt },
-        author: { id: users.id, displayName: users.displayName },
-      })
+      .select({ cursor: chatRevision, messages: sql<ChatMessage[]>`${messages}` })
       .from(memberships)
-      .leftJoin(chats, eq(chats.groupId, memberships.groupId))
-      .leftJoinLateral(page, sql`true`)
-      .leftJoin(users, eq(users.id, page.userId))
-      .where(isMembership(sql.placeholder('groupId'), sql.placeholder('userId')))
-      .orderBy(direction(page[sortBy]));
+      .where(isReadersMembership);
   });
 
   return async (db, values) => {
-    const rows = await query(db).execute(values);
-    const { role, chatRevision } = firstRow(rows);
-    const messages = rows
-      .slice(0, CHAT_PAGE_SIZE)
-      .flatMap(({ message, author }) =>
-        message ? { ...message, author, reported: message.reported && role === 'admin' } : [],
-      );
-    return { messages, cursor: chatRevision ?? 0, hasMore: rows.length > CHAT_PAGE_SIZE };
+    const { cursor, messages } = firstRow(await query(db).execute(values));
+    const hasMore = messages.length > CHAT_PAGE_SIZE;
+    return { messages: messages.slice(0, CHAT_PAGE_SIZE), cursor, hasMore };
   };
 }
 
@@ -95,6 +96,9 @@ export async function pollChat(
   groupId: string,
   after: number,
 ): Promise<ChatPage> {
+  const { cursor } = firstRow(await currentRevision(db).execute({ groupId, userId }));
+  if (cursor <= after) return { messages: [], cursor, hasMore: false };
+
   const page = await readChanges(db, { groupId, userId, bound: after });
   const last = page.messages.at(-1);
   return page.hasMore && last ? { ...page, cursor: last.revision } : page;

@@ -1,7 +1,8 @@
 import { ApiError, EVENT_LIMITS, type ClubEvent, type NewEvents } from '@hanekumi/shared';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
+import { prepared } from '../../db/queries';
 import { reminderTime } from '../attendance/reminders.service';
 import { fillFreePlaces } from '../attendance/waitingList.service';
 import { requireAdmin } from '../groups/roles.service';
@@ -10,10 +11,18 @@ import { notifyGroup, type NoticedEvent } from './eventNotices.service';
 import { events } from './events.tables';
 import { getEvent } from './eventViews.service';
 
+const eventLock = prepared('event_lock', (db) =>
+  db
+    .select({ id: events.id })
+    .from(events)
+    .where(eq(events.id, sql.placeholder('eventId')))
+    .for('update'),
+);
+
 /** Reads an event and keeps its edits and answers waiting until the transaction ends. */
 export async function lockEvent(tx: Database, eventId: string, userId: string): Promise<ClubEvent> {
   // The read is a statement of its own, so that it sees what the lock's last holder wrote.
-  await tx.select({ id: events.id }).from(events).where(eq(events.id, eventId)).for('update');
+  await eventLock(tx).execute({ eventId });
   return getEvent(tx, eventId, userId);
 }
 

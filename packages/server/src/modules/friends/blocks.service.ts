@@ -1,6 +1,7 @@
 import { ApiError, type NamedPerson } from '@hanekumi/shared';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { prepared } from '../../db/queries';
 import { users } from '../accounts/accounts.tables';
 import { chatMessages } from '../chat/chat.tables';
 import { memberships } from '../groups/groups.tables';
@@ -23,13 +24,17 @@ async function hasMet(db: Database, userId: string, personId: string): Promise<b
   return readable.length > 0;
 }
 
-export function listBlockedPeople(db: Database, userId: string): Promise<NamedPerson[]> {
-  return db
+const blockedPeople = prepared('blocked_people', (db) =>
+  db
     .select({ id: users.id, displayName: users.displayName })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(eq(blocks.userId, userId))
-    .orderBy(users.displayName);
+    .where(eq(blocks.userId, sql.placeholder('userId')))
+    .orderBy(users.displayName),
+);
+
+export function listBlockedPeople(db: Database, userId: string): Promise<NamedPerson[]> {
+  return blockedPeople(db).execute({ userId });
 }
 
 export function blockPerson(db: Database, userId: string, personId: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { Group, GroupSummary } from '@hanekumi/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/connection';
+import { aggregateJsonArray } from '../../db/json';
 import { firstRow, prepared } from '../../db/queries';
 import { personColumns, users } from '../accounts/accounts.tables';
 import { notifyGroupDeletion } from '../events/eventNotices.service';
@@ -10,14 +11,12 @@ import { addMembers } from './members.service';
 import { lockGroup, requireAdmin, requireOwner } from './roles.service';
 
 const mine = alias(memberships, 'mine');
+const groupColumns = { id: groups.id, name: groups.name, ownerId: groups.ownerId, role: mine.role };
 
 const groupsOfUser = prepared('groups_of_user', (db) =>
   db
     .select({
-      id: groups.id,
-      name: groups.name,
-      ownerId: groups.ownerId,
-      role: mine.role,
+      ...groupColumns,
       memberCount: db.$count(memberships, eq(memberships.groupId, groups.id)),
     })
     .from(mine)
@@ -29,8 +28,13 @@ const groupsOfUser = prepared('groups_of_user', (db) =>
 const groupWithMembers = prepared('group_with_members', (db) =>
   db
     .select({
-      group: { id: groups.id, name: groups.name, ownerId: groups.ownerId, role: mine.role },
-      member: { ...personColumns, role: memberships.role },
+      ...groupColumns,
+      members: aggregateJsonArray(
+        { ...personColumns, role: memberships.role },
+        memberships.role,
+        memberships.joinedAt,
+        users.displayName,
+      ),
     })
     .from(mine)
     .innerJoin(groups, eq(groups.id, mine.groupId))
@@ -39,7 +43,7 @@ const groupWithMembers = prepared('group_with_members', (db) =>
     .where(
       and(eq(mine.groupId, sql.placeholder('groupId')), eq(mine.userId, sql.placeholder('userId'))),
     )
-    .orderBy(memberships.role, memberships.joinedAt, users.displayName),
+    .groupBy(groups.id, mine.role),
 );
 
 export function listGroups(db: Database, userId: string): Promise<GroupSummary[]> {
@@ -47,8 +51,7 @@ export function listGroups(db: Database, userId: string): Promise<GroupSummary[]
 }
 
 export async function getGroup(db: Database, userId: string, groupId: string): Promise<Group> {
-  const rows = await groupWithMembers(db).execute({ groupId, userId });
-  return { ...firstRow(rows).group, members: rows.map(({ member }) => member) };
+  return firstRow(await groupWithMembers(db).execute({ groupId, userId }));
 }
 
 export async function createGroup(

@@ -70,11 +70,15 @@ export async function markRead(db: Database, userId: string, ids: string[]): Pro
     .where(and(eq(notifications.userId, userId), inArray(notifications.id, ids)));
 }
 
-export async function getSettings(db: Database, userId: string): Promise<NotificationSettings> {
-  const [saved] = await db
+const settingsOfUser = prepared('notification_settings', (db) =>
+  db
     .select()
     .from(notificationSettings)
-    .where(eq(notificationSettings.userId, userId));
+    .where(eq(notificationSettings.userId, sql.placeholder('userId'))),
+);
+
+export async function getSettings(db: Database, userId: string): Promise<NotificationSettings> {
+  const [saved] = await settingsOfUser(db).execute({ userId });
   return saved ?? DEFAULT_SETTINGS;
 }
 

@@ -13,16 +13,23 @@ const matchingResults = prepared('matching_results', (db) => {
   const isMyAnswer = eq(resultAnswers.userId, userId);
   const answered = db.select({ id: resultAnswers.resultId }).from(resultAnswers).where(isMyAnswer);
   const { id, tournamentId, division, kind, placement, players } = results;
+  // PostgreSQL overestimates a name's matches, and for a plain join would read every tournament.
+  const tournament = db
+    .select({ name: tournaments.name, date: tournaments.date })
+    .from(tournaments)
+    .where(eq(tournaments.id, tournamentId))
+    .limit(1)
+    .as('tournament');
   return db
     .select({
       ...{ id, tournamentId, division, kind, placement, players },
-      tournamentName: tournaments.name,
-      date: tournaments.date,
+      tournamentName: tournament.name,
+      date: tournament.date,
       answeredAs: resultAnswers.matchedName,
       confirmed: resultAnswers.confirmed,
     })
     .from(results)
-    .innerJoin(tournaments, eq(tournaments.id, tournamentId))
+    .crossJoinLateral(tournament)
     .leftJoin(resultAnswers, and(isMyAnswer, eq(resultAnswers.resultId, id)))
     .where(
       or(
@@ -31,7 +38,7 @@ const matchingResults = prepared('matching_results', (db) => {
         sql`${id} = any(array${answered})`,
       ),
     )
-    .orderBy(desc(tournaments.date), division, id)
+    .orderBy(desc(tournament.date), division, id)
     .limit(MAX_RESULTS);
 });
 

@@ -7,7 +7,7 @@ import {
 } from '@hanekumi/shared';
 import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
-import { firstRow, prepared } from '../../db/queries';
+import { firstRow, hideSelectivity, prepared } from '../../db/queries';
 import type { Dependencies } from '../../dependencies';
 import { dayInJapan } from '../../utils/japanTime';
 import { venues } from '../venues/venues.tables';
@@ -36,7 +36,7 @@ function searchStatement(
           scope,
           sql`(${date}, ${id}) > (${sql.placeholder('from')}, ${sql.placeholder('after')})`,
           lte(date, sql.placeholder('to')),
-          sql`${kinds} @> ${sql.placeholder('kinds')}`,
+          hideSelectivity(sql`${kinds} @> ${sql.placeholder('kinds')}`),
           sql`strpos(${tournaments.nameKey}, ${sql.placeholder('name')}) > 0`,
         ),
       )

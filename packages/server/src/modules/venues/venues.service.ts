@@ -10,7 +10,7 @@ import {
 import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { readPage, type Paged } from '../../db/paging';
-import { firstRow, prepared } from '../../db/queries';
+import { firstRow, hideSelectivity, prepared } from '../../db/queries';
 import { flatPoint, venues } from './venues.tables';
 import { venueTextKey } from './venueTextKey';
 
@@ -38,9 +38,11 @@ const nearestVenues = prepared('nearest_venues', (db) => {
     .select({ id, kind, name, address, lat, lng })
     .from(venues)
     .where(
-      and(
-        sql`${kind} = coalesce(${sql.placeholder('kind')}, ${kind})`,
-        hasEveryWord(sql.placeholder('patterns')),
+      hideSelectivity(
+        and(
+          sql`${kind} = coalesce(${sql.placeholder('kind')}, ${kind})`,
+          hasEveryWord(sql.placeholder('patterns')),
+        ),
       ),
     )
     .orderBy(sql`${flatPoint(venues)} <-> ${origin}`)

@@ -1,6 +1,6 @@
 import { ApiError, type NewVideoJob, VIDEO_LIMITS, videoRefusal } from '@hanekumi/shared';
 import { addHours } from 'date-fns/addHours';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { firstRow, prepared } from '../../db/queries';
 import type { Dependencies } from '../../dependencies';
@@ -10,7 +10,7 @@ import { type VideoJobRow, videoJobs } from './videos.tables';
 
 const LISTED_JOBS = 100;
 
-const owned = (userId: string, id: string): SQL =>
+const owned = (userId: string | Placeholder, id: string | Placeholder): SQL =>
   and(eq(videoJobs.id, id), eq(videoJobs.userId, userId))!;
 
 const jobsQuery = prepared('video_jobs', (db) =>
@@ -25,8 +25,15 @@ const jobsQuery = prepared('video_jobs', (db) =>
 export const listJobs = (db: Database, userId: string): Promise<VideoJobRow[]> =>
   jobsQuery(db).execute({ userId });
 
+const jobQuery = prepared('video_job', (db) =>
+  db
+    .select()
+    .from(videoJobs)
+    .where(owned(sql.placeholder('userId'), sql.placeholder('id'))),
+);
+
 export async function getJob(db: Database, userId: string, id: string): Promise<VideoJobRow> {
-  return firstRow(await db.select().from(videoJobs).where(owned(userId, id)));
+  return firstRow(await jobQuery(db).execute({ userId, id }));
 }
 
 /** Reserves quota and opens the upload. A repeated request gets the same job, at no charge. */
