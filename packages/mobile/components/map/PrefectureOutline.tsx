@@ -34,7 +34,7 @@ function useGridLines(color: string): void {
 }
 
 /** The browser's map without a tile server: Natural Earth's prefectures, in the public domain. */
-export default function PrefectureOutline(): ReactElement {
+export function PrefectureOutline(): ReactElement {
   const { scheme, colors } = useTheme();
   useGridLines(colors.outline);
   return (
