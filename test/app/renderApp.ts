@@ -3,6 +3,8 @@ import { deviceParts } from '@hanekumi/mobile/services/deviceParts';
 import { handInParts } from '@hanekumi/mobile/services/parts';
 import { storeSession } from '@hanekumi/mobile/services/session/storedSession';
 import { startServices } from '@hanekumi/mobile/services/startServices';
+import { useOverlays } from '@hanekumi/mobile/store/overlays';
+import { useToasts } from '@hanekumi/mobile/store/toasts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
@@ -37,6 +39,9 @@ export async function renderApp(url, { signedIn = true, arrange = undefined } = 
     backend: fake.backend,
     tokenStore: memoryTokenStore(),
   };
+  // Timers empty these stores, and the previous test's timers were discarded.
+  useOverlays.setState(useOverlays.getInitialState());
+  useToasts.setState(useToasts.getInitialState());
   await AsyncStorage.clear();
   NetInfo.setConnected(true);
   handInParts(parts);
