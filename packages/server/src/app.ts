@@ -4,7 +4,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import { consoleRoutes } from './admin/consoleRoutes';
 import type { Dependencies } from './dependencies';
-import { apiRoutes } from './http/apiRoutes';
+import { createApiRoutes } from './http/apiRoutes';
 import { createOpenApiRoutes } from './http/openApi';
 import { createAppLinkRoutes } from './http/appLinkFiles';
 import { signInCallback } from './http/signInCallback';
@@ -20,13 +20,14 @@ export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
+  app.disable('x-powered-by');
+
+  // Any origin may call: the API takes bearer tokens, which a browser never sends by itself.
+  app.use(API_PREFIX, cors({ maxAge: 7200 }), createApiRoutes(dependencies));
 
   app.use(securityHeaders(settings));
   app.use(compression());
-  // Any origin may call: the API takes bearer tokens, which a browser never sends by itself.
-  app.use(API_PREFIX, cors({ maxAge: 7200 }));
   app.use(VIDEO_FILES_PATH, videoFileRoutes(dependencies));
-  app.use(API_PREFIX, apiRoutes(dependencies));
   app.use(API_PREFIX, createOpenApiRoutes());
   app.use(consoleRoutes(dependencies));
   app.use(signInCallback(settings));

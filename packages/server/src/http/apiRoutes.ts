@@ -3,9 +3,11 @@ import express, { type RequestHandler } from 'express';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { authenticate } from '../middleware/authenticate';
+import { setApiHeaders } from '../middleware/securityHeaders';
 import { validateRequest } from '../middleware/validateRequest';
 import { spendLimit } from '../modules/limits/limits.service';
 import { handlers } from './handlers';
+import { sendJson } from './sendJson';
 
 const readJson = express.json({ limit: '256kb' });
 
@@ -25,18 +27,27 @@ function serveEndpoint(name: EndpointName, dependencies: Dependencies): RequestH
     if (request.socket.destroyed) return;
     const result = await handle(dependencies, { ...parts, ...caller });
     // Parsing drops whatever the contract does not declare, so a spare column cannot leak.
-    if (responseSchema) response.json(responseSchema.parse(result));
+    if (responseSchema) sendJson(request, response, responseSchema.parse(result));
     else response.status(204).end();
   };
 }
 
+const getFirstSegment = (path: string): string | undefined => path.split('/')[1];
+
 /** Serves every endpoint of the contract. */
-export function apiRoutes(dependencies: Dependencies): express.Router {
-  const router = express.Router();
+export function createApiRoutes(dependencies: Dependencies): RequestHandler {
+  // Express tries a router's routes one by one, so each first path segment has its own router.
+  const routers = new Map<string | undefined, express.Router>();
   for (const name of Object.keys(contract) as EndpointName[]) {
     const { method, path, body }: Endpoint = contract[name];
     const verb = method.toLowerCase() as Lowercase<typeof method>;
-    router[verb](path, body ? readJson : [], serveEndpoint(name, dependencies));
+    const router = routers.get(getFirstSegment(path)) ?? express.Router();
+    router[verb](path, setApiHeaders, body ? readJson : [], serveEndpoint(name, dependencies));
+    routers.set(getFirstSegment(path), router);
   }
-  return router;
+  return (request, response, next) => {
+    const router = routers.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }

@@ -2,6 +2,13 @@ import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Settings } from '../settings';
 
+/** JSON is never rendered as a page, so the API needs none of the page policies below. */
+export const setApiHeaders: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  response.setHeader('X-Content-Type-Options', 'nosniff');
+  next();
+};
+
 /** The browser may load from this server, and from the hosts that the settings name. */
 export function securityHeaders({ MAP_TILE_URL }: Settings): RequestHandler {
   const tileHosts = MAP_TILE_URL?.replace('{s}', '*').match(/^https?:\/\/[^/]+/) ?? [];
