@@ -88,7 +88,7 @@ export const tournamentsSample: SampleLoader = async ({
   await makeDraw(
     db,
     today.divisionId,
-    { type: 'leaguesThenKnockout', leagues: 16, qualifiers: 1 },
+    { type: 'leaguesThenKnockout', leagues: 16, qualifiers: 2 },
     today.seedIds,
   );
   await playMatches(db, today.tournamentId, 76);

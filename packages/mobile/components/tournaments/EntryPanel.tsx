@@ -27,6 +27,8 @@ export function EntryPanel({ tournament, division, entry }: EntryPanelProps): Re
     fee,
   );
 
+  const isCancellable = canCancelEntry(tournament.phase, division);
+
   const paymentControls = (
     <>
       {paymentOutcome === 'cancelled' && (
@@ -69,7 +71,12 @@ export function EntryPanel({ tournament, division, entry }: EntryPanelProps): Re
         )}
       </Stack>
       {entryStanding(entry.status, feeYen) === 'unpaid' && paymentControls}
-      {canCancelEntry(tournament.phase, division) && (
+      {!isCancellable && tournament.phase !== 'past' && (
+        <Text variant="small" tone="secondary">
+          {t('entry.cancelWithOrganiser')}
+        </Text>
+      )}
+      {isCancellable && (
         <Button
           label={t('entry.cancel')}
           variant="dangerText"

@@ -32,7 +32,8 @@ function MyEntryRow({ entry, today }: { entry: MyEntry; today: string }): ReactE
     <ListRow
       leading={<TournamentDayTile date={date} muted={!isUpcomingEntry(entry, today)} />}
       title={name}
-      subtitle={`${format.day(date)} · ${entry.divisionName}`}
+      subtitle={`${format.day(date)}\n${entry.divisionName}`}
+      chevron={false}
       onPress={() => router.push(`/tournaments/${id}`)}
     >
       <Text variant="small" tone="secondary">

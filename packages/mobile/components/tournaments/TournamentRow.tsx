@@ -14,19 +14,21 @@ export function TournamentRow({ tournament }: { tournament: TournamentSummary })
   const format = useFormat();
   const words = useDrawWords();
   const { id, name, date, region, venueName, kinds, phase, deadline } = tournament;
-  const location = [region && prefectureName(region, format.language), venueName].filter(Boolean);
+  const regionName = region && prefectureName(region, format.language);
+  const kindNames = kinds.map((kind) => words.kinds[kind]).join(' · ');
   return (
     <ListRow
       leading={<TournamentDayTile date={date} muted={phase === 'past'} />}
       title={name}
-      subtitle={[format.day(date), ...kinds.map((kind) => words.kinds[kind])].join(' · ')}
+      subtitle={[format.day(date), regionName].filter(Boolean).join(' · ')}
+      chevron={false}
       onPress={() => router.push(`/tournaments/${id}`)}
     >
-      {location.length > 0 && (
-        <Text variant="small" tone="secondary" numberOfLines={1}>
-          {location.join(' · ')}
+      {[venueName, kindNames].filter(Boolean).map((line) => (
+        <Text key={line} variant="small" tone="secondary">
+          {line}
         </Text>
-      )}
+      ))}
       <Row wrap style={{ marginTop: space.xs, rowGap: 0 }}>
         <PhaseTag tournament={tournament} />
         {phase === 'open' && deadline !== null && (

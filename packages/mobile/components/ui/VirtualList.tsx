@@ -11,6 +11,8 @@ interface VirtualListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** `rows` joins the items into one card, as `List` does; `cards` only spaces them. */
   look?: 'rows' | 'cards';
+  /** Applies to the `cards` look. */
+  twoColumns?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactElement;
@@ -23,6 +25,8 @@ const styles = StyleSheet.create({
   header: { paddingBottom: space.md },
   footer: { paddingTop: space.lg },
   card: { paddingBottom: space.md },
+  leftCard: { paddingRight: space.md / 2 },
+  rightCard: { paddingLeft: space.md / 2 },
   row: { borderWidth: 1, borderBottomWidth: 0, overflow: 'hidden' },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: {
@@ -38,6 +42,7 @@ export function VirtualList<Item>({
   keyOf,
   renderItem,
   look = 'rows',
+  twoColumns,
   header,
   footer,
   empty,
@@ -50,11 +55,12 @@ export function VirtualList<Item>({
     <FlashList
       data={items}
       keyExtractor={keyOf}
+      numColumns={twoColumns ? 2 : 1}
       renderItem={({ item, index }) => (
         <View
           style={
             look === 'cards'
-              ? styles.card
+              ? [styles.card, twoColumns && (index % 2 === 0 ? styles.leftCard : styles.rightCard)]
               : [row, index === 0 && styles.first, index === items.length - 1 && styles.last]
           }
         >

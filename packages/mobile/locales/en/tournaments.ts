@@ -57,6 +57,7 @@ export const tournaments = {
       failed: 'The payment failed. Try again, or pay the organiser.',
     },
     cancel: 'Cancel the entry',
+    cancelWithOrganiser: 'If you cannot play, tell the organiser.',
     cancelNow: 'Cancel it',
     keep: 'Keep it',
     confirmCancel: 'Cancel this entry?',

@@ -35,7 +35,7 @@ export const tournaments: typeof english = {
   followLive: '組み合わせ・速報を見る',
   organiserPage: '主催者のページ',
   applyOutside: '主催者のページで申し込む',
-  applyOutsideHint: '主催者のページでの申し込みは、アプリには記録されません。',
+  applyOutsideHint: 'この申し込みはアプリには記録されません。',
   entry: {
     apply: '申し込む',
     title: '大会の申し込み',
@@ -64,6 +64,7 @@ export const tournaments: typeof english = {
       failed: '支払いに失敗しました。やり直すか、主催者に直接お支払いください。',
     },
     cancel: '申し込みを取り消す',
+    cancelWithOrganiser: '欠場する場合は主催者にご連絡ください。',
     cancelNow: '取り消す',
     keep: '取り消さない',
     confirmCancel: 'この申し込みを取り消しますか？',

@@ -6,13 +6,15 @@ import {
   type LiveMatch,
 } from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { contentWidth, space } from '../../../constants/tokens';
+import { ScrollView, View } from 'react-native';
+import { space } from '../../../constants/tokens';
 import { useDrawWords } from '../../../hooks/tournaments/useDrawWords';
+import { useIsWideWindow } from '../../../hooks/tournaments/useIsWideWindow';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { Row, Text, VirtualList } from '../../ui';
 import { BracketSection } from './BracketSection';
 import type { LiveDivisionProps } from './liveProps';
+import { ROUND_HEADER_HEIGHT } from './RoundButtons';
 
 /** Three rounds are four boxes high, which fits the height of a phone. */
 const PHONE_ROUND_COUNT = 3;
@@ -36,11 +38,12 @@ interface BracketViewProps extends LiveDivisionProps {
 export function BracketView({ firstRound, ...props }: BracketViewProps): ReactElement {
   const { division, ownEntrantIds } = props;
   const words = useDrawWords();
-  const isWide = useWindowDimensions().width >= contentWidth.board;
+  const isWide = useIsWideWindow();
   const metrics = getMetrics(useFontScale());
   const roundCount = isWide ? WIDE_ROUND_COUNT : PHONE_ROUND_COUNT;
   const sections = layOutBracketSections(division.draw, metrics, firstRound, roundCount);
   const { width = 0, columns = [] } = sections[0] ?? {};
+  // Computed once, so that a new result never moves the scroll position.
   const [ownSectionIndex] = useState(() =>
     sections.findIndex(({ boxes }) =>
       boxes.some(({ match }) => hasAnyEntrant(match, ownEntrantIds)),
@@ -50,9 +53,9 @@ export function BracketView({ firstRound, ...props }: BracketViewProps): ReactEl
   return (
     <ScrollView horizontal directionalLockEnabled>
       <View style={{ width: width + 2 * space.lg }}>
-        <Row gap="xl" style={{ paddingHorizontal: space.lg, paddingVertical: space.xs }}>
+        <Row gap="xl" style={{ paddingHorizontal: space.lg, height: ROUND_HEADER_HEIGHT }}>
           {columns.map(({ round }) => (
-            <Text key={round} variant="label" tone="secondary" grow>
+            <Text key={round} variant="subheading" align="center" grow>
               {words.rounds[round]}
             </Text>
           ))}

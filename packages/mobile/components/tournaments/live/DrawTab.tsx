@@ -9,6 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDrawWords } from '../../../hooks/tournaments/useDrawWords';
+import { useIsWideWindow } from '../../../hooks/tournaments/useIsWideWindow';
 import { ChipGroup, SearchField, Stack, Text, VirtualList, type Option } from '../../ui';
 import type { LiveDivisionProps } from './liveProps';
 import { MatchCard } from './MatchCard';
@@ -42,6 +43,7 @@ function useMatchGroups({ division: { draw }, ownEntrantIds }: LiveDivisionProps
 export function DrawTab(props: LiveDivisionProps): ReactElement {
   const { division } = props;
   const { t } = useTranslation(['tournaments', 'common']);
+  const isWide = useIsWideWindow();
   const groups = useMatchGroups(props);
   const [groupValue, setGroupValue] = useState(groups[0]?.value);
   const [searchText, setSearchText] = useState('');
@@ -62,7 +64,7 @@ export function DrawTab(props: LiveDivisionProps): ReactElement {
           options={groups}
           value={group?.value}
           onChange={setGroupValue}
-          scroll
+          scroll={!isWide}
         />
       )}
     </Stack>
@@ -70,6 +72,7 @@ export function DrawTab(props: LiveDivisionProps): ReactElement {
   return (
     <VirtualList
       look="cards"
+      twoColumns={isWide}
       items={isSearching ? searchMatches() : (group?.matches ?? [])}
       keyOf={({ number }) => String(number)}
       renderItem={(match) => <MatchCard {...props} match={match} />}

@@ -7,6 +7,7 @@ import {
 } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsWideWindow } from '../../../hooks/tournaments/useIsWideWindow';
 import { useFormat } from '../../../hooks/useFormat';
 import { PlacementTag } from '../../history/PlacementTag';
 import { EmptyState, List, ListRow, Section, Stack, VirtualList } from '../../ui';
@@ -45,6 +46,7 @@ function Placings({ division, ownEntrantIds }: LiveDivisionProps): ReactElement 
 
 export function StandingsTab(props: LiveDivisionProps): ReactElement {
   const { t } = useTranslation('tournaments');
+  const isWide = useIsWideWindow();
   const { leagues, matches } = props.division.draw;
   const hasPlacings = allFinished(matches) && matches.some(({ round }) => round === 'final');
   if (leagues.length === 0 && !hasPlacings) {
@@ -58,6 +60,7 @@ export function StandingsTab(props: LiveDivisionProps): ReactElement {
   return (
     <VirtualList
       look="cards"
+      twoColumns={isWide}
       items={[...leagues.filter(isOwnLeague), ...leagues.filter((league) => !isOwnLeague(league))]}
       keyOf={({ name }) => name}
       renderItem={(league) => <LeagueCard {...props} league={league} />}
