@@ -161,3 +161,25 @@ test('a league level on everything goes to whoever wins the lot', async () => {
   });
   expect(entrantsOfMatch((await cup.matches())[2])).toEqual([lot.entrantId]);
 });
+
+test('only the court that received a new match is marked to be called', async () => {
+  const cup = await organise({ pairs: 8, courts: 2 }, { type: 'knockout' });
+  await cup.post('courts', { afterwards: 'call' });
+  const page = await cup.post('courts', {
+    afterwards: 'call',
+    [`score:${cup.divisionId}:1`]: '',
+    [`score:${cup.divisionId}:2`]: '21-10 21-12',
+  });
+
+  const markedCourts = Array.from(page.matchAll(/(Court \d)<\/h2><span[^>]*>Call now/g));
+  expect(markedCourts.map(([, court]) => court)).toEqual(['Court 2']);
+});
+
+test('the entry list is searched by name, ignoring spaces and variant kanji', async () => {
+  const cup = await organise({});
+  await cup.post('divisions/*/entries', { lines: '佐藤 愛子,髙橋 美咲\n鈴木 健,田中 大輔' });
+  const page = await cup.get(`entries?q=${encodeURIComponent('高橋美咲')}`);
+
+  expect(page).toContain('佐藤 愛子');
+  expect(page).not.toContain('鈴木 健');
+});
