@@ -5,6 +5,7 @@ export const componentStyles = /* CSS */ `
   background: var(--card); border: 1px solid var(--line); border-radius: 12px;
 }
 .tabs { display: flex; flex-wrap: wrap; border-bottom: 1px solid var(--line); }
+nav.tabs a { padding-inline: 10px; }
 .pager { justify-content: center; }
 .empty { display: grid; justify-items: center; gap: 8px; padding: 32px 0; text-align: center; }
 .empty .row { justify-content: center; margin-top: 8px; }
@@ -93,6 +94,6 @@ table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nu
   .table.stacked td:is(:last-child, [data-label]) { flex-basis: 100%; }
   .table.stacked td.end { width: auto; }
   .table.stacked .end .row { flex-wrap: wrap; }
-  .table.stacked td[data-label]::before { content: attr(data-label); color: var(--second); font-size: 0.875rem; }
+  .table.stacked td[data-label]::before { content: attr(data-label) ' '; color: var(--second); font-size: 0.875rem; }
 }
 `;

@@ -21,7 +21,7 @@ export const drawStyles = /* CSS */ `
 .league, .bracket { overflow-x: auto; }
 .league :is(th, td) { padding: 4px 8px; border: 1px solid var(--line); font-size: 0.875rem; text-align: center; }
 .league thead th { color: var(--second); font-size: 0.75rem; white-space: nowrap; }
-.league tbody th { min-width: 132px; font-weight: 600; text-align: start; word-break: keep-all; }
+.league tbody th { min-width: 160px; font-weight: 600; text-align: start; word-break: keep-all; }
 .league th:first-child { position: sticky; left: 0; background: var(--card); box-shadow: 1px 0 var(--line); white-space: normal; }
 .league td { width: 72px; white-space: nowrap; }
 .league td:is(.result, .self) { width: 88px; min-width: 72px; padding: 0; }
@@ -52,7 +52,7 @@ export const drawStyles = /* CSS */ `
 @media print {
   .card:has(.league, .bracket) { gap: 8px; padding: 0; border: 0; }
   .league :is(th, td) { border-color: var(--edge); }
-  .league tbody th { min-width: 150px; }
+  .league th:first-child { position: static; background: none; box-shadow: none; }
   .league :is(td, td.rank) { width: 48px; }
   .league td:is(.result, .self) { width: 76px; min-width: 0; }
   .league a.scheduled { place-content: start; padding: 2px; }

@@ -50,7 +50,7 @@ export function DivisionListPage({ tournament }: TournamentProps): ReactElement 
           items={tournament.divisions}
           columns={[
             { heading: t.division, cell: name },
-            { heading: t.tabs.entries, cell: entryCount, align: 'end' },
+            { heading: t.tabs.entries, cell: entryCount, labelled: true },
             { heading: common.actions, cell: nextSteps, align: 'end' },
           ]}
         />
