@@ -15,22 +15,28 @@ const SOFT_SHARE = 0.9;
 const BENCH_DRAWS = 6;
 const OVERHEAD_STEPS = 20;
 
+interface AnnealOptions extends Pick<PairingOptions, 'onProgress'> {
+  /** The fraction of the step budget that this run may use. */
+  budgetShare: number;
+}
+
 /** Improves all rounds together by simulated annealing. The board never ends up dearer. */
 export async function anneal(
   board: Board,
   plan: RestUnit[],
   random: Random,
-  onProgress: PairingOptions['onProgress'],
+  { budgetShare, onProgress }: AnnealOptions,
 ): Promise<void> {
   const unitOf: RestUnit[] = [];
   for (const unit of plan) for (const player of unit.players) unitOf[player.index] = unit;
   const games = board.rounds.reduce((total, round) => total + round.courts.length, 0);
-  const budget = stepBudget(unitOf.length, games);
+  const budget = budgetShare * stepBudget(unitOf.length, games);
   const warmth = crowding(unitOf.length, games);
   const firstStage = lineupsOf(board);
   let best = { lineups: firstStage, cost: board.cost };
   let spent = 0;
   let reported = 0;
+  await onProgress?.(0);
 
   while (spent < budget && board.cost > 0) {
     const progress = spent / budget;

@@ -4,12 +4,18 @@ import { shuffled, type Random } from './random';
 import { attemptSwap, seatLineup } from './seating';
 
 const SWAPS = 200;
+const MAX_LINEUP_ATTEMPTS = 16;
 
 type Team = [Player, Player];
 
 /** Adds a round made by greedy search and 200 random swaps, given the rounds before it. */
-export function addGreedyRound(board: Board, players: Player[], random: Random): void {
-  const round = seatLineup(board, greedyLineup(board, shuffled(players, random)));
+export function addGreedyRound(
+  board: Board,
+  players: Player[],
+  minBreachCount: number,
+  random: Random,
+): void {
+  const round = seatLineup(board, chooseLineup(board, players, minBreachCount, random));
   board.rounds.push(round);
   const { seats } = round;
   for (let swap = 0; swap < SWAPS && seats.length > 0; swap++) {
@@ -19,6 +25,37 @@ export function addGreedyRound(board: Board, players: Player[], random: Random):
     if (movesFixedPair) attemptSwap(board, round, from & ~1, to & ~1, 2, 0);
     else attemptSwap(board, round, from, to, 1, 0);
   }
+}
+
+/**
+ * In same-gender mode a court costs the same with one or two players of the other gender, so no
+ * single swap leads to fewer mixed courts. The greedy search is repeated to minimize them instead.
+ */
+function chooseLineup(
+  board: Board,
+  players: Player[],
+  minBreachCount: number,
+  random: Random,
+): Lineup {
+  let best = greedyLineup(board, shuffled(players, random));
+  if (board.mixed) return best;
+  for (let attempt = 1; attempt < MAX_LINEUP_ATTEMPTS; attempt++) {
+    if (countMixedCourts(best) <= minBreachCount) break;
+    const lineup = greedyLineup(board, shuffled(players, random));
+    if (countMixedCourts(lineup) < countMixedCourts(best)) best = lineup;
+  }
+  return best;
+}
+
+function countMixedCourts(lineup: Lineup): number {
+  let count = 0;
+  for (let index = 0; index < lineup.length; index += 4) {
+    const genderBits = lineup
+      .slice(index, index + 4)
+      .reduce((bits, { gender }) => bits | gender, 0);
+    if (genderBits === BOTH_GENDERS) count++;
+  }
+  return count;
 }
 
 function greedyLineup({ mixed, breachCost }: Board, players: Player[]): Lineup {

@@ -11,12 +11,13 @@ import {
   tradeRests,
   type RestUnit,
 } from './restUnits';
+import { getSearchCount } from './searchCount';
 
 const PER_BREACH = 1000;
 /** In units times rounds. The larger is spent only while someone still rests twice in a row. */
 const REDRAW_BUDGET = { usual: 8_000, stubborn: 120_000 };
 const TRADE_BUDGET = 60_000;
-/** Wishes block many trades, so genders are suited from several starts. */
+/** Trades can end in a local minimum of gender breaches, so the search restarts this often. */
 const GENDERED_STARTS = 5;
 
 /**
@@ -27,10 +28,12 @@ export function planRests(units: RestUnit[], setup: PairingSetup, random: Random
   const isUneven = units.some(
     (unit) => hasWishes(unit) || unit.restsBefore[0] !== units[0]!.restsBefore[0],
   );
-  const starts = isUneven && setup.mode !== 'any' ? GENDERED_STARTS : 1;
+  const searchCount = getSearchCount(setup);
+  const hasLocalMinima = setup.mode === 'same-gender' || (setup.mode === 'mixed' && isUneven);
+  const starts = hasLocalMinima ? Math.ceil(GENDERED_STARTS / searchCount) : 1;
   const plans = Array.from({ length: starts }, () => {
     let plan = drawRests(units, 0, setup, random);
-    if (isUneven) plan = redrawRests(plan, setup, 1 / starts, random);
+    if (isUneven) plan = redrawRests(plan, setup, 1 / (starts * searchCount), random);
     if (isUneven || setup.mode !== 'any') improveByTrades(plan, setup, random);
     return plan;
   });
@@ -85,8 +88,16 @@ function improveByTrades(plan: RestUnit[], setup: PairingSetup, random: Random):
   }
 }
 
-/** Prices the breaches that no split of a round's players could avoid. */
-function genderCost(plan: RestUnit[], round: number, { mode, rounds }: PairingSetup): number {
+function genderCost(plan: RestUnit[], round: number, setup: PairingSetup): number {
+  return PER_BREACH * countUnavoidableBreaches(plan, round, setup);
+}
+
+/** A lower bound on the mode breaches of any lineup of the players in `round`. */
+export function countUnavoidableBreaches(
+  plan: RestUnit[],
+  round: number,
+  { mode, rounds }: PairingSetup,
+): number {
   if (mode === 'any' || round === rounds) return 0;
   let men = 0;
   let women = 0;
@@ -104,8 +115,8 @@ function genderCost(plan: RestUnit[], round: number, { mode, rounds }: PairingSe
     else breachingPairs++;
   }
   if (mode === 'mixed') {
-    return PER_BREACH * (breachingPairs + Math.max(0, Math.abs(men - women) - either) / 2);
+    return breachingPairs + Math.max(0, Math.abs(men - women) - either) / 2;
   }
-  if (breachingPairs > 0) return PER_BREACH * Math.ceil(breachingPairs / 2);
-  return Math.ceil(men / 4) + Math.ceil(women / 4) > (men + women + either) / 4 ? PER_BREACH : 0;
+  if (breachingPairs > 0) return Math.ceil(breachingPairs / 2);
+  return Math.ceil(men / 4) + Math.ceil(women / 4) > (men + women + either) / 4 ? 1 : 0;
 }

@@ -53,6 +53,15 @@ export function createRestUnits(
 /** Being made to rest after a rest is far worse than resting just before one that was asked for. */
 export const STREAK_COST = { imposed: 1_000_000, beforeRequest: 10 };
 
+/** Counts the unrequested rests that directly follow a rest. */
+export function countConsecutiveRests(units: RestUnit[]): number {
+  return units.flatMap((unit) =>
+    unit.duties
+      .filter((duty, round) => duty === 'benched' && needsGame(unit, round))
+      .flatMap(() => unit.players),
+  ).length;
+}
+
 export function streakCost(unit: RestUnit): number {
   const { duties } = unit;
   let cost = 0;
