@@ -20,11 +20,13 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 6,
+    paddingLeft: 5,
+    paddingRight: 2,
     paddingVertical: 2,
     borderWidth: 1,
   },
-  label: { paddingLeft: space.xs / 2 },
+  // The gender icon has blank margins. Using them fits five kanji on one line at a width of 360.
+  label: { paddingLeft: 1, marginRight: -space.xs },
   name: { lineHeight: 19 },
 });
 

@@ -19,11 +19,11 @@ const KIND_TONES: Record<DoublesKind, Tone> = { men: 'male', women: 'female', mi
 const LINE_WIDTH = 1.5;
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingHorizontal: 6, paddingBottom: space.sm },
+  card: { flexGrow: 1, paddingHorizontal: 5, paddingBottom: space.sm },
   header: { minHeight: 36, paddingLeft: 6 },
   surface: { flexGrow: 1, borderWidth: LINE_WIDTH },
   serviceBox: { flexGrow: 1, padding: space.xs },
-  net: { width: 4, marginHorizontal: space.xs, marginVertical: -6 },
+  net: { width: 4, marginHorizontal: 1, marginVertical: -6 },
 });
 
 function TeamHalf(props: { team: PairingParticipant[]; renderPlayer: RenderPlayer }): ReactElement {

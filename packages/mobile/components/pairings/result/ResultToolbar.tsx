@@ -17,8 +17,8 @@ interface ResultToolbarProps {
 
 const styles = StyleSheet.create({
   toolbar: { minHeight: 50, justifyContent: 'center' },
-  toolButton: { minWidth: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  primary: { flexGrow: 1 },
+  toolButton: { flexGrow: 1, minWidth: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  primary: { flexGrow: 4, minWidth: 130 },
 });
 
 function ToolButton(props: Action & { icon: IconName; disabled: boolean }): ReactElement {

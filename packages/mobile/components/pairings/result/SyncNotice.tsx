@@ -1,21 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useServerSessionId } from '../../../hooks/pairings/useEventSessionId';
 import type { LoadedSession } from '../../../services/pairings/localSessions';
 import { Notice } from '../../ui';
-
-const POLL_INTERVAL_MS = 10_000;
 
 /** Two organisers can each create a session for one event. Members see the one saved last. */
 function SupersededNotice(props: { sessionId: string; eventId: string }): ReactElement | null {
   const { t } = useTranslation('pairings');
-  const { data } = useApiQuery(
-    'findEventPairings',
-    { params: { eventId: props.eventId } },
-    { refetchInterval: POLL_INTERVAL_MS },
-  );
-  const currentId = data?.sessionId;
+  const currentId = useServerSessionId(props.eventId);
   if (!currentId || currentId === props.sessionId) return null;
   return (
     <Notice

@@ -1,7 +1,7 @@
 import { withoutParticipant, withParticipants } from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui';
+import { Button, Row, Text } from '../../ui';
 import { PlayerChecklist } from './PlayerChecklist';
 import type { AddPlayersProps } from './setupProps';
 
@@ -11,7 +11,7 @@ export function KnownPlayerPicker({
   onChange,
   onDone,
 }: AddPlayersProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['pairingSetup', 'common']);
   const participantIds = setup.participants.map(({ id }) => id);
   // Ordered once, so that a row does not move when it is toggled.
   const [players] = useState(() => [
@@ -20,6 +20,12 @@ export function KnownPlayerPicker({
   ]);
   return (
     <>
+      <Row>
+        <Text variant="strong" grow>
+          {t('players', { total: participantIds.length })}
+        </Text>
+        <Button compact label={t('common:done')} onPress={onDone} />
+      </Row>
       <PlayerChecklist
         players={players}
         checkedIds={participantIds}
@@ -29,7 +35,6 @@ export function KnownPlayerPicker({
           )
         }
       />
-      <Button label={t('done')} onPress={onDone} />
     </>
   );
 }

@@ -1,9 +1,10 @@
 import type { CourtView, PairingParticipant, RoundView } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { space } from '../../../constants/tokens';
 import { formatNames } from '../../../services/pairings/planText';
 import { Grid, Row, Stack, Tag, Text } from '../../ui';
-import { calculateWallLayout } from './wallLayout';
+import { calculateWallLayout, type WallLayout } from './wallLayout';
 
 interface WallRoundProps {
   round: RoundView;
@@ -13,15 +14,17 @@ interface WallRoundProps {
 }
 
 /** Reserved for the heading and the resting players. */
-const RESERVED_HEIGHT = 120;
+const RESERVED_HEIGHT = 160;
 const MAX_RESTING_FONT_SIZE = 26;
 
-function WallCourt(props: {
+interface WallCourtProps {
   court: CourtView;
-  fontSize: number;
+  layout: WallLayout;
   isCurrent: boolean;
-}): ReactElement {
-  const { court, fontSize, isCurrent } = props;
+}
+
+function WallCourt({ court, layout, isCurrent }: WallCourtProps): ReactElement {
+  const { fontSize, rowHeight } = layout;
   const { t } = useTranslation('pairings');
   const tone = isCurrent ? 'courtLine' : 'text';
   const renderTeam = (team: PairingParticipant[]): ReactElement => (
@@ -33,7 +36,9 @@ function WallCourt(props: {
           size={fontSize}
           tone={tone}
           align="center"
-          numberOfLines={2}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
         >
           {name}
         </Text>
@@ -45,7 +50,7 @@ function WallCourt(props: {
       gap="xs"
       rounded="card"
       background={isCurrent ? 'court' : 'neutralTint'}
-      style={{ flexGrow: 1, padding: fontSize * 0.35 }}
+      style={{ minHeight: rowHeight - space.sm, padding: fontSize * 0.35 }}
     >
       <Text
         aria-label={t('court', { court: court.courtNumber })}
@@ -76,11 +81,8 @@ function WallCourt(props: {
 export function WallRound({ round, isCurrent, width, height }: WallRoundProps): ReactElement {
   const { t } = useTranslation('pairings');
   const { roundNumber, courts, resting } = round;
-  const { columnCount, fontSize } = calculateWallLayout(
-    width,
-    height - RESERVED_HEIGHT,
-    courts.length,
-  );
+  const layout = calculateWallLayout(width, height - RESERVED_HEIGHT, courts.length);
+  const { columnCount, fontSize } = layout;
   return (
     <Stack testID={isCurrent ? 'wall-current' : 'wall-next'} gap="sm" style={{ width }}>
       <Row gap="md">
@@ -95,12 +97,7 @@ export function WallRound({ round, isCurrent, width, height }: WallRoundProps): 
       </Row>
       <Grid columns={columnCount} gap={columnCount > 1 ? 'xs' : 'sm'}>
         {courts.map((court) => (
-          <WallCourt
-            key={court.courtNumber}
-            court={court}
-            fontSize={fontSize}
-            isCurrent={isCurrent}
-          />
+          <WallCourt key={court.courtNumber} court={court} layout={layout} isCurrent={isCurrent} />
         ))}
       </Grid>
       {resting.length > 0 && (

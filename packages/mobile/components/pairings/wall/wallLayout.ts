@@ -1,12 +1,13 @@
 export interface WallLayout {
   columnCount: number;
   fontSize: number;
+  rowHeight: number;
 }
 
 const FONT_SIZE = { min: 16, max: 56 };
 const MAX_COLUMN_COUNT = 4;
 /** The size of one court's row, in multiples of the font size. */
-const ROW_SIZE_EM = { width: 17, height: 3.6 };
+const ROW_SIZE_EM = { width: 17, height: 3.6, maxHeight: 5.5 };
 
 /** The column count that gives the largest font size at which `courtCount` rows fit the area. */
 export function calculateWallLayout(width: number, height: number, courtCount: number): WallLayout {
@@ -18,5 +19,9 @@ export function calculateWallLayout(width: number, height: number, courtCount: n
     const fontSize = Math.min(sizeByWidth, sizeByHeight, FONT_SIZE.max);
     if (fontSize > best.fontSize) best = { columnCount, fontSize };
   }
-  return { ...best, fontSize: Math.max(FONT_SIZE.min, Math.floor(best.fontSize)) };
+  const { columnCount } = best;
+  const fontSize = Math.max(FONT_SIZE.min, Math.floor(best.fontSize));
+  const rowCount = Math.ceil(courtCount / columnCount);
+  const rowHeight = Math.min(height / rowCount, fontSize * ROW_SIZE_EM.maxHeight);
+  return { columnCount, fontSize, rowHeight };
 }
