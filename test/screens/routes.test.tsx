@@ -6,6 +6,7 @@ import { BOARD_FORMATIONS, sentRecordSchema } from '@hanekumi/shared';
 import { screen } from 'expo-router/testing-library';
 import { aCost, aMatch, aRacket, aRestring } from '../api/recordBuilders';
 import { renderApp, wait } from '../app/renderApp';
+import { pairingRequest } from '../pairing/sessions';
 
 const routeFiles = readdirSync(path.join(__dirname, '../../packages/mobile/app'), {
   recursive: true,
@@ -23,6 +24,7 @@ const racket = aRacket();
 const restring = aRestring({ racketId: racket.id });
 const cost = aCost();
 const match = aMatch();
+const pairing = pairingRequest(null);
 const drill = buildRecord({ type: 'drill', name: 'Clears', board: BOARD_FORMATIONS.singles });
 const menu = buildRecord({
   type: 'practiceMenu',
@@ -43,6 +45,7 @@ const params = {
   menuId: menu.id,
   racketId: racket.id,
   restringId: restring.id,
+  sessionId: pairing.params.sessionId,
   token: 'link-token',
   videoJobId: randomUUID(),
 };
@@ -55,6 +58,7 @@ function arrangeData({ world }) {
   world.addEvent({ id: eventId, groupId });
   world.invites.push({ token, groupId });
   world.addRecords(world.me.id, racket, restring, cost, match, drill, menu);
+  world.savePairing(pairing);
   world.addCutVideo().id = videoJobId;
 }
 
