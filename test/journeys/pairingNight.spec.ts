@@ -36,7 +36,7 @@ test('a 14-player night handles a late arrival, a leaver and a lost court offlin
     await getButton(page, 'Setup').click();
     await getButton(page, 'Choose').click();
     await page.getByRole('checkbox', { name: 'Olga' }).click();
-    await pickFromMenu(page, 'Close');
+    await pickFromMenu(page, 'Done');
     await getButton(page, 'Remake from round 2').click();
     playedRounds.push(await markPlayed(page, 2));
     expect(playedRounds[1].playing).toContain('Olga');
@@ -94,8 +94,13 @@ test('a member records their court as a match with the names filled in', async (
   server,
 }) => {
   const practice = await createPractice(server, 4);
-  const [, , chie, dai] = practice.users;
-  await createSavedSession(practice, { fixedPairs: [[chie.id, dai.id]] });
+  const [aiko, ben, chie, dai] = practice.users;
+  await createSavedSession(practice, {
+    fixedPairs: [
+      [aiko.id, ben.id],
+      [chie.id, dai.id],
+    ],
+  });
   const page = await openApp(chie, `/events/${practice.event.id}`);
   await page.getByText('Round 1: court 1, with Dai').click();
   await getButton(page, 'Record match').click();
