@@ -6,13 +6,6 @@ const press = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
-const cutOff = (page) => page.route('**/api/**', (route) => route.abort());
-
-async function reconnect(page) {
-  await page.context().setOffline(true);
-  await page.unroute('**/api/**');
-  await page.context().setOffline(false);
-}
 
 async function expectNothingUnsent(page) {
   await expect
@@ -96,10 +89,7 @@ for (const [timezoneId, offset] of [
   ['Asia/Tokyo', '+09:00'],
   ['America/Los_Angeles', '-07:00'],
 ]) {
-  test(`days and month totals follow the clock on the wall in ${timezoneId}`, async ({
-    server,
-    openApp,
-  }) => {
+  test(`days and month totals follow local time in ${timezoneId}`, async ({ server, openApp }) => {
     const user = await server.addUser();
     const racket = aRacket();
     const amounts = { '2027-03-31': 1, '2027-04-01': 20, '2027-04-30': 300, '2027-05-01': 4000 };
@@ -128,7 +118,7 @@ for (const [timezoneId, offset] of [
   });
 }
 
-test('offline changes survive a restart and a lost answer, and reach the server once', async ({
+test('offline changes survive a restart and a dropped response, and reach the server once', async ({
   server,
   openApp,
 }) => {
@@ -143,12 +133,13 @@ test('offline changes survive a restart and a lost answer, and reach the server 
     aCost({ memo: 'Grip tape' }),
     aMatch(),
   );
-  const page = await openApp(user, '/', { serviceWorkers: 'block' });
+  const page = await openApp(user, '/#service-worker');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await press(page, 'Match');
   await page.getByRole('button', { name: 'Sachiko' }).first().click();
   await page.getByRole('button', { name: 'Mari', exact: true }).first().click();
 
-  await cutOff(page);
+  await page.context().setOffline(true);
   await field(page, 'Opponent 2').fill('Goro');
   await field(page, 'Our points in game 1').fill('9');
   await press(page, 'Save');
@@ -182,7 +173,7 @@ test('offline changes survive a restart and a lost answer, and reach the server 
     },
     { times: 1 },
   );
-  await reconnect(page);
+  await page.context().setOffline(false);
   await expectNothingUnsent(page);
 
   const rows = (columns, table) =>
@@ -213,10 +204,7 @@ test("a match deleted on one device does not return from another's queue", async
   };
   await saveRecords(user, aMatch(), aMatch(singles));
   const phone = await openApp(user, '/matches');
-  const tablet = await openApp(user, '/matches', {
-    viewport: { width: 1024, height: 768 },
-    serviceWorkers: 'block',
-  });
+  const tablet = await openApp(user, '/matches', { viewport: { width: 1024, height: 768 } });
 
   await phone.getByRole('tab', { name: 'Opponents' }).click();
   await expect(shown(phone, '1 won, 1 lost')).toBeVisible();
@@ -228,7 +216,7 @@ test("a match deleted on one device does not return from another's queue", async
   await press(phone, 'All months');
 
   await press(tablet, /Ken \/ Mari/);
-  await cutOff(tablet);
+  await tablet.context().setOffline(true);
   await field(tablet, 'Notes').fill('Windy hall');
   await press(tablet, 'Save');
 
@@ -238,7 +226,7 @@ test("a match deleted on one device does not return from another's queue", async
   await expect(shown(phone, '1 match')).toBeVisible();
   await expectNothingUnsent(phone);
 
-  await reconnect(tablet);
+  await tablet.context().setOffline(false);
   await expect(shown(tablet, '1 match')).toBeVisible();
   await expectNothingUnsent(tablet);
   expect(await server.query('select kind from matches where user_id = $1', [user.id])).toEqual([

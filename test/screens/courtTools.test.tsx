@@ -17,7 +17,7 @@ test('a point at 20–20 shows game point and a serve from the left, even with s
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
   fireEvent.press(side('A'));
   expect(side('A')).toHaveTextContent(/Game point.*21.*Serve: left/);
-  expect(await screen.findByText(/storage/i)).toBeOnTheScreen();
+  expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
 });
 
 test('the timer beeps through the count-in, and is silent when paused or muted', async () => {

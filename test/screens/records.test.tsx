@@ -29,6 +29,14 @@ test('a failed first pull shows as an error, never as having no records', async 
   expect(screen.getByText('No record')).toBeOnTheScreen();
 });
 
+test('a cost can be added although the first pull has failed', async () => {
+  await renderApp('/costs', { arrange: (fake) => (fake.offline = true) });
+  await press('Add a cost');
+  fireEvent.changeText(screen.getByLabelText('Amount'), '980');
+  await press('Save');
+  expect(screen.getByTestId('month-total')).toHaveTextContent(/¥980/);
+});
+
 test('deleting a racket keeps what its strings cost, and undo restores its history', async () => {
   const racket = aRacket();
   const paid = aRestring({ racketId: racket.id, costYen: 2400 });

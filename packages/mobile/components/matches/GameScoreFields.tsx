@@ -2,8 +2,8 @@ import { matchOutcome, MAX_RECORDED_GAMES } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '../../constants/tokens';
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH_TARGET } from '../../constants/tokens';
 import {
   BLANK_GAME,
   filledScores,
@@ -16,8 +16,10 @@ import { outcomeTones } from './MatchRow';
 
 const SIDES = ['mine', 'theirs'] as const;
 
+const GAME_LABEL_WIDTH = '24%';
+
 const styles = StyleSheet.create({
-  game: { paddingTop: space.lg, flexShrink: 0 },
+  game: { width: GAME_LABEL_WIDTH, paddingTop: space.lg, flexShrink: 0 },
   points: { textAlign: 'center' },
 });
 
@@ -29,14 +31,24 @@ export function GameScoreFields({
   const { t } = useTranslation('matches');
   const { fields, append, remove } = useFieldArray({ control, name: 'games' });
   const outcome = matchOutcome(filledScores(useWatch({ control, name: 'games' })));
+  const canRemoveGame = fields.length > 1;
 
   return (
-    <Card>
+    <Card gap="sm">
       <Row aria-live="polite">
         <Text variant="strong" grow>
           {t('scores')}
         </Text>
         {outcome && <Tag label={t(`outcomes.${outcome}`)} tone={outcomeTones[outcome]} />}
+      </Row>
+      <Row aria-hidden>
+        <View style={{ width: GAME_LABEL_WIDTH }} />
+        {SIDES.map((side) => (
+          <Text key={side} variant="label" tone="secondary" align="center" grow>
+            {t(`sides.${side}`)}
+          </Text>
+        ))}
+        {canRemoveGame && <View style={{ width: TOUCH_TARGET }} />}
       </Row>
       {fields.map(({ id }, index) => (
         <Row key={id} align="flex-start">
@@ -49,13 +61,12 @@ export function GameScoreFields({
               control={control}
               name={`games.${index}.${side}`}
               label={t(`pointsInGame.${side}`, { number: index + 1 })}
-              placeholder={t(`sides.${side}`)}
               style={styles.points}
               hideLabel
               grow
             />
           ))}
-          {fields.length > 1 && (
+          {canRemoveGame && (
             <IconButton
               icon="close"
               label={t('removeGame', { number: index + 1 })}

@@ -24,6 +24,25 @@ export default function CostsScreen(): ReactElement {
   const shown = month ? costs.filter(({ date }) => date.startsWith(month)) : costs;
   const totals = month ? summary.inMonth(month) : summary.allTime;
 
+  const addAction = {
+    label: t('add'),
+    icon: 'plus',
+    onPress: () => router.push('/costs/new'),
+  } as const;
+
+  if (costs.length === 0) {
+    return (
+      <Screen title={t('title')}>
+        <NoRecords
+          icon="currency-jpy"
+          title={t('empty')}
+          message={t('emptyHint')}
+          action={addAction}
+        />
+      </Screen>
+    );
+  }
+
   const overview = (
     <Stack>
       {shown.length > 0 && <PullFailure />}
@@ -43,23 +62,14 @@ export default function CostsScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      fill
-      title={t('title')}
-      footer={<Button label={t('add')} icon="plus" onPress={() => router.push('/costs/new')} />}
-    >
+    <Screen fill title={t('title')} footer={<Button {...addAction} />}>
       <VirtualList
         items={shown}
         keyOf={({ id }) => id}
         renderItem={(cost) => <CostRow cost={cost} />}
-        header={costs.length > 0 && overview}
+        header={overview}
         empty={
-          <NoRecords
-            compact={costs.length > 0}
-            icon="currency-jpy"
-            title={t(costs.length > 0 ? 'emptyMonth' : 'empty')}
-            message={t('emptyHint')}
-          />
+          <NoRecords compact icon="currency-jpy" title={t('emptyMonth')} message={t('emptyHint')} />
         }
       />
     </Screen>
