@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { readBuildSettings } from './config/buildSettings';
 import { blockedAndroidPermissions, iosPermissionTexts } from './config/permissions';
 import { buildPlugins } from './config/plugins';
+import { withAsyncStorageSize } from './config/withAsyncStorageSize';
 import { withServerUrlCheck } from './config/withServerUrlCheck';
 import { palettes } from './constants/palettes';
 
@@ -62,4 +63,4 @@ export const appConfig: ExpoConfig = {
 };
 
 // A plugin mutates its argument, and `dev/` and `test/` derive their configs from `appConfig`.
-export default withServerUrlCheck({ ...appConfig }, settings.SERVER_URL);
+export default withServerUrlCheck(withAsyncStorageSize({ ...appConfig }), settings.SERVER_URL);

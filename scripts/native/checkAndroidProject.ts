@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 import { buildSettings, EXPECTED_WIDGETS, LINK_HOST, MODULES_DIRECTORY } from './expoTools';
@@ -56,6 +56,11 @@ function checkLinks(manifest: AndroidManifest): void {
   assert.deepEqual(new Set(verifiedHosts), new Set([LINK_HOST]));
 }
 
+function checkAsyncStorageSize(projectDirectory: string): void {
+  const properties = readFileSync(path.join(projectDirectory, 'android/gradle.properties'), 'utf8');
+  assert.match(properties, /^AsyncStorage_db_size_in_MB=64$/m);
+}
+
 export async function checkAndroidProject(
   projectDirectory: string,
   linkedPackages: string[],
@@ -72,6 +77,7 @@ export async function checkAndroidProject(
   );
   checkWidgets(manifest, mainDirectory);
   checkLinks(manifest);
+  checkAsyncStorageSize(projectDirectory);
   console.log(
     `android: the project has ${EXPECTED_WIDGETS.length} widgets, ${EXPECTED_PERMISSIONS.length} permissions and its links`,
   );

@@ -3,7 +3,7 @@ import { hashKey } from '@tanstack/react-query';
 import { userStorage } from '../storage/userStorage';
 import { queryClient, type ApiQueryKey } from './queries';
 
-// In characters. Together these leave most of Android's 6 MB to the outbox and the records.
+// In characters. Together these leave most of a browser's 5 MB to the outbox and the records.
 const TOTAL_LIMIT = 1_000_000;
 const ENTRY_LIMIT = 400_000;
 
