@@ -1,6 +1,7 @@
 import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AccountProvider } from '../../components/accounts/AccountProvider';
+import { InboxReadMarker } from '../../components/notifications/InboxReadMarker';
 import { useStackOptions } from '../../hooks/useStackOptions';
 import { useReturnPath } from '../../store/returnPath';
 
@@ -20,6 +21,7 @@ export default function SignedInLayout(): ReactElement {
       <Stack screenOptions={useStackOptions()}>
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <InboxReadMarker />
     </AccountProvider>
   );
 }

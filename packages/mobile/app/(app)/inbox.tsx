@@ -1,4 +1,3 @@
-import { noticePath, type InboxItem } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +10,6 @@ import { useInbox } from '../../hooks/useInbox';
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation('notifications');
   const { query, unread, markRead } = useInbox();
-
-  function open(item: InboxItem): void {
-    markRead([item]);
-    router.push(noticePath(item.notice));
-  }
 
   const actions = (
     <>
@@ -39,7 +33,7 @@ export default function InboxScreen(): ReactElement {
           ) : (
             <List>
               {items.map((item) => (
-                <InboxRow key={item.id} item={item} onPress={() => open(item)} />
+                <InboxRow key={item.id} item={item} />
               ))}
             </List>
           )

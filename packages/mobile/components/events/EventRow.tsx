@@ -25,7 +25,7 @@ interface EventRowProps {
 export function EventRow({ event, showGroup }: EventRowProps): ReactElement {
   const format = useFormat();
   const headcount = useHeadcountText(event);
-  const place = [showGroup && event.groupName, event.venueName].filter(Boolean).join(' · ');
+  const details = [event.venueName, showGroup && event.groupName].filter(Boolean);
   return (
     <ListRow
       leading={<DateTile event={event} />}
@@ -33,11 +33,11 @@ export function EventRow({ event, showGroup }: EventRowProps): ReactElement {
       subtitle={format.range(event.start, event.end)}
       onPress={() => router.push(`/events/${event.id}`)}
     >
-      {place ? (
-        <Text variant="small" tone="secondary" numberOfLines={1}>
-          {place}
+      {details.map((detail, index) => (
+        <Text key={index} variant="small" tone="secondary" numberOfLines={1}>
+          {detail}
         </Text>
-      ) : null}
+      ))}
       <Row wrap style={{ marginTop: space.xs }}>
         <StateTag event={event} />
         {event.groupId !== null && !event.cancelled && (

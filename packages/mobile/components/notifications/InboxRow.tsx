@@ -1,4 +1,5 @@
-import type { InboxItem } from '@hanekumi/shared';
+import { noticePath, type InboxItem } from '@hanekumi/shared';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
@@ -6,13 +7,7 @@ import { describeNotice } from '../../services/notifications/describeNotice';
 import { Icon, ListRow, Text } from '../ui';
 import { noticeLooks } from './noticeLooks';
 
-export function InboxRow({
-  item,
-  onPress,
-}: {
-  item: InboxItem;
-  onPress: () => void;
-}): ReactElement {
+export function InboxRow({ item }: { item: InboxItem }): ReactElement {
   const { t } = useTranslation('notifications');
   const format = useFormat();
   const { title, body } = describeNotice(item.notice);
@@ -24,7 +19,7 @@ export function InboxRow({
       title={title}
       badges={!item.read && <Icon name="circle" size={12} tone="brand" label={t('unread')} />}
       chevron={false}
-      onPress={onPress}
+      onPress={() => router.push(noticePath(item.notice))}
     >
       <Text variant="small">{body}</Text>
       <Text variant="caption" tone="faint">
