@@ -94,6 +94,28 @@ export default defineConfig(
     },
   },
 
+  // Code that runs on Hermes. The ES2022 `lib` in tsconfig excludes the built-ins that it lacks.
+  {
+    files: ['packages/{mobile,shared}/**'],
+    ignores: ['**/*.web.{ts,tsx}', '**/Leaflet*', 'packages/mobile/public/**', ...tests],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'document', 'localStorage', 'location', 'navigator', 'window'].map(
+          (name) => ({ name, message: 'Use browser APIs only in a .web file.' }),
+        ),
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes does not implement it.',
+        },
+      ],
+    },
+  },
+
   {
     files: [...tests, '**/*.{js,mjs}', '*.config.ts', 'dev/app.config.ts'],
     extends: [tseslint.configs.disableTypeChecked],

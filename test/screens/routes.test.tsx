@@ -46,17 +46,26 @@ const params = {
   racketId: racket.id,
   restringId: restring.id,
   sessionId: pairing.params.sessionId,
-  token: 'link-token',
+  token: randomUUID(),
+  tournamentId: randomUUID(),
   videoJobId: randomUUID(),
 };
 
 const queryStrings = { '/restrings/new': `?racketId=${racket.id}` };
 
-function arrangeData({ world }) {
-  const { eventId, groupId, token, videoJobId } = params;
-  world.addGroup({ id: groupId, members: [world.addUser()] });
+/** Routes that do their work and then leave. */
+const redirects = {
+  '/sign-in-return': '/',
+  [`/invite/${params.token}`]: `/groups/${params.groupId}`,
+};
+
+function arrangeData({ world, handlers }) {
+  const { eventId, groupId, token, tournamentId, videoJobId } = params;
+  // In the fake API, the token of a friend link is its owner's id.
+  world.addGroup({ id: groupId, members: [world.addUser({ id: token })] });
   world.addEvent({ id: eventId, groupId });
-  world.invites.push({ token, groupId });
+  handlers.createInvite({ body: { id: token, groupId, places: 10 } });
+  world.addTournament({ id: tournamentId });
   world.addRecords(world.me.id, racket, restring, cost, match, drill, menu);
   world.savePairing(pairing);
   world.addCutVideo().id = videoJobId;
@@ -99,8 +108,7 @@ test.each(routeFiles)('%s renders', async (routeFile) => {
   });
   await wait(100);
 
-  // This route only forwards a provider's response, and then leaves.
-  expect(screen).toHavePathname(pathname === '/sign-in-return' ? '/' : pathname);
+  expect(screen).toHavePathname(redirects[pathname] ?? pathname);
   expect(listQueryErrors()).toEqual([]);
   expect([screen.toJSON()].flat().flatMap(findStringsOutsideText)).toEqual([]);
   expect(consoleError).not.toHaveBeenCalled();

@@ -58,7 +58,6 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
@@ -104,3 +103,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: require('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.mock('expo-video', () => {
+  const player = { status: 'readyToPlay', currentTime: 0, addListener: () => ({ remove() {} }) };
+  return { useVideoPlayer: () => player, VideoView: require('react-native').View };
+});
+jest.mock('expo-media-library', () => ({}));
