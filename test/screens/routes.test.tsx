@@ -51,7 +51,12 @@ const params = {
   videoJobId: randomUUID(),
 };
 
-const queryStrings = { '/restrings/new': `?racketId=${racket.id}` };
+const divisionId = randomUUID();
+
+const queryStrings = {
+  '/restrings/new': `?racketId=${racket.id}`,
+  [`/tournaments/${params.tournamentId}/enter`]: `?divisionId=${divisionId}`,
+};
 
 /** Routes that do their work and then leave. */
 const redirects = {
@@ -65,7 +70,7 @@ function arrangeData({ world, handlers }) {
   world.addGroup({ id: groupId, members: [world.addUser({ id: token })] });
   world.addEvent({ id: eventId, groupId });
   handlers.createInvite({ body: { id: token, groupId, places: 10 } });
-  world.addTournament({ id: tournamentId });
+  world.addTournament({ id: tournamentId, division: { id: divisionId } });
   world.addRecords(world.me.id, racket, restring, cost, match, drill, menu);
   world.savePairing(pairing);
   world.addCutVideo().id = videoJobId;

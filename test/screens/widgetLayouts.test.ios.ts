@@ -1,36 +1,15 @@
-import path from 'node:path';
 import vm from 'node:vm';
 import { palettes } from '@hanekumi/mobile/constants/palettes';
 import { widgetHost } from '@hanekumi/mobile/widgets/widgetHost';
-import { build } from 'esbuild';
 import { widgets } from 'expo-widgets';
 import { buildTimelines } from '../app/widgetFixtures';
+import { createWidgetRuntime } from '../app/widgetRuntime';
 
 const WIDGET_NAMES = ['NextEvent', 'QuickActions', 'Restring', 'MonthMatches'];
-const RUNTIME_DIRECTORY = path.join(require.resolve('expo-widgets/package.json'), '../bundle');
 
-const runtime = vm.createContext();
-
-// The extension's runtime, from the entry point and stubs that expo-widgets' Metro config names.
+let runtime;
 beforeAll(async () => {
-  const { outputFiles } = await build({
-    absWorkingDir: RUNTIME_DIRECTORY,
-    entryPoints: ['index.ts'],
-    bundle: true,
-    write: false,
-    jsx: 'automatic',
-    logLevel: 'error',
-    alias: {
-      expo: './expo-stub.ts',
-      'expo-modules-core': './expo-modules-core-stub.ts',
-      react: './react-stub.ts',
-      'react/jsx-runtime': './jsx-runtime-stub.ts',
-      'react-native': './react-native-stub.ts',
-      'react-native/Libraries/Components/TextInput/TextInputState': './react-native-stub.ts',
-    },
-    external: ['react-native-worklets', 'react-native-reanimated'],
-  });
-  vm.runInContext(outputFiles[0].text, runtime);
+  runtime = await createWidgetRuntime();
   widgetHost.setTimelines(buildTimelines());
 });
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/tokens';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useTheme } from '../../hooks/useTheme';
 import { Row } from './Layout';
 import type { ChoiceProps, OptionValue } from './option';
@@ -10,7 +11,8 @@ import { Touchable } from './Touchable';
 
 const styles = StyleSheet.create({
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -28,8 +30,9 @@ export function SectionTabs<Value extends OptionValue>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <Row role="tablist" aria-label={label} gap="none" align="stretch">
+    <Row role="tablist" aria-label={label} wrap={isLargeText} gap="none" align="stretch">
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -38,7 +41,13 @@ export function SectionTabs<Value extends OptionValue>({
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, { borderBottomColor: chosen ? colors.brand : 'transparent' }]}
+            style={[
+              styles.tab,
+              {
+                flexBasis: isLargeText ? 'auto' : 0,
+                borderBottomColor: chosen ? colors.brand : 'transparent',
+              },
+            ]}
           >
             <Text
               variant={options.length > 3 ? 'label' : 'strong'}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../../constants/tokens';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -11,7 +12,8 @@ import { Touchable } from './Touchable';
 const styles = StyleSheet.create({
   track: { padding: 2 },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -32,10 +34,12 @@ export function Segments<Value extends OptionValue>({
   disabled,
 }: ChoiceProps<Value> & { disabled?: boolean }): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Row
       role="radiogroup"
       aria-label={label}
+      wrap={isLargeText}
       gap="none"
       align="stretch"
       background="neutralTint"
@@ -57,7 +61,7 @@ export function Segments<Value extends OptionValue>({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && thumb]}
+            style={[styles.segment, { flexBasis: isLargeText ? 'auto' : 0 }, chosen && thumb]}
           >
             {option.icon && <Icon name={option.icon} size={18} tone={ink} />}
             <Text variant="label" tone={ink} align="center">

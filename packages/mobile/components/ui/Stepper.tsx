@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -23,9 +24,12 @@ interface StepperProps {
 export function Stepper(props: StepperProps): ReactElement {
   const { label, hint, value, onChange, min, max, step = 1, formatValue = String } = props;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
-    <Row role="group" aria-label={label}>
-      <RowContent title={label} subtitle={hint} />
+    <Row role="group" aria-label={label} wrap={isLargeText}>
+      <Row style={isLargeText ? { width: '100%' } : { flex: 1 }}>
+        <RowContent title={label} subtitle={hint} />
+      </Row>
       <IconButton
         icon="minus"
         variant="tinted"
