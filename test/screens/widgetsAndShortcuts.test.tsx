@@ -1,4 +1,4 @@
-import { signOut } from '@hanekumi/mobile/services/session/sessionLifecycle';
+import { signIn, signOut } from '@hanekumi/mobile/services/session/sessionLifecycle';
 import { setPreferences } from '@hanekumi/mobile/store/preferences';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { aMatch } from '../api/recordBuilders';
@@ -79,6 +79,14 @@ describe('icon shortcuts', () => {
     await renderApp('/timer');
     const [onShortcut] = QuickActions.addListener.mock.lastCall;
     await act(async () => onShortcut({ id: 'match' }));
+    expect(screen).toHavePathname('/matches/new');
+  });
+
+  test('a shortcut that needs an account opens after sign-in', async () => {
+    QuickActions.initial = { id: 'match' };
+    const { world } = (await renderApp('/', { signedIn: false })).fake;
+    await act(() => signIn(world.openSession(world.me)));
+    await wait(100);
     expect(screen).toHavePathname('/matches/new');
   });
 

@@ -5,12 +5,18 @@ import { useReturnPath } from '../store/returnPath';
 import { useSession } from '../store/session';
 
 /** Stores a link that arrives before sign-in, so that its screen opens afterwards. */
+export function deferProtectedLink(url: string): boolean {
+  const path = getProtectedPath(url);
+  const hasProfile = Boolean(useSession.getState().session?.account.displayName);
+  const isDeferred = path !== null && !hasProfile;
+  if (isDeferred) useReturnPath.setState({ path });
+  return isDeferred;
+}
+
 export function useDeferredLink(): void {
   const url = useLinkingURL();
+  // The session is not a dependency: signing out must not defer a link that has been opened.
   useEffect(() => {
-    const path = url && getProtectedPath(url);
-    // Not a dependency: signing out must not defer a link that has already been opened.
-    const hasProfile = Boolean(useSession.getState().session?.account.displayName);
-    if (path && !hasProfile) useReturnPath.setState({ path });
+    if (url) deferProtectedLink(url);
   }, [url]);
 }

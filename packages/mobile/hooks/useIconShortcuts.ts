@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { iconShortcuts } from '../constants/quickActions';
 import { inBackground } from '../services/background';
+import { deferProtectedLink } from './useDeferredLink';
 
 // `QuickActions.initial` lasts as long as the JavaScript runtime, which outlives an Android
 // activity. The library's own routing hook would open it again each time the app is mounted.
@@ -14,7 +15,9 @@ function openShortcut(action: QuickActions.Action): void {
   if (handledActions.has(action)) return;
   handledActions.add(action);
   const shortcut = iconShortcuts.find(({ id }) => id === action.id);
-  if (shortcut) router.navigate(shortcut.href);
+  if (!shortcut) return;
+  const isDeferred = deferProtectedLink(shortcut.href);
+  if (!isDeferred) router.navigate(shortcut.href);
 }
 
 /**

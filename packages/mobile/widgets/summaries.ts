@@ -15,8 +15,10 @@ import { nextEvent } from '../services/events/schedule';
 import type { Formats } from '../services/formats';
 import type { SummaryContent } from './widgetContent';
 
+export const WIDGET_NAMESPACES = ['widgets', 'attendance', 'home', 'matches', 'rackets'] as const;
+
 export interface WidgetLocale {
-  t: TFunction<['widgets', 'attendance', 'home', 'matches', 'rackets']>;
+  t: TFunction<typeof WIDGET_NAMESPACES>;
   format: Formats;
 }
 

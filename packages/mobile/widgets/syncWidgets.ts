@@ -11,6 +11,7 @@ import { usePreferences } from '../store/preferences';
 import { useReplica } from '../store/records';
 import { useSession } from '../store/session';
 import { buildWidgetTimelines, type WidgetData } from './buildWidgetTimelines';
+import { WIDGET_NAMESPACES } from './summaries';
 import type { WidgetHost } from './widgetContent';
 
 function readCachedEvents(): ClubEvent[] | undefined {
@@ -54,7 +55,7 @@ function readDependencies(): unknown[] {
 
 function publishTimelines(host: WidgetHost): void {
   const language = currentLanguage();
-  const t = i18n.getFixedT(language, ['widgets', 'attendance', 'home', 'matches', 'rackets']);
+  const t = i18n.getFixedT(language, WIDGET_NAMESPACES);
   const locale = { t, format: formats[language] };
   host.setTimelines(buildWidgetTimelines(readWidgetData(), Date.now(), locale));
 }

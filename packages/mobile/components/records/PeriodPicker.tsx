@@ -1,6 +1,7 @@
 import { monthOfDay } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useToday } from '../../hooks/useToday';
 import { Chip, MonthStepper, Row, Stack, Text } from '../ui';
 
@@ -13,6 +14,7 @@ interface PeriodPickerProps {
 export function PeriodPicker({ month, onChange }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation('records');
   const thisMonth = monthOfDay(useToday());
+  const isLargeText = useIsLargeText();
   return month === null ? (
     <Row>
       <Text variant="subheading" grow>
@@ -25,8 +27,8 @@ export function PeriodPicker({ month, onChange }: PeriodPickerProps): ReactEleme
       />
     </Row>
   ) : (
-    <Row>
-      <Stack grow>
+    <Row wrap={isLargeText}>
+      <Stack style={isLargeText ? { width: '100%' } : { flex: 1 }}>
         <MonthStepper value={month} onChange={onChange} />
       </Stack>
       <Chip label={t('allMonths')} onPress={() => onChange(null)} />
