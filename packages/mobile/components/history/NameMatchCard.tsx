@@ -22,15 +22,17 @@ export function NameMatchCard({ result, disabled, onAnswer }: NameMatchCardProps
   ];
   return (
     <Card role="group" aria-label={result.tournamentName}>
-      <Row align="flex-start">
-        <Stack gap="none" grow>
-          <Text variant="strong">{result.tournamentName}</Text>
-          <Text variant="small" tone="secondary">
-            {format.date(result.date)} · {result.division}
+      <Stack gap="none">
+        <Row align="flex-start">
+          <Text variant="strong" grow>
+            {result.tournamentName}
           </Text>
-        </Stack>
-        <PlacementTag placement={result.placement} />
-      </Row>
+          <PlacementTag placement={result.placement} />
+        </Row>
+        <Text variant="small" tone="secondary">
+          {format.date(result.date)} · {result.division}
+        </Text>
+      </Stack>
       <Stack gap="none" padding="md" background="inset" rounded="field">
         <Text variant="caption" tone="secondary">
           {t('listedAs')}

@@ -10,18 +10,22 @@ import { venueKindLooks } from './venueKindLooks';
 
 function VenueFacts({ address, phone, url, note }: Venue): ReactElement {
   const { t } = useTranslation('venues');
-  const dialled = /0\d{9,10}/.exec(phone.normalize('NFKC').replace(/[-‐ー()]/g, ''))?.[0];
+  const phoneNumber = /0\d{9,10}/.exec(phone.normalize('NFKC').replace(/[-‐ー()]/g, ''))?.[0];
   return (
     <>
       {Boolean(address || phone || url) && (
         <List>
-          {address !== '' && <ListRow icon="map-marker-outline" tone="neutral" title={address} />}
+          {address !== '' && (
+            <ListRow icon="map-marker-outline" tone="neutral" title={t('address')}>
+              <Text selectable>{address}</Text>
+            </ListRow>
+          )}
           {phone !== '' && (
             <ListRow
               icon="phone-outline"
               tone="neutral"
               title={phone}
-              onPress={dialled ? () => openLink(`tel:${dialled}`) : undefined}
+              onPress={phoneNumber ? () => openLink(`tel:${phoneNumber}`) : undefined}
             />
           )}
           {url !== null && (
@@ -34,18 +38,12 @@ function VenueFacts({ address, phone, url, note }: Venue): ReactElement {
   );
 }
 
-function VenueDetails({ id, kind }: VenuePin): ReactElement {
-  const { t } = useTranslation('venues');
-  const query = useApiQuery('getVenue', { params: { venueId: id } });
+function VenueDetails({ venueId }: { venueId: string }): ReactElement {
+  const query = useApiQuery('getVenue', { params: { venueId } });
   return (
-    <>
-      <Row>
-        <Tag {...venueKindLooks[kind]} label={t(`kinds.${kind}`)} />
-      </Row>
-      <QueryView query={query} compact>
-        {(venue) => <VenueFacts {...venue} />}
-      </QueryView>
-    </>
+    <QueryView query={query} compact>
+      {(venue) => <VenueFacts {...venue} />}
+    </QueryView>
   );
 }
 
@@ -59,7 +57,7 @@ interface VenueSheetProps {
 
 export function VenueSheet({ venue, onClose, onPick, onShowOnMap }: VenueSheetProps): ReactElement {
   const { t } = useTranslation('venues');
-  const mainAction = (shown: VenuePin): Action =>
+  const getMainAction = (shown: VenuePin): Action =>
     onPick
       ? { label: t('pick'), icon: 'check', onPress: () => onPick(shown) }
       : {
@@ -67,17 +65,29 @@ export function VenueSheet({ venue, onClose, onPick, onShowOnMap }: VenueSheetPr
           icon: 'directions',
           onPress: () => openLink(directionsUrl(shown)),
         };
-  const footer = venue && (
-    <>
-      <Button {...mainAction(venue)} />
-      {onShowOnMap && (
-        <Button label={t('showOnMap')} variant="text" onPress={() => onShowOnMap(venue)} />
-      )}
-    </>
-  );
   return (
-    <Sheet open={venue !== null} onClose={onClose} title={venue?.name ?? ''} footer={footer}>
-      {venue && <VenueDetails {...venue} />}
+    <Sheet open={venue !== null} onClose={onClose} title={venue?.name ?? ''}>
+      {venue && (
+        <>
+          <Row>
+            <Tag {...venueKindLooks[venue.kind]} label={t(`kinds.${venue.kind}`)} />
+          </Row>
+          {/* The buttons come first, because a long note would push them off the screen. */}
+          <Row align="stretch">
+            <Button {...getMainAction(venue)} compact grow />
+            {onShowOnMap && (
+              <Button
+                label={t('showOnMap')}
+                variant="tinted"
+                compact
+                grow
+                onPress={() => onShowOnMap(venue)}
+              />
+            )}
+          </Row>
+          <VenueDetails venueId={venue.id} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -29,6 +29,7 @@ export const venues = {
   noMatchHint: 'Try a shorter word or another kind of place.',
   noVenues: 'The map has no places yet',
   noVenuesHint: 'Operators add them. You can still type a venue’s name into an event.',
+  address: 'Address',
   website: 'Website',
   directions: 'Directions',
   showOnMap: 'Show on the map',

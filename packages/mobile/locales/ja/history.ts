@@ -14,7 +14,7 @@ export const history: typeof english = {
   earlier: '前の12か月',
   later: '次の12か月',
   tournaments: '出場大会',
-  podiums: 'ベスト4以上',
+  podiums: '4位以内',
   titles: '優勝',
   results: '戦績',
   openTournament: '大会を見る',

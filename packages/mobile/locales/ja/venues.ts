@@ -32,6 +32,7 @@ export const venues: typeof english = {
   noMatchHint: '短い言葉にするか、場所の種類を変えてみてください。',
   noVenues: '場所はまだ登録されていません',
   noVenuesHint: '場所は運営者が登録します。予定には会場名を直接入力できます。',
+  address: '住所',
   website: 'ウェブサイト',
   directions: '経路を調べる',
   showOnMap: '地図で見る',
