@@ -54,9 +54,11 @@ function steadyClimb(body: MovingBody, around: MovingBody[]): number {
   return same.reduce((sum, { velocity }) => sum + velocity.y, 0) / frames;
 }
 
-function effortOf(body: MovingBody, around: MovingBody[]): number {
+function computeEffort(body: MovingBody, around: MovingBody[], playerHeight: number): number {
+  // A clipped body is close to the camera, so its full height is at least `playerHeight`.
+  const height = body.isClipped ? Math.max(body.height, playerHeight) : body.height;
   const bounce = (body.velocity.y - steadyClimb(body, around)) / WALKING_BOUNCE;
-  return Math.min(MAX_EFFORT, Math.hypot(body.velocity.x / WALKING_PACE, bounce) / body.height);
+  return Math.min(MAX_EFFORT, Math.hypot(body.velocity.x / WALKING_PACE, bounce) / height);
 }
 
 /** How hard the busiest player on our court is working, frame by frame. */
@@ -65,7 +67,10 @@ function efforts(movements: Movement[]): number[] {
   const instant = movements.map((bodies, i) => {
     if (bodies === 'obscured') return OBSCURED_EFFORT;
     const around = within(movements, i, CLIMB_FRAMES).flatMap(bodiesIn);
-    return Math.max(0, ...bodies.map((b) => effortOf(b, around) * onOurCourt(b, playerHeight)));
+    const weightedEfforts = bodies.map(
+      (body) => computeEffort(body, around, playerHeight) * onOurCourt(body, playerHeight),
+    );
+    return Math.max(0, ...weightedEfforts);
   });
   return instant.map((_, i) => mean(within(instant, i, SMOOTHING_FRAMES)));
 }

@@ -12,6 +12,8 @@ export interface MovingBody {
   height: number;
   /** From 0 in the middle of the picture to 1 at either side. */
   offCentre: number;
+  /** The bottom edge of the frame clips the body, so `height` is only a lower bound. */
+  isClipped: boolean;
   /** In pixels a second, without the camera's own movement. */
   velocity: Shift;
 }
@@ -20,8 +22,14 @@ export interface MovingBody {
 export type Movement = MovingBody[] | 'obscured';
 
 const OBSCURED_SHARE = 0.25;
-/** Of the picture's width. Anything wider is the hall itself moving, in a zoom or a swing. */
-const WIDEST_BODY = 0.6;
+/**
+ * Fraction of the frame width. While the camera moves, a wider region is background that shift
+ * compensation missed. With a static camera it is several people, or a shadow.
+ */
+const MAX_BODY_WIDTH = 0.6;
+/** In pixels per frame. */
+const MAX_STATIC_CAMERA_SHIFT = 0.25;
+const CLIP_MARGIN_PIXELS = 2;
 const MOST_BODIES = 4;
 const SMALLEST_BODY_PIXELS = 24;
 /** Beside the largest body, a much smaller one is a racket or a spectator. */
@@ -29,7 +37,7 @@ const SMALLEST_BODY_SHARE = 0.15;
 const POINTS_PER_BODY = 250;
 const LANDMARK_SPACING = 12;
 
-const { abs, ceil, floor, max, min, sqrt } = Math;
+const { abs, ceil, floor, hypot, max, min, sqrt } = Math;
 
 /** A sharp point from each patch of the picture. Most lie on the hall, not on a player. */
 function landmarks({ width, height, pixels }: Frame): number[] {
@@ -67,6 +75,9 @@ export function movementAt(previous: Frame, frame: Frame, next: Frame): Movement
   ]);
   if (changed.size > OBSCURED_SHARE * frame.pixels.length) return 'obscured';
 
+  const isCameraMoving = [cameraIn, cameraOut].some(
+    ({ x, y }) => hypot(x, y) > MAX_STATIC_CAMERA_SHIFT,
+  );
   const bodies: MovingBody[] = [];
   const regions = connectedRegions(changed, width).slice(0, MOST_BODIES);
   for (const region of regions) {
@@ -75,7 +86,7 @@ export function movementAt(previous: Frame, frame: Frame, next: Frame): Movement
     const sample = region.filter((_, i) => i % stride === 0);
     const columns = sample.map((point) => point % width);
     const rows = sample.map((point) => floor(point / width));
-    if (extent(columns) > WIDEST_BODY * width) return 'obscured';
+    if (isCameraMoving && extent(columns) > MAX_BODY_WIDTH * width) return 'obscured';
 
     const bodyIn = findShift(previous, frame, sample);
     const bodyOut = findShift(next, frame, sample);
@@ -87,6 +98,7 @@ export function movementAt(previous: Frame, frame: Frame, next: Frame): Movement
       y: mean(rows),
       height: extent(rows),
       offCentre: abs((2 * x) / width - 1),
+      isClipped: max(...rows) >= frame.height - REACH - CLIP_MARGIN_PIXELS,
       velocity: { x: speed('x'), y: speed('y') },
     });
   }

@@ -1,4 +1,4 @@
-import { mergeSpans, type VideoSpan } from '@hanekumi/shared';
+import { mergeSpans, spansLength, type VideoSpan } from '@hanekumi/shared';
 import { findFootwork } from './footwork';
 import { findHits, type Hit, hitsOnOurCourt } from './hits';
 import type { Movement } from './movement';
@@ -19,6 +19,16 @@ const LAST_FLIGHT = 0.5;
 const LONGEST_FLIGHT = 2.5;
 /** A shorter pause may be a lull in a rally, and is not worth a jump in the picture. */
 const SHORTEST_CUT = 1.5;
+/** One step or swing lasts longer than this, so an isolated shorter peak is measurement noise. */
+const MIN_FOOTWORK_SECONDS = 0.25;
+
+/** Merges footwork across one flight of the shuttle, and drops the clusters that are noise. */
+function clusterFootwork(footwork: VideoSpan[]): VideoSpan[] {
+  return mergeSpans(footwork, LONGEST_FLIGHT).filter(([clusterStart, clusterEnd]) => {
+    const members = footwork.filter(([start]) => start >= clusterStart && start < clusterEnd);
+    return spansLength(members) >= MIN_FOOTWORK_SECONDS;
+  });
+}
 
 /** Runs of hits. One on its own is the shuttle being passed back to the server. */
 const exchanges = (hits: Hit[]): VideoSpan[] =>
@@ -37,7 +47,7 @@ export function findRallies({ durationSec, movements, levels }: Signals): VideoS
       ]),
     );
 
-  const seen = widen(findFootwork(movements), SERVE + PADDING, PADDING);
+  const seen = widen(clusterFootwork(findFootwork(movements)), SERVE + PADDING, PADDING);
   const hits = hitsOnOurCourt(findHits(levels), seen, durationSec);
   const heard = widen(exchanges(hits), PADDING, LAST_FLIGHT + PADDING);
   return mergeSpans([...seen, ...heard], SHORTEST_CUT);
