@@ -1,6 +1,6 @@
 import type { VideoFailure, VideoSpan } from '@hanekumi/shared';
 
-export interface VideoAnalysis {
+interface VideoAnalysis {
   durationSec: number;
   rallies: VideoSpan[];
   /** The file to export from: the source, or the working copy if one had to be made. */

@@ -10,6 +10,7 @@ import {
 } from '@hanekumi/test/api/addVideo';
 import { useTestServer } from '@hanekumi/test/api/testServer';
 import { sweepJobs } from './lifecycle.service';
+import { processJob } from './processing.service';
 import { quotaMonth } from './quota.service';
 import { signedUrl } from './signedUrls';
 import { videoPrivacy } from './videos.privacy';
@@ -165,6 +166,12 @@ describe('files', () => {
     await server.runJobs();
     expect(existsSync(pathOf(recent.id))).toBe(false);
   });
+});
+
+test('a worker that shuts down requeues its job', async () => {
+  const video = await addVideo(user);
+  await processJob(server.dependencies, video.id, AbortSignal.abort());
+  expect(await statusOf(video)).toBe('queued');
 });
 
 describe('corrections', () => {

@@ -10,6 +10,7 @@ import { mean, quantile } from './statistics';
  */
 const WALKING_BOUNCE = 0.14;
 const WALKING_PACE = 1;
+const MIN_BODY_SPEED = 0.1;
 
 /** One jolt or false match must not pass for a second of play. */
 const MAX_EFFORT = 2.5;
@@ -26,9 +27,13 @@ const bodiesIn = (movement: Movement): MovingBody[] => (movement === 'obscured' 
 const within = <T>(frames: T[], index: number, reach: number): T[] =>
   frames.slice(Math.max(0, index - reach), index + reach + 1);
 
-/** How tall the nearest player usually looks. */
-function usualHeight(movements: Movement[]): number {
-  const largest = movements.flatMap((m) => bodiesIn(m).slice(0, 1));
+/** A region that changes without moving is a screen or a flickering light. */
+const isTranslating = ({ velocity, height }: MovingBody): boolean =>
+  Math.hypot(velocity.x, velocity.y) / height > MIN_BODY_SPEED;
+
+/** The typical height of the nearest player, in pixels. */
+function estimatePlayerHeight(movements: Movement[]): number {
+  const largest = movements.flatMap((movement) => bodiesIn(movement).find(isTranslating) ?? []);
   return quantile(
     largest.map((body) => body.height),
     0.6,
@@ -63,7 +68,7 @@ function computeEffort(body: MovingBody, around: MovingBody[], playerHeight: num
 
 /** How hard the busiest player on our court is working, frame by frame. */
 function efforts(movements: Movement[]): number[] {
-  const playerHeight = usualHeight(movements);
+  const playerHeight = estimatePlayerHeight(movements);
   const instant = movements.map((bodies, i) => {
     if (bodies === 'obscured') return OBSCURED_EFFORT;
     const around = within(movements, i, CLIMB_FRAMES).flatMap(bodiesIn);

@@ -18,8 +18,12 @@ const RISE_DB = 9;
 const FADE_DB = 4;
 const ATTACK_STEPS = 2;
 const SURROUNDING_STEPS = 16;
+/** Of the onsets within this interval, only the loudest counts. */
+const ECHO_SECONDS = 0.16;
 /** How many times more often our own court's hits come in play than out of it, at least. */
 const CONTRAST = 2;
+/** Hits within this many decibels probably share a court, so they are accepted together. */
+const THRESHOLD_STEP_DB = 4;
 
 /** The level of a block of 32-bit samples, in decibels. */
 export function loudness(samples: Buffer): number {
@@ -37,9 +41,10 @@ export function findHits(levels: number[]): Hit[] {
     if (decibels - before < RISE_DB) continue;
     const after = mean(levels.slice(i + SURROUNDING_STEPS / 2, i + SURROUNDING_STEPS));
     if (decibels - after < FADE_DB) continue;
-    hits.push({ time: i * SOUND_STEP, decibels });
-    // The hall's echo is not another hit.
-    i += 2 * SURROUNDING_STEPS;
+    const hit = { time: i * SOUND_STEP, decibels };
+    const previousHit = hits.at(-1);
+    if (!previousHit || hit.time - previousHit.time > ECHO_SECONDS) hits.push(hit);
+    else if (decibels > previousHit.decibels) hits[hits.length - 1] = hit;
   }
   return hits;
 }
@@ -51,13 +56,20 @@ export function findHits(levels: number[]): Hit[] {
 export function hitsOnOurCourt(hits: Hit[], seenPlay: VideoSpan[], durationSec: number): Hit[] {
   const playSec = spansLength(seenPlay);
   if (playSec === 0) return hits;
-  const loudestFirst = hits.toSorted((a, b) => b.decibels - a.decibels);
-  let agreement = 0;
-  let best = { agreement, decibels: Infinity };
-  for (const { time, decibels } of loudestFirst) {
-    const seen = seenPlay.some(([start, end]) => time >= start && time <= end);
-    agreement += seen ? 1 / playSec : -CONTRAST / (durationSec - playSec);
-    if (agreement >= best.agreement) best = { agreement, decibels };
+  const scoreHit = ({ time }: Hit): number =>
+    seenPlay.some(([start, end]) => time >= start && time <= end)
+      ? 1 / playSec
+      : -CONTRAST / (durationSec - playSec);
+
+  let bestHits: Hit[] = [];
+  let bestScore = 0;
+  let rejectedHits = hits.toSorted((a, b) => b.decibels - a.decibels);
+  while (rejectedHits[0]) {
+    const threshold = rejectedHits[0].decibels - THRESHOLD_STEP_DB;
+    const acceptedHits = hits.filter(({ decibels }) => decibels >= threshold);
+    const score = acceptedHits.reduce((sum, hit) => sum + scoreHit(hit), 0);
+    if (score >= bestScore) [bestHits, bestScore] = [acceptedHits, score];
+    rejectedHits = rejectedHits.filter(({ decibels }) => decibels < threshold);
   }
-  return hits.filter((hit) => hit.decibels >= best.decibels);
+  return bestHits;
 }

@@ -88,8 +88,8 @@ export function movementAt(previous: Frame, frame: Frame, next: Frame): Movement
     const rows = sample.map((point) => floor(point / width));
     if (isCameraMoving && extent(columns) > MAX_BODY_WIDTH * width) return 'obscured';
 
-    const bodyIn = findShift(previous, frame, sample);
-    const bodyOut = findShift(next, frame, sample);
+    const bodyIn = findShift(previous, frame, sample, cameraIn);
+    const bodyOut = findShift(next, frame, sample, cameraOut);
     const speed = (axis: keyof Shift): number =>
       ((bodyIn[axis] - cameraIn[axis] - (bodyOut[axis] - cameraOut[axis])) * MOTION_RATE) / 2;
     const x = mean(columns);

@@ -71,3 +71,29 @@ test('keeps what cannot be seen', () => {
 test('finds nothing on an empty court', () => {
   expect(ralliesIn(() => [])).toEqual([]);
 });
+
+describe('a brief movement between rallies', () => {
+  const picture = playsDuring([
+    [10, 16],
+    [27, 27.8],
+    [40, 46],
+  ]);
+  const rallyHits = { [-15]: [...every(1, 10, 16), ...every(1, 40, 46)] };
+
+  test('is kept in a silent video', () => {
+    expect(ralliesIn(picture)).toHaveLength(3);
+  });
+
+  test('is kept if a faint hit accompanies it', () => {
+    expect(ralliesIn(picture, { ...rallyHits, [-35]: [26.5] })).toHaveLength(3);
+  });
+
+  test('is removed if the rallies have hits and it has none', () => {
+    expect(ralliesIn(picture, rallyHits)).toEqual(padded);
+  });
+});
+
+test('a large flickering region does not make the players look distant', () => {
+  const flicker = person({ x: 0, y: 0 }, { x: 60, height: 170 });
+  expect(ralliesIn((t) => [flicker, ...twoRallies(t)])).toEqual(padded);
+});

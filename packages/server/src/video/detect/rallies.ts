@@ -21,12 +21,21 @@ const LONGEST_FLIGHT = 2.5;
 const SHORTEST_CUT = 1.5;
 /** One step or swing lasts longer than this, so an isolated shorter peak is measurement noise. */
 const MIN_FOOTWORK_SECONDS = 0.25;
+/** Shorter footwork with no hit near it is a player picking up the shuttle. */
+const MIN_FOOTWORK_WITHOUT_HIT_SECONDS = 1.2;
 
-/** Merges footwork across one flight of the shuttle, and drops the clusters that are noise. */
-function clusterFootwork(footwork: VideoSpan[]): VideoSpan[] {
+/** Merges footwork across one flight of the shuttle, and drops clusters too short to be play. */
+function clusterFootwork(footwork: VideoSpan[], hits: Hit[]): VideoSpan[] {
+  // The absence of a hit is evidence only if the microphone picks up hits at all.
+  const areHitsAudible = exchanges(hits).length > 0;
   return mergeSpans(footwork, LONGEST_FLIGHT).filter(([clusterStart, clusterEnd]) => {
     const members = footwork.filter(([start]) => start >= clusterStart && start < clusterEnd);
-    return spansLength(members) >= MIN_FOOTWORK_SECONDS;
+    const hasHit = hits.some(
+      ({ time }) => time >= clusterStart - SERVE - PADDING && time <= clusterEnd + PADDING,
+    );
+    const minSeconds =
+      areHitsAudible && !hasHit ? MIN_FOOTWORK_WITHOUT_HIT_SECONDS : MIN_FOOTWORK_SECONDS;
+    return spansLength(members) >= minSeconds;
   });
 }
 
@@ -47,8 +56,9 @@ export function findRallies({ durationSec, movements, levels }: Signals): VideoS
       ]),
     );
 
-  const seen = widen(clusterFootwork(findFootwork(movements)), SERVE + PADDING, PADDING);
-  const hits = hitsOnOurCourt(findHits(levels), seen, durationSec);
+  const allHits = findHits(levels);
+  const seen = widen(clusterFootwork(findFootwork(movements), allHits), SERVE + PADDING, PADDING);
+  const hits = hitsOnOurCourt(allHits, seen, durationSec);
   const heard = widen(exchanges(hits), PADDING, LAST_FLIGHT + PADDING);
   return mergeSpans([...seen, ...heard], SHORTEST_CUT);
 }

@@ -1,7 +1,9 @@
 import { type Frame, REACH, type Shift } from './shift';
 
-/** A change in brightness above sensor noise and the flicker of gym lights. */
-const VISIBLE_CHANGE = 16;
+/** Luma difference that sensor noise and compression stay below. */
+const NOISE_THRESHOLD = 10;
+/** Mains flicker, auto-exposure and soft shadows scale the luma by less than this fraction. */
+const ILLUMINATION_TOLERANCE = 0.12;
 const CELL = 4;
 /** Fewer changed pixels in a cell are noise, or the shuttle. */
 const BUSY_CELL = 3;
@@ -21,8 +23,10 @@ export function changedPixels(other: Frame, frame: Frame, camera: Shift): number
   for (let y = REACH; y < height - REACH; y++) {
     for (let i = y * width + REACH, end = (y + 1) * width - REACH; i < end; i++) {
       const value = pixels[i]!;
-      const excess = abs(value - others[i - offset]!) - VISIBLE_CHANGE;
-      if (excess <= 0) continue;
+      const otherValue = others[i - offset]!;
+      const aboveNoise = abs(value - otherValue) - NOISE_THRESHOLD;
+      if (aboveNoise <= 0) continue;
+      const excess = aboveNoise - ILLUMINATION_TOLERANCE * max(value, otherValue);
       const across = max(abs(value - pixels[i - 1]!), abs(value - pixels[i + 1]!));
       const down = max(abs(value - pixels[i - width]!), abs(value - pixels[i + width]!));
       if (excess > edgeSlack * max(across, down)) changed.push(i);

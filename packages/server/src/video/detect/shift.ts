@@ -14,7 +14,7 @@ export interface Shift {
 export const REACH = 12;
 /** A point that matches nowhere, such as a swinging arm, counts no more than this. */
 const WORST_MISMATCH = 60;
-/** A plain shirt matches at many shifts. This cost per pixel of distance picks the smallest. */
+/** A plain shirt matches at many shifts. This cost per pixel of distance breaks the tie. */
 const DISTANCE_COST = 0.05;
 
 const { abs, hypot, max, min } = Math;
@@ -36,8 +36,16 @@ function betweenPixels(before: number, at: number, after: number): number {
   return depth > 0 && at > 0 ? max(-0.5, min(0.5, (before - after) / (2 * depth))) : 0;
 }
 
-/** How far the `points` (pixel indexes) of a frame lie, together, from their place in another. */
-export function findShift(other: Frame, { pixels, width }: Frame, points: number[]): Shift {
+/**
+ * Estimates the common displacement of `points` (pixel indexes) relative to the frame `other`.
+ * Among shifts that match equally well, the one nearest to `prior` wins.
+ */
+export function findShift(
+  other: Frame,
+  { pixels, width }: Frame,
+  points: number[],
+  prior: Shift = { x: 0, y: 0 },
+): Shift {
   const others = other.pixels;
   const mismatch = (x: number, y: number, giveUpAt = Infinity): number => {
     const offset = y * width + x;
@@ -54,7 +62,7 @@ export function findShift(other: Frame, { pixels, width }: Frame, points: number
     for (const candidate of candidates) {
       const x = centre.x + candidate.x;
       const y = centre.y + candidate.y;
-      const toll = DISTANCE_COST * points.length * (abs(x) + abs(y));
+      const toll = DISTANCE_COST * points.length * (abs(x - prior.x) + abs(y - prior.y));
       const cost = toll + mismatch(x, y, best.cost - toll + 1);
       if (cost < best.cost) best = { x, y, cost };
     }

@@ -53,7 +53,9 @@ function workingCopyOutput(video: ProbedVideo, file: string): string[] {
   const slower = Math.round(frameRate) > MAX_FRAME_RATE ? `fps=${MAX_FRAME_RATE},` : '';
   return [
     ...['-map', '0:V:0', '-vf', `${slower}scale=${width}:${height}:flags=bilinear,format=yuv420p`],
-    ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '24', '-bf', '0', '-threads', '3'],
+    ...['-c:v', 'libx264', '-preset', 'ultrafast', '-crf', '24', '-bf', '0', '-threads', '3'],
+    // The preset disables these two, which cost little time and improve size and quality most.
+    ...['-coder', 'cabac', '-deblock', '0:0'],
     ...['-force_key_frames', 'expr:gte(t,n_forced/2)'],
     ...['-fps_mode', 'vfr', '-enc_time_base:v', '1:90000'],
     ...(sound ? ['-map', `0:${sound.stream}`, '-c:a', sound.codec === 'aac' ? 'copy' : 'aac'] : []),
