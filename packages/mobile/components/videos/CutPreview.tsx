@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fixedColors } from '../../constants/palettes';
-import { contentWidth, space } from '../../constants/tokens';
+import { space } from '../../constants/tokens';
 import { type CutPlayback, usePlayhead } from '../../hooks/useCutPlayback';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { Divider, IconButton, Notice, Row, Stack, Text } from '../ui';
 import { Timeline } from './Timeline';
 
@@ -16,9 +17,13 @@ interface CutPreviewProps {
   pieces: VideoPiece[];
 }
 
+/** Of the window's height, in portrait; the list of pieces needs the rest. */
+const MAX_STAGE_HEIGHT_RATIO = 0.38;
+
 const styles = StyleSheet.create({
+  pane: { flex: 1.3 },
   stage: { backgroundColor: fixedColors.ink },
-  video: { width: '100%', height: '100%' },
+  video: { position: 'absolute', width: '100%', height: '100%' },
   controls: { paddingHorizontal: space.lg, paddingBottom: space.xs },
 });
 
@@ -29,10 +34,10 @@ export function CutPreview({ playback, pieces }: CutPreviewProps): ReactElement 
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const playhead = usePlayhead(playback);
 
-  const height = Math.min(
-    (Math.min(window.width, contentWidth.reading) * 9) / 16,
-    window.height / 3,
-  );
+  const isLandscape = useIsLandscape();
+  const stageSize = isLandscape
+    ? { flex: 1 }
+    : { height: Math.min((window.width * 9) / 16, window.height * MAX_STAGE_HEIGHT_RATIO) };
   const rallies = cut.pieces.filter(({ kind }) => kind === 'rally');
   const over = rallies.filter(({ span }) => span[1] <= playhead).length;
   const current = Math.min(over, rallies.length - 1);
@@ -50,8 +55,8 @@ export function CutPreview({ playback, pieces }: CutPreviewProps): ReactElement 
   }
 
   return (
-    <Stack gap="none" background="card">
-      <View style={[styles.stage, { height }]}>
+    <Stack gap="none" background="card" style={isLandscape && styles.pane}>
+      <View style={[styles.stage, stageSize]}>
         <VideoView
           player={player}
           contentFit="contain"
@@ -89,7 +94,7 @@ export function CutPreview({ playback, pieces }: CutPreviewProps): ReactElement 
           />
         </Row>
       </View>
-      <Divider />
+      {!isLandscape && <Divider />}
     </Stack>
   );
 }

@@ -5,6 +5,7 @@ import { useCutCorrection } from '../../hooks/useCutCorrection';
 import { useCutPlayback, type VideoVersion } from '../../hooks/useCutPlayback';
 import { useDeleteVideo } from '../../hooks/useDeleteVideo';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { goBack } from '../../services/goBack';
 import { isWorking } from '../../services/videos/videoJobs';
 import { IconButton, Notice, Screen, Segments, Stack, Text, VirtualList } from '../ui';
@@ -17,6 +18,7 @@ import { PieceRow } from './PieceRow';
 export function CutScreen({ job, cut }: { job: VideoJob; cut: VideoCut }): ReactElement {
   const { t } = useTranslation('videos');
   const format = useFormat();
+  const isLandscape = useIsLandscape();
   const deleteVideo = useDeleteVideo(goBack);
   const playback = useCutPlayback(cut);
   const { pieces, changed, toggle, reset } = useCutCorrection(job.id, cut);
@@ -52,6 +54,7 @@ export function CutScreen({ job, cut }: { job: VideoJob; cut: VideoCut }): React
   return (
     <Screen
       fill
+      width={isLandscape ? 'full' : 'reading'}
       title={job.name || t('unnamed')}
       subtitle={t('keptUntil', { day: format.shortDay(job.expiresAt) })}
       actions={
@@ -63,37 +66,41 @@ export function CutScreen({ job, cut }: { job: VideoJob; cut: VideoCut }): React
       }
       footer={footer()}
     >
-      <CutPreview playback={playback} pieces={pieces} />
-      <VirtualList
-        items={pieces}
-        keyOf={({ span }) => String(span[0])}
-        header={
-          <Stack>
-            {job.failure && <Notice tone="danger" message={t('exportFailed')} />}
-            <Segments
-              label={t('version.label')}
-              options={[
-                versionOption('cut', spansLength(cut.kept)),
-                versionOption('original', job.durationSec),
-              ]}
-              value={playback.version}
-              onChange={playback.show}
-            />
-            <Text variant="small" tone="secondary">
-              {t('correctHint')}
-            </Text>
-          </Stack>
-        }
-        renderItem={(piece, index) => (
-          <PieceRow
-            piece={piece}
-            title={titleOf(index)}
-            locked={isWorking(job)}
-            onPlay={() => playback.play(cut.pieces[index] ?? piece)}
-            onToggle={() => toggle(index)}
+      <Stack gap="none" grow style={{ flexDirection: isLandscape ? 'row' : 'column' }}>
+        <CutPreview playback={playback} pieces={pieces} />
+        <Stack grow>
+          <VirtualList
+            items={pieces}
+            keyOf={({ span }) => String(span[0])}
+            header={
+              <Stack>
+                {job.failure && <Notice tone="danger" message={t('exportFailed')} />}
+                <Segments
+                  label={t('version.label')}
+                  options={[
+                    versionOption('cut', spansLength(cut.kept)),
+                    versionOption('original', job.durationSec),
+                  ]}
+                  value={playback.version}
+                  onChange={playback.show}
+                />
+                <Text variant="small" tone="secondary">
+                  {t('correctHint')}
+                </Text>
+              </Stack>
+            }
+            renderItem={(piece, index) => (
+              <PieceRow
+                piece={piece}
+                title={titleOf(index)}
+                locked={isWorking(job)}
+                onPlay={() => playback.play(cut.pieces[index] ?? piece)}
+                onToggle={() => toggle(index)}
+              />
+            )}
           />
-        )}
-      />
+        </Stack>
+      </Stack>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import type { VideoJob } from '@hanekumi/shared';
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVideoUploads } from '../../store/videoUploads';
@@ -33,12 +32,6 @@ export function ServerProgress({ job }: { job: VideoJob }): ReactElement {
   return <Stage stage={job.status === 'queued' ? 'queued' : work} progress={job.progress} />;
 }
 
-function Sending({ progress }: { progress: number }): ReactElement {
-  // A phone that locks itself would suspend the upload.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return <Stage stage="uploading" progress={progress} />;
-}
-
 export function UploadProgress({
   job,
   onPickAgain,
@@ -48,7 +41,7 @@ export function UploadProgress({
 }): ReactElement {
   const { t } = useTranslation(['videos', 'common']);
   const upload = useVideoUploads((uploads) => uploads[job.id]);
-  if (upload && !upload.paused) return <Sending progress={upload.progress} />;
+  if (upload && !upload.paused) return <Stage stage="uploading" progress={upload.progress} />;
   return upload ? (
     <Notice
       tone="caution"

@@ -1,6 +1,8 @@
 import { type File, FileMode, type UploadResult } from 'expo-file-system';
-import type { HttpRequest, HttpResponse } from 'tus-js-client';
-import type { PickedVideo } from './pickedVideo';
+import type { HttpRequest, HttpResponse, UploadOptions } from 'tus-js-client';
+
+/** Android's `fetch` has no default timeout. A chunk has the system's 60 s idle timeout instead. */
+const OFFSET_REQUEST_TIMEOUT_MS = 15_000;
 
 function copyRange(from: File, start: number, end: number, to: File): void {
   const handle = from.open(FileMode.ReadOnly);
@@ -26,6 +28,11 @@ function createRequest(method: string, url: string): HttpRequest {
   const { signal } = controller;
   let onProgress: ((bytesSent: number) => void) | undefined;
 
+  function sendWithoutBody(): Promise<Response> {
+    const timer = setTimeout(() => controller.abort(), OFFSET_REQUEST_TIMEOUT_MS);
+    return fetch(url, { method, headers, signal }).finally(() => clearTimeout(timer));
+  }
+
   const send = (chunk: File | null): Promise<UploadResult | Response> =>
     chunk
       ? chunk.upload(url, {
@@ -35,7 +42,7 @@ function createRequest(method: string, url: string): HttpRequest {
           signal,
           onProgress: ({ bytesSent }) => onProgress?.(bytesSent),
         })
-      : fetch(url, { method, headers, signal });
+      : sendWithoutBody();
 
   return {
     getMethod: () => method,
@@ -53,7 +60,7 @@ function createRequest(method: string, url: string): HttpRequest {
  * On a phone, both tus's own reader and `File.slice` load the whole video into memory. This copies
  * one chunk at a time into the file `chunk`, which the system then sends from disk.
  */
-export const diskTransport = (chunk: File): PickedVideo['transport'] => ({
+export const diskTransport = (chunk: File): Pick<UploadOptions, 'fileReader' | 'httpStack'> => ({
   httpStack: { createRequest, getName: () => 'disk' },
   fileReader: {
     openFile: (video: File) =>

@@ -3,6 +3,7 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Upload } from 'tus-js-client';
 import { diskTransport } from './diskTransport';
 import type { PickedVideo } from './pickedVideo';
 
@@ -23,8 +24,7 @@ export async function pickVideo(): Promise<PickedVideo | null> {
     name: asset.fileName ?? '',
     durationSec: Math.round((asset.duration ?? 0) / 1000),
     sizeBytes: file.size,
-    file,
-    transport: diskTransport(chunk),
+    createUpload: (options) => new Upload(file, { ...options, ...diskTransport(chunk) }),
     release: () => [file, chunk].forEach((copy) => copy.exists && copy.delete()),
   };
 }

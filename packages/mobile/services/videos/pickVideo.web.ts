@@ -6,14 +6,16 @@ export async function pickVideo(): Promise<PickedVideo | null> {
   const asset = assets?.[0];
   if (!asset?.file) return null;
 
+  // Loaded on demand, to keep it out of the first-load bundle.
+  const { Upload } = await import('tus-js-client');
+  const { file } = asset;
   // In seconds here, unlike on a phone, and infinite for a video that a browser recorded.
   const seconds = asset.duration ?? 0;
   return {
-    name: asset.file.name,
+    name: file.name,
     durationSec: Number.isFinite(seconds) ? Math.round(seconds) : 0,
-    sizeBytes: asset.file.size,
-    file: asset.file,
-    transport: {},
+    sizeBytes: file.size,
+    createUpload: (options) => new Upload(file, options),
     release: () => URL.revokeObjectURL(asset.uri),
   };
 }

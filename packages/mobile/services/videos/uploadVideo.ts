@@ -1,4 +1,3 @@
-import { Upload } from 'tus-js-client';
 import { toast } from '../../store/toasts';
 import { useVideoUploads, type VideoUpload } from '../../store/videoUploads';
 import { refreshQueries } from '../api/queries';
@@ -19,8 +18,7 @@ export function uploadVideo(jobId: string, uploadUrl: string, video: PickedVideo
     if (upload) show({ ...upload, ...changes });
   };
 
-  const transfer = new Upload(video.file, {
-    ...video.transport,
+  const transfer = video.createUpload({
     uploadUrl,
     chunkSize: CHUNK_BYTES,
     retryDelays: RETRY_DELAYS_MS,

@@ -7,6 +7,9 @@ const POLL_MS = 2000;
 export const isWorking = ({ status }: VideoJob): boolean =>
   status === 'queued' || status === 'processing';
 
+export const isUnfinished = (job: VideoJob): boolean =>
+  job.status === 'uploading' || isWorking(job);
+
 export const pollWhileWorking = (jobs: VideoJob[]): number | false =>
   jobs.some(isWorking) && POLL_MS;
 

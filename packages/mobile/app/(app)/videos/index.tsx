@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnlineOnly } from '../../../components/data/OnlineOnly';
 import { QueryView } from '../../../components/data/QueryView';
+import { AlertPermissionNotice } from '../../../components/notifications/AlertPermissionNotice';
 import { EmptyState, Screen, Skeleton, Stack, VirtualList } from '../../../components/ui';
 import { JobCard } from '../../../components/videos/JobCard';
 import { NewVideoBar } from '../../../components/videos/NewVideoBar';
 import { QuotaCard } from '../../../components/videos/QuotaCard';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useNewVideo } from '../../../hooks/useNewVideo';
-import { pollWhileWorking } from '../../../services/videos/videoJobs';
+import { isUnfinished, pollWhileWorking } from '../../../services/videos/videoJobs';
 import { useIsOffline } from '../../../store/connection';
 
 export default function VideosScreen(): ReactElement {
@@ -41,7 +42,12 @@ export default function VideosScreen(): ReactElement {
               look="cards"
               items={jobs}
               keyOf={({ id }) => id}
-              header={<QuotaCard quota={quota} />}
+              header={
+                <Stack>
+                  {jobs.some(isUnfinished) && <AlertPermissionNotice />}
+                  <QuotaCard quota={quota} />
+                </Stack>
+              }
               empty={
                 <EmptyState icon="movie-open-outline" title={t('empty')} message={t('emptyHint')} />
               }
