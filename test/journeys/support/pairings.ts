@@ -68,7 +68,7 @@ export async function pasteNames(page, text) {
 }
 
 /** The names in the round on screen: four per court in team order, and those resting. */
-export async function readVisibleRound(page) {
+async function readVisibleRound(page) {
   const readNames = (testId) =>
     page.getByTestId(testId).getByTestId('player-name').allTextContents();
   return { playing: await readNames('court'), resting: await readNames('resting') };

@@ -19,6 +19,10 @@ test.each([
       { name: '鈴木', gender: 'm', level: 3 },
     ],
   ],
+  ['No.\t名前\t性別\n1\t佐藤\t女', [{ name: '佐藤', gender: 'f' }]],
+  ['"Aiko","f","3"', [{ name: 'Aiko', gender: 'f', level: 3 }]],
+  ['Aiko f 3\nBen M', [{ name: 'Aiko', gender: 'f', level: 3 }, { name: 'Ben M' }]],
+  ['参加者：佐藤、鈴木', [{ name: '佐藤' }, { name: '鈴木' }]],
   ['Guest 2\n山田 和男\n7', [{ name: 'Guest 2' }, { name: '山田 和男' }, { name: '7' }]],
 ])('reads %j', (text, guests) => {
   expect(parseGuestList(text)).toEqual(guests);

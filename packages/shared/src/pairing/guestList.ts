@@ -10,6 +10,10 @@ const LIST_MARK = /^(?:[-*•・●○■□◆◇①-⑳]|[(（]?[0-9０-９]{1
 const NUMBER = /^[0-9０-９]+$/;
 /** `佐藤（女）` or `佐藤 女 3`. A bare letter or digit after a name, as in `Guest 2`, is part of it. */
 const ANNOTATION = /[\s(（]+(男性?|女性?)\s*([1-5１-５])?[)）]?$/;
+/** `Aiko f 3`. The level is required, because a lone letter may be an initial. */
+const LATIN_ANNOTATION = / ([mf]) ([1-5])$/i;
+const LIST_LABEL = /^(?:参加者?|メンバー|ゲスト|players|guests|attending)\s*[:：]\s*/i;
+const NAME_HEADING = /^(?:names?|players?|お?名前|氏名|参加者)$/i;
 const GENDER_WORDS: [RegExp, Gender][] = [
   [/^(m|male|man|男|男性|男子)$/i, 'm'],
   [/^(f|female|woman|女|女性|女子)$/i, 'f'],
@@ -28,7 +32,10 @@ export function parseGuestList(text: string): ListedGuest[] {
 
 function parseLine(line: string): ListedGuest[] {
   const guests: ListedGuest[] = [];
-  for (const cell of cellsOf(line)) {
+  const cells = cellsOf(line);
+  const isHeaderRow = cells.some((cell) => NAME_HEADING.test(cell));
+  if (isHeaderRow) return guests;
+  for (const cell of cells) {
     const last = guests[guests.length - 1];
     const plain = cell.normalize('NFKC');
     const gender = GENDER_WORDS.find(([word]) => word.test(plain))?.[1];
@@ -46,8 +53,11 @@ function cellsOf(line: string): string[] {
       cell
         .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
         .trim()
-        .replace(LIST_MARK, ''),
+        .replace(/^"\s*(.*?)\s*"$/, '$1')
+        .replace(LIST_MARK, '')
+        .replace(LIST_LABEL, ''),
     )
     .flatMap((cell) => cell.split(ANNOTATION))
+    .flatMap((cell = '') => cell.split(LATIN_ANNOTATION))
     .filter(Boolean);
 }

@@ -24,7 +24,7 @@ interface WallCourtProps {
 }
 
 function WallCourt({ court, layout, isCurrent }: WallCourtProps): ReactElement {
-  const { fontSize, rowHeight } = layout;
+  const { fontSize, rowHeight, linesPerName } = layout;
   const { t } = useTranslation('pairings');
   const tone = isCurrent ? 'courtLine' : 'text';
   const renderTeam = (team: PairingParticipant[]): ReactElement => (
@@ -36,7 +36,7 @@ function WallCourt({ court, layout, isCurrent }: WallCourtProps): ReactElement {
           size={fontSize}
           tone={tone}
           align="center"
-          numberOfLines={1}
+          numberOfLines={linesPerName}
           adjustsFontSizeToFit
           minimumFontScale={0.75}
         >
