@@ -83,7 +83,8 @@ CREATE TABLE "events" (
 	"answer_by" timestamp with time zone,
 	"remind_at" timestamp with time zone,
 	"cancelled" boolean DEFAULT false NOT NULL,
-	"updated_at" timestamp with time zone DEFAULT now() NOT NULL
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"lock_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (

@@ -12,8 +12,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { firstRow, prepared } from '../../db/queries';
 import { lockEvent } from '../events/events.service';
+import { events, incrementLockCount } from '../events/events.tables';
 import { requireMember } from '../groups/roles.service';
 import { isOnRoster } from '../roster/roster.service';
+import { attendingCount } from './attendance.subqueries';
 import { answerColumns, attendance } from './attendance.tables';
 import { fillFreePlaces } from './waitingList.service';
 
@@ -29,23 +31,36 @@ const replacingEarlierAnswer = {
 };
 
 /**
- * Answers an open event without a capacity in one statement. It locks the membership and then the
- * event, in the same order as `endMembership`, so a concurrent removal leaves no answer behind.
+ * Answers an open event that is not full in one statement, and returns no row for any other. It
+ * locks the membership and then the event, in the same order as `endMembership`, so a concurrent
+ * removal leaves no answer behind.
  */
-const answerOpenEvent = prepared('answer_open_event', (db) =>
-  db
+const answerOpenEvent = prepared('answer_open_event', (db) => {
+  const eventId = sql.placeholder('eventId');
+  const userId = sql.placeholder('userId');
+  const isMember = sql`exists (
+    select from memberships m where m.group_id = events.group_id and m.user_id = ${userId} for key share)`;
+  const isOpen = sql`not cancelled and (answer_by is null or answer_by > now())`;
+  // Subqueries see the data from before any wait for the lock, while the row itself is read again.
+  const isCountCurrent = sql`lock_count = (select e.lock_count from events e where e.id = ${eventId})`;
+  const hasRoom = sql`(capacity is null or (${isCountCurrent} and ${attendingCount} < capacity))`;
+  const lockedEvent = db.$with('locked_event').as(
+    db
+      .update(events)
+      .set(incrementLockCount)
+      .where(and(eq(events.id, eventId), isMember, isOpen, hasRoom))
+      .returning({ id: events.id }),
+  );
+  return db
+    .with(lockedEvent)
     .insert(attendance)
     .select(
-      sql`select e.id, m.user_id, m.user_id, null::uuid,
-        ${sql.placeholder('answer')}, ${sql.placeholder('note')}, false, now()
-      from events e join memberships m using (group_id)
-      where e.id = ${sql.placeholder('eventId')} and m.user_id = ${sql.placeholder('userId')}
-        and e.capacity is null and not e.cancelled and (e.answer_by is null or e.answer_by > now())
-      for key share of m for share of e`,
+      sql`select id, ${userId}, ${userId}, null::uuid,
+        ${sql.placeholder('answer')}, ${sql.placeholder('note')}, false, now() from locked_event`,
     )
     .onConflictDoUpdate(replacingEarlierAnswer)
-    .returning(answerColumns),
-);
+    .returning(answerColumns);
+});
 
 const answerOfPerson = prepared('answer_of_person', (db) =>
   db

@@ -11,6 +11,7 @@ import { useTestServer } from '@hanekumi/test/api/testServer';
 import { twoClubs } from '@hanekumi/test/api/twoClubs';
 import { waitForBlockedQuery } from '@hanekumi/test/api/waitForBlockedQuery';
 import { removeMember } from '../groups/members.service';
+import { answerEvent } from './answers.service';
 import { sendDueReminders } from './reminders.service';
 
 const server = useTestServer();
@@ -200,4 +201,17 @@ test("an answer that races its author's removal is refused", async () => {
 
   expect(await outcome).toMatchObject({ code: 'not_found' });
   expect(await owner.api.listUpcomingEvents()).toMatchObject([{ attendingCount: 0 }]);
+});
+
+test('an answer that waits for the lock while the last place is taken joins the waiting list', async () => {
+  const { owner, member, group } = await twoClubs(server);
+  const event = await addEvent(owner, group, { capacity: 1 });
+  let outcome;
+  await server.db.transaction(async (tx) => {
+    await answerEvent(tx, event.id, owner.id, { answer: 'yes', note: '' });
+    outcome = answer(member, event, 'yes');
+    await waitForBlockedQuery(server);
+  });
+
+  expect(await outcome).toMatchObject({ waiting: true });
 });

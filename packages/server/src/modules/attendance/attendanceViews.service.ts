@@ -1,60 +1,76 @@
 import type { LocalMonth, MonthAttendance, UpcomingAnswers } from '@hanekumi/shared';
 import { and, eq, gt, gte, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { aggregateJsonArray } from '../../db/json';
 import { firstRow, prepared } from '../../db/queries';
+import { users } from '../accounts/accounts.tables';
 import { events } from '../events/events.tables';
 import { upcomingSince } from '../events/eventViews.service';
 import { memberships } from '../groups/groups.tables';
-import { requireAdmin } from '../groups/roles.service';
+import { isMembership, requireAdmin } from '../groups/roles.service';
 import { answersOfEvent, peopleOfGroup } from './attendance.subqueries';
 
 const EVENTS_KEPT_OFFLINE = 60;
 
-const isViewer = eq(memberships.userId, sql.placeholder('userId'));
+const viewer = sql.placeholder('userId');
+const isViewer = eq(memberships.userId, viewer);
 
-const peopleOfMyGroups = prepared('people_of_my_groups', (db) =>
-  db.select({ id: memberships.groupId, people: peopleOfGroup }).from(memberships).where(isViewer),
-);
-
-const upcomingAnswers = prepared('upcoming_answers', (db) =>
-  db
-    .select({ id: events.id, answers: answersOfEvent })
+const upcomingAnswers = prepared('upcoming_answers', (db) => {
+  const groups = db
+    .select({
+      list: aggregateJsonArray(
+        { id: memberships.groupId, people: peopleOfGroup },
+        memberships.joinedAt,
+      ),
+    })
+    .from(memberships)
+    .where(isViewer);
+  // `answersOfEvent` refers to its event as `events`.
+  const nextEvents = db
+    .select({ id: events.id, start: events.start })
     .from(memberships)
     .innerJoin(events, eq(events.groupId, memberships.groupId))
     .where(and(isViewer, gt(events.end, sql.placeholder('from'))))
     .orderBy(events.start)
-    .limit(EVENTS_KEPT_OFFLINE),
-);
+    .limit(EVENTS_KEPT_OFFLINE)
+    .as('events');
+  const answers = db
+    .select({
+      list: aggregateJsonArray({ id: nextEvents.id, answers: answersOfEvent }, nextEvents.start),
+    })
+    .from(nextEvents);
+  return db
+    .select({
+      groups: sql<UpcomingAnswers['groups']>`${groups}`,
+      events: sql<UpcomingAnswers['events']>`${answers}`,
+    })
+    .from(users)
+    .where(eq(users.id, viewer));
+});
 
 export async function getUpcomingAnswers(db: Database, userId: string): Promise<UpcomingAnswers> {
-  return {
-    groups: await peopleOfMyGroups(db).execute({ userId }),
-    events: await upcomingAnswers(db).execute({ userId, from: upcomingSince() }),
-  };
+  return firstRow(await upcomingAnswers(db).execute({ userId, from: upcomingSince() }));
 }
 
-const peopleOfOneGroup = prepared('people_of_one_group', (db) =>
-  db
-    .select({ people: peopleOfGroup })
-    .from(memberships)
-    .where(and(isViewer, eq(memberships.groupId, sql.placeholder('groupId')))),
-);
-
-const answersInRange = prepared('answers_in_range', (db) =>
-  db
-    .select({ id: events.id, title: events.title, start: events.start, answers: answersOfEvent })
+const answersInRange = prepared('answers_in_range', (db) => {
+  const { id, title, start } = events;
+  const answers = db
+    .select({ list: aggregateJsonArray({ id, title, start, answers: answersOfEvent }, start) })
     .from(events)
     .where(
       and(
-        eq(events.groupId, sql.placeholder('groupId')),
+        eq(events.groupId, memberships.groupId),
         eq(events.cancelled, false),
         gt(events.end, sql.placeholder('from')),
-        gte(events.start, sql.placeholder('from')),
-        lt(events.start, sql.placeholder('to')),
+        gte(start, sql.placeholder('from')),
+        lt(start, sql.placeholder('to')),
       ),
-    )
-    .orderBy(events.start),
-);
+    );
+  return db
+    .select({ people: peopleOfGroup, events: sql<MonthAttendance['events']>`${answers}` })
+    .from(memberships)
+    .where(isMembership(sql.placeholder('groupId'), viewer));
+});
 
 function monthRange({ month, utcOffset }: LocalMonth): { from: string; to: string } {
   const [year = 0, number = 0] = month.split('-').map(Number);
@@ -70,6 +86,5 @@ export async function getMonthAttendance(
   month: LocalMonth,
 ): Promise<MonthAttendance> {
   await requireAdmin(db, groupId, userId);
-  const { people } = firstRow(await peopleOfOneGroup(db).execute({ groupId, userId }));
-  return { people, events: await answersInRange(db).execute({ groupId, ...monthRange(month) }) };
+  return firstRow(await answersInRange(db).execute({ groupId, userId, ...monthRange(month) }));
 }

@@ -8,15 +8,14 @@ import { fillFreePlaces } from '../attendance/waitingList.service';
 import { requireAdmin } from '../groups/roles.service';
 import { listChangedFields, type EventChange } from './eventChange';
 import { notifyGroup, type NoticedEvent } from './eventNotices.service';
-import { events } from './events.tables';
+import { events, incrementLockCount } from './events.tables';
 import { getEvent } from './eventViews.service';
 
 const eventLock = prepared('event_lock', (db) =>
   db
-    .select({ id: events.id })
-    .from(events)
-    .where(eq(events.id, sql.placeholder('eventId')))
-    .for('update'),
+    .update(events)
+    .set(incrementLockCount)
+    .where(eq(events.id, sql.placeholder('eventId'))),
 );
 
 /** Reads an event and keeps its edits and answers waiting until the transaction ends. */

@@ -1,5 +1,5 @@
-import { isNotNull, isNull } from 'drizzle-orm';
-import { boolean, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, now } from '../../db/columns';
 import { users } from '../accounts/accounts.tables';
 import { groups } from '../groups/groups.tables';
@@ -25,6 +25,8 @@ export const events = pgTable(
     remindAt: instant(),
     cancelled: boolean().notNull().default(false),
     updatedAt: instant().notNull().default(now),
+    /** Goes up with each edit or answer, so that a statement can detect a concurrent one. */
+    lockCount: integer().notNull().default(0),
   },
   (table) => [
     index('events_of_group').on(table.groupId, table.end),
@@ -34,5 +36,7 @@ export const events = pgTable(
     index().on(table.remindAt).where(isNotNull(table.remindAt)),
   ],
 );
+
+export const incrementLockCount = { lockCount: sql`${events.lockCount} + 1` };
 
 export type EventRow = typeof events.$inferSelect;
