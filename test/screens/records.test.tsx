@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { aCost, aMatch, aRacket, aRestring } from '../api/recordBuilders';
 import { renderApp, wait } from '../app/renderApp';
