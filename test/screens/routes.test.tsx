@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { queryClient } from '@hanekumi/mobile/services/api/queries';
 import { BOARD_FORMATIONS, sentRecordSchema } from '@hanekumi/shared';
 import { screen } from 'expo-router/testing-library';
 import { aCost, aMatch, aRacket, aRestring } from '../api/recordBuilders';
 import { renderApp, wait } from '../app/renderApp';
+import { getPathname, routeFiles } from '../app/routeFiles';
 import { pairingRequest } from '../pairing/sessions';
-
-const routeFiles = readdirSync(path.join(__dirname, '../../packages/mobile/app'), {
-  recursive: true,
-}).filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'));
 
 const buildRecord = (fields) =>
   sentRecordSchema.parse({
@@ -76,16 +71,6 @@ function arrangeData({ world, handlers }) {
   world.addCutVideo().id = videoJobId;
 }
 
-function getPathname(routeFile) {
-  const pathname = routeFile
-    .replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '')
-    .replace(/\[(\w+)\]/g, (_segment, name) => {
-      if (!params[name]) throw new Error(`params.${name} is missing for ${routeFile}`);
-      return params[name];
-    });
-  return `/${pathname}`;
-}
-
 /** A browser renders such strings, but a phone throws. */
 function findStringsOutsideText(node) {
   if (typeof node === 'string') return [node];
@@ -103,7 +88,7 @@ const consoleError = jest.spyOn(console, 'error');
 beforeEach(() => consoleError.mockClear());
 
 test.each(routeFiles)('%s renders', async (routeFile) => {
-  const pathname = getPathname(routeFile);
+  const pathname = getPathname(routeFile, params);
   await renderApp(pathname + (queryStrings[pathname] ?? ''), {
     signedIn: pathname !== '/sign-in',
     arrange(fake) {

@@ -21,6 +21,8 @@
       body {
         overflow: hidden;
         background: #f8fafc;
+        /* Breaks Japanese lines between phrases. */
+        word-break: auto-phrase;
       }
       #root {
         display: flex;

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { en } from '../locales/en';
 import { ja } from '../locales/ja';
 import { usePreferences } from '../store/preferences';
+import { setDocumentLanguage } from './documentLanguage';
 
 export function currentLanguage(): Language {
   const { language } = usePreferences.getState();
@@ -14,6 +15,8 @@ export function currentLanguage(): Language {
 }
 
 export { i18n };
+
+i18n.on('languageChanged', setDocumentLanguage);
 
 // Hermes has no Intl.PluralRules. i18next then takes `_one` for 1 and `_other` for the rest in
 // every language, so Japanese fills in both forms and no polyfill is needed.

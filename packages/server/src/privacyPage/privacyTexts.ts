@@ -51,7 +51,7 @@ export const privacyTexts = defineTexts({
         id: 'delete-account',
         title: 'Exporting and deleting',
         items: [
-          'In the app, open More, then Account. The link below does the same in a browser.',
+          'In the app, open More, then Account and data. The link below does the same in a browser.',
           'Deletion is immediate. Your chat messages and the pairings that you played in stay with the group, without your name. Paid or drawn entries and published results stay with the tournament, without a link to your account.',
         ],
       },
@@ -69,7 +69,7 @@ export const privacyTexts = defineTexts({
         title: 'サーバーに保存する情報',
         items: [
           'アカウント：メールアドレス、表示名、性別、レベル、言語と、任意で入力した生まれ年、都道府県、大会結果に載る氏名。外部サービスでログインした場合は、そのサービスでの識別子。',
-          'クラブ活動：グループ、予定、出欠、チャット、組み合わせ、フレンド、ブロックした相手。幹事が登録したゲストや名簿メンバーの名前、性別、レベル。',
+          'クラブ活動：グループ、予定、出欠、チャット、組み合わせ、友だち、ブロックした相手。管理者が登録したゲストや名簿メンバーの名前、性別、レベル。',
           '個人の記録：ラケット、張り替え、試合、費用、ドリル、練習メニュー。',
           '大会：申し込み、支払い状況、本人かどうかを確認した大会結果。カード情報は保存しません。',
           'アップロードした動画と、カット後の動画。',
@@ -80,7 +80,7 @@ export const privacyTexts = defineTexts({
         id: 'visibility',
         title: '情報が見える範囲',
         items: [
-          '同じグループのメンバーには、表示名、性別、レベル、出欠、メッセージ、組み合わせが表示されます。フレンドには表示名、性別、レベルが表示されます。ユーザーを検索する機能はありません。',
+          '同じグループのメンバーには、表示名、性別、レベル、出欠、メッセージ、組み合わせが表示されます。友だちには表示名、性別、レベルが表示されます。ユーザーを検索する機能はありません。',
           '個人の記録、個人の予定、動画をアプリで見られるのは本人だけです。',
           '申し込み内容は大会の運営者に表示されます。ドロー、結果、ランキングの氏名はすべてのユーザーに表示されます。',
         ],
@@ -107,7 +107,7 @@ export const privacyTexts = defineTexts({
         id: 'delete-account',
         title: '書き出しと削除',
         items: [
-          'アプリの「その他」から「アカウント」を開いてください。下のリンクから、ブラウザでも同じ操作ができます。',
+          'アプリの「その他」から「アカウントとデータ」を開いてください。下のリンクから、ブラウザでも同じ操作ができます。',
           '削除はすぐに反映されます。チャットと参加した組み合わせは、名前を消してグループに残ります。支払い済みまたはドロー確定後の申し込みと公開済みの結果は、アカウントとの結び付きを外して大会の記録に残ります。',
         ],
       },

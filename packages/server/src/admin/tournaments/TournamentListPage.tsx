@@ -57,6 +57,7 @@ export function TournamentListPage({
           <Empty title={t.empty} hint={t.emptyHint} />
         ) : (
           <Table
+            stacked
             label={t.title}
             items={items}
             columns={[
