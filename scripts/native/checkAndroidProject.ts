@@ -50,8 +50,9 @@ function checkWidgets(manifest: AndroidManifest, mainDirectory: string): void {
 
 function checkLinks(manifest: AndroidManifest): void {
   assert.ok(Scheme.hasScheme('hanekumi', manifest));
-  const verifiedHosts = Manifest.getMainActivityOrThrow(manifest)
-    ['intent-filter']?.filter(({ $ }) => $?.['android:autoVerify'] === 'true')
+  const intentFilters = Manifest.getMainActivityOrThrow(manifest)['intent-filter'] ?? [];
+  const verifiedHosts = intentFilters
+    .filter(({ $ }) => $?.['android:autoVerify'] === 'true')
     .flatMap(({ data = [] }) => data.map(({ $ }) => $['android:host']));
   assert.deepEqual(new Set(verifiedHosts), new Set([LINK_HOST]));
 }

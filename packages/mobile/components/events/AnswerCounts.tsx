@@ -37,7 +37,12 @@ export function AnswerCounts({ sheet, value, onChange }: AnswerCountsProps): Rea
             <Text variant="numeral" tone={tone}>
               {sheet[tab].length}
             </Text>
-            <Text variant="tag" tone={tone ?? 'secondary'} align="center">
+            <Text
+              variant="tag"
+              tone={tone ?? 'secondary'}
+              align="center"
+              maxFontSizeMultiplier={1.25}
+            >
               {label}
             </Text>
           </Card>
