@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import path from 'node:path';
 import { createApp } from '@hanekumi/server/src/app';
 import type { Database } from '@hanekumi/server/src/db/connection';
@@ -15,7 +14,6 @@ import { localDependencies } from './localDependencies';
 import { startLocalIssuer } from './localIssuer';
 import { createMailbox } from './mailbox';
 import { formatMail, mailboxPage } from './mailboxPage';
-import { redirectEventLinks } from './redirectEventLinks';
 
 const MEDIA_DIR = path.join(__dirname, '../.cache/media');
 const FAKE_CUT_DELAY_MS = 5000;
@@ -58,8 +56,7 @@ export async function startDevServer(databaseUrl: string): Promise<void> {
   await migrateDatabase(dependencies.db);
   if (wasEmpty) await loadSampleClub(dependencies);
 
-  const server = createServer(redirectEventLinks(createApp(dependencies)));
-  await once(server.listen(API_PORT), 'listening');
+  await once(createApp(dependencies).listen(API_PORT), 'listening');
   await startWorker(dependencies);
   printAddresses();
 }

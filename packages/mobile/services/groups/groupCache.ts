@@ -8,10 +8,11 @@ import { refreshEvents } from '../events/eventCache';
 const PREFETCHED_GROUPS = 10;
 
 /** The id of the group whose data `query` holds, if it concerns a single group. */
-function getGroupId({ queryKey, state }: Query): unknown {
-  const [name, request] = queryKey as Partial<ApiQueryKey>;
-  if (name === 'getEvent') return (state.data as EventWithAnswers | undefined)?.event.groupId;
-  return request?.params?.groupId;
+function getGroupId({ queryKey }: Query): unknown {
+  const { groupId, eventId } = (queryKey as Partial<ApiQueryKey>)[1]?.params ?? {};
+  if (typeof eventId !== 'string') return groupId;
+  const eventKey = apiQuery('getEvent', { params: { eventId } }).queryKey;
+  return queryClient.getQueryData<EventWithAnswers>(eventKey)?.event.groupId;
 }
 
 function forgetOtherGroups(groups: GroupSummary[]): void {

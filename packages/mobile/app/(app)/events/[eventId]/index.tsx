@@ -31,7 +31,8 @@ export default function EventScreen(): ReactElement {
   }
   return (
     <Screen
-      title={event?.groupName ?? t('event')}
+      title={t('event')}
+      subtitle={event?.groupName ?? undefined}
       actions={event && <EventActions event={event} />}
       footer={event?.groupId && !event.cancelled ? <MakePairingsButton event={event} /> : null}
     >
