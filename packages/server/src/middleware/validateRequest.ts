@@ -29,7 +29,7 @@ function fieldProblems(issue: z.core.$ZodIssue): [string, string][] {
 }
 
 /** Parses outside input, or refuses it naming the fields at fault. */
-export function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {
+function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {
   refuseUnstorable(input);
   const result = schema.safeParse(input);
   if (result.success) return result.data;
