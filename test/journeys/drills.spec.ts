@@ -124,6 +124,8 @@ test('drills and a menu made offline reach another phone, and run on its timer',
 
   await page.getByRole('button', { name: /^Drops/ }).click();
   await press(page, 'Delete');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await page.reload();
   await page.getByRole('tab', { name: 'Practice menus' }).click();
   await expect(page.getByText('1 drill · 3:10')).toBeVisible();
 });
