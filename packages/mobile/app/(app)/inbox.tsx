@@ -5,7 +5,7 @@ import { QueryView } from '../../components/data/QueryView';
 import { AlertPermissionNotice } from '../../components/notifications/AlertPermissionNotice';
 import { InboxRow } from '../../components/notifications/InboxRow';
 import { EmptyState, IconButton, List, Screen } from '../../components/ui';
-import { useInbox } from '../../hooks/useInbox';
+import { useInbox } from '../../hooks/notifications/useInbox';
 
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation('notifications');

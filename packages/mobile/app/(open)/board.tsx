@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BoardEditor } from '../../components/board/BoardEditor';
 import { SaveDrillSheet } from '../../components/drills/SaveDrillSheet';
 import { Screen, toast } from '../../components/ui';
-import { useWithAccount } from '../../hooks/useWithAccount';
+import { useWithAccount } from '../../hooks/accounts/useWithAccount';
 import { useStrategyBoard } from '../../store/strategyBoard';
 
 export default function StrategyBoardScreen(): ReactElement {

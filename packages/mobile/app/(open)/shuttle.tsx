@@ -16,7 +16,7 @@ import {
   Stack,
   Text,
 } from '../../components/ui';
-import { useOutdoorTemperature } from '../../hooks/useOutdoorTemperature';
+import { useOutdoorTemperature } from '../../hooks/tools/useOutdoorTemperature';
 
 export default function ShuttleGuideScreen(): ReactElement {
   const { t } = useTranslation('shuttle');

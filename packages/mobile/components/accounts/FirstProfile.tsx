@@ -2,7 +2,7 @@ import { profileSchema } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useSignOut } from '../../hooks/accounts/useSignOut';
 import { saveProfile } from '../../services/accounts/profile';
 import { useAccount } from '../../store/session';
 import { Button, Screen, Text } from '../ui';

@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
-import { useChatThread } from '../../hooks/useChatThread';
+import { useChatThread } from '../../hooks/chat/useChatThread';
 import { useMenuSubject } from '../../hooks/useMenuSubject';
 import { useOfflineToast } from '../../hooks/useOfflineToast';
 import { QueryView } from '../data/QueryView';

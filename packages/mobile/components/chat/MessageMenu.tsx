@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import type { MenuState } from '../../hooks/useMenuSubject';
-import { useModeration } from '../../hooks/useModeration';
+import { useModeration } from '../../hooks/chat/useModeration';
 import { copyText } from '../../services/copyText';
 import { toastError } from '../../services/errorText';
 import { useAccount } from '../../store/session';

@@ -2,7 +2,7 @@ import type { ChatMessage } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { useModeration } from '../../hooks/useModeration';
+import { useModeration } from '../../hooks/chat/useModeration';
 import { Button, Card, Row, Stack, Text } from '../ui';
 
 interface ReportedMessageProps {

@@ -2,7 +2,7 @@ import { costFields, type RecordOf } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/records/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../services/goBack';
 import { deleteRestringCost } from '../../services/records/racketWrites';

@@ -2,7 +2,7 @@ import { menuSteps, MOST_MENU_ITEMS, TIMER_LIMITS, type RecordOf } from '@haneku
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space } from '../../constants/tokens';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/records/useRecords';
 import { DurationStepper } from '../timer/DurationStepper';
 import { List, MenuButton, Select, Stack } from '../ui';
 import { DrillRow } from './DrillRow';

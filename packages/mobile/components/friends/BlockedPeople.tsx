@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useFriendActions } from '../../hooks/useFriendActions';
+import { useFriendActions } from '../../hooks/friends/useFriendActions';
 import { PeopleList } from '../people/PeopleList';
 import { Button, ListRow, Section } from '../ui';
 

@@ -1,7 +1,7 @@
 import type { Friend } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFriendActions } from '../../hooks/useFriendActions';
+import { useFriendActions } from '../../hooks/friends/useFriendActions';
 import { useMenuSubject } from '../../hooks/useMenuSubject';
 import { PeopleList } from '../people/PeopleList';
 import {

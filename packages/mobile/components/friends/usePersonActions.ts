@@ -1,7 +1,7 @@
 import type { NamedPerson } from '@hanekumi/shared';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useFriendActions } from '../../hooks/useFriendActions';
+import { useFriendActions } from '../../hooks/friends/useFriendActions';
 import { confirm, type MenuAction } from '../ui';
 
 type EntryFor = (person: NamedPerson) => MenuAction | false;

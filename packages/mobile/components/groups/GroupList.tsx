@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEventList } from '../../hooks/events/useEventList';
 import { useNow } from '../../hooks/useNow';
-import { useUnreadChats } from '../../hooks/useUnreadChats';
+import { useUnreadChats } from '../../hooks/chat/useUnreadChats';
 import { nextEvent } from '../../services/events/schedule';
 import { useAccount } from '../../store/session';
 import { EventRow } from '../events/EventRow';

@@ -2,7 +2,7 @@ import type { Group } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnreadChats } from '../../hooks/useUnreadChats';
+import { useUnreadChats } from '../../hooks/chat/useUnreadChats';
 import { ChatComposer } from '../chat/ChatComposer';
 import { ChatTab } from '../chat/ChatTab';
 import { GroupEventsTab } from '../events/GroupEventsTab';

@@ -2,7 +2,7 @@ import type { MyResult } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnswerResult } from '../../hooks/useAnswerResult';
+import { useAnswerResult } from '../../hooks/tournaments/useAnswerResult';
 import { useAccount } from '../../store/session';
 import { ActionSheet, EmptyState, Section, Text, VirtualList, type Action } from '../ui';
 import { MatchingSettings } from './MatchingSettings';

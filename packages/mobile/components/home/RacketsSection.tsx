@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRackets } from '../../hooks/useRackets';
+import { useRackets } from '../../hooks/records/useRackets';
 import { RacketList } from '../rackets/RacketList';
 import { Section } from '../ui';
 

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useFormat } from '../../hooks/useFormat';
-import { useShownInvite } from '../../hooks/useShownInvite';
+import { useShownInvite } from '../../hooks/invites/useShownInvite';
 import { errorText } from '../../services/errorText';
 import { LINK_CARD_HEIGHT, LinkCard } from '../people/LinkCard';
 import {

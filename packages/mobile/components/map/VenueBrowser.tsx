@@ -9,7 +9,7 @@ import {
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLocate } from '../../hooks/useLocate';
+import { useLocate } from '../../hooks/venues/useLocate';
 import { isMapAvailable } from '../../services/venues/mapAvailability';
 import { getInitialViewport, getViewportAround, saveViewport } from '../../store/mapViewport';
 import { useAccount } from '../../store/session';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useKnownNames } from '../../hooks/useKnownNames';
+import { useKnownNames } from '../../hooks/records/useKnownNames';
 import type { MatchFormInput, MatchFormOutput } from '../../services/records/matchForm';
 import { SuggestingField } from '../records/SuggestingField';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/tokens';
 import { useTheme } from '../../hooks/useTheme';
-import { useUnreadChats } from '../../hooks/useUnreadChats';
+import { useUnreadChats } from '../../hooks/chat/useUnreadChats';
 import { CountBadge, Icon, Logo, Row, Stack, Text, Touchable } from '../ui';
 
 const tabs = [

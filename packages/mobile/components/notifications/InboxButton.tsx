@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInbox } from '../../hooks/useInbox';
+import { useInbox } from '../../hooks/notifications/useInbox';
 import { IconButton } from '../ui';
 
 export function InboxButton(): ReactElement {

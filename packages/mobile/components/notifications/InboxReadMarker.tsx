@@ -1,7 +1,7 @@
 import { noticePath } from '@hanekumi/shared';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { useInbox } from '../../hooks/useInbox';
+import { useInbox } from '../../hooks/notifications/useInbox';
 
 /** Marks a notification as read once its screen is open, however the user navigated there. */
 export function InboxReadMarker(): null {

@@ -2,7 +2,7 @@ import { getStringLife, type StrungRacket } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatTension } from '../../hooks/useFormatTension';
+import { useFormatTension } from '../../hooks/records/useFormatTension';
 import { useToday } from '../../hooks/useToday';
 import { ListRow, Tag, Text } from '../ui';
 import { StringLifeGauge } from './StringLifeGauge';

@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useRecord, useRecords } from '../../hooks/records/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { goBack } from '../../services/goBack';
 import { deleteRecords, newRecordIdentity, saveRecord } from '../../services/records/recordWrites';

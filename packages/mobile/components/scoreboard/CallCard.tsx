@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { typography } from '../../constants/tokens';
-import { useBreakSecondsLeft } from '../../hooks/useBreakSecondsLeft';
+import { useBreakSecondsLeft } from '../../hooks/tools/useBreakSecondsLeft';
 import { useFormat } from '../../hooks/useFormat';
 import { useScoreboard } from '../../store/scoreboard';
 import { Card, Row, Stack, Tag, Text } from '../ui';

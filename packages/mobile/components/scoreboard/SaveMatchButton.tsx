@@ -11,7 +11,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWithAccount } from '../../hooks/useWithAccount';
+import { useWithAccount } from '../../hooks/accounts/useWithAccount';
 import { useScoreboard } from '../../store/scoreboard';
 import { ActionSheet, Button, type MenuAction } from '../ui';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TemperatureReading } from '../../hooks/useOutdoorTemperature';
+import type { TemperatureReading } from '../../hooks/tools/useOutdoorTemperature';
 import { IconButton, Row, Spinner, Stack, Text } from '../ui';
 
 interface TemperatureSourceProps {

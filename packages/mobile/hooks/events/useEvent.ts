@@ -4,7 +4,7 @@ import { knownEvent } from '../../services/events/eventCache';
 import { withQueuedAnswers } from '../../services/events/queuedAnswers';
 import { useAccount } from '../../store/session';
 import { useApiQuery } from '../useApiQuery';
-import { withData, type DerivedQuery } from './derivedQuery';
+import { withData, type DerivedQuery } from '../derivedQuery';
 import { useQueuedAnswers } from './useQueuedAnswers';
 
 export interface EventWithSheet {

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { withMyQueuedAnswers } from '../../services/events/queuedAnswers';
 import { useQueuedWrites } from '../../store/outbox';
 import { useApiQuery } from '../useApiQuery';
-import { withData, type DerivedQuery } from './derivedQuery';
+import { withData, type DerivedQuery } from '../derivedQuery';
 
 type EventList = 'listUpcomingEvents' | 'listEvents' | 'listRecentEvents';
 

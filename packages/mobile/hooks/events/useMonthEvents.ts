@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { daysOfEvent, hasEnded } from '../../services/events/schedule';
 import { useIsOffline } from '../../store/connection';
-import { withData, type DerivedQuery } from './derivedQuery';
+import { withData, type DerivedQuery } from '../derivedQuery';
 import { useEventList } from './useEventList';
 
 function byDay(events: ClubEvent[]): Map<string, ClubEvent[]> {

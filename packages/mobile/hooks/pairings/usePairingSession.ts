@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { LoadedSession } from '../../services/pairings/localSessions';
-import { withData, type DerivedQuery } from '../events/derivedQuery';
+import { withData, type DerivedQuery } from '../derivedQuery';
 import { useApiQuery } from '../useApiQuery';
 import { useLocalSessions } from './useLocalSessions';
 

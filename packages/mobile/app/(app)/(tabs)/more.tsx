@@ -15,7 +15,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { moreSections } from '../../../constants/moreLinks';
-import { useSignOut } from '../../../hooks/useSignOut';
+import { useSignOut } from '../../../hooks/accounts/useSignOut';
 import { useOutbox } from '../../../store/outbox';
 import { useAccount } from '../../../store/session';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CostForm } from '../../../components/costs/CostForm';
 import { RestringCostForm } from '../../../components/costs/RestringCostForm';
 import { RecordGone } from '../../../components/records/RecordGone';
-import { useRecord } from '../../../hooks/useRecords';
+import { useRecord } from '../../../hooks/records/useRecords';
 
 export default function EditCostScreen(): ReactElement {
   const { t } = useTranslation('costs');

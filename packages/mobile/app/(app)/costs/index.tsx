@@ -9,7 +9,7 @@ import { NoRecords } from '../../../components/records/NoRecords';
 import { PeriodPicker } from '../../../components/records/PeriodPicker';
 import { PullFailure } from '../../../components/records/PullFailure';
 import { Button, Row, Screen, Stack, StatTile, VirtualList } from '../../../components/ui';
-import { useCosts } from '../../../hooks/useCosts';
+import { useCosts } from '../../../hooks/records/useCosts';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
 

@@ -5,7 +5,7 @@ import { DrillRow } from '../../../components/drills/DrillRow';
 import { MenuRow } from '../../../components/drills/MenuRow';
 import { NoRecords } from '../../../components/records/NoRecords';
 import { Button, Screen, SectionTabs, VirtualList } from '../../../components/ui';
-import { useRecords } from '../../../hooks/useRecords';
+import { useRecords } from '../../../hooks/records/useRecords';
 
 export default function DrillsScreen(): ReactElement {
   const { t } = useTranslation('drills');

@@ -8,7 +8,7 @@ import { PersonTallyRow, TallyTiles } from '../../../components/matches/Tallies'
 import { NoRecords } from '../../../components/records/NoRecords';
 import { PullFailure } from '../../../components/records/PullFailure';
 import { Button, Screen, SectionTabs, Stack, VirtualList } from '../../../components/ui';
-import { useRecords } from '../../../hooks/useRecords';
+import { useRecords } from '../../../hooks/records/useRecords';
 
 const VIEWS = ['matches', 'partner', 'opponent'] as const;
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RacketList } from '../../../components/rackets/RacketList';
 import { Button, Screen } from '../../../components/ui';
-import { useRackets } from '../../../hooks/useRackets';
+import { useRackets } from '../../../hooks/records/useRackets';
 
 export default function RacketsScreen(): ReactElement {
   const { t } = useTranslation('rackets');

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RestringForm } from '../../../components/rackets/RestringForm';
 import { RecordGone } from '../../../components/records/RecordGone';
-import { useRecord } from '../../../hooks/useRecords';
+import { useRecord } from '../../../hooks/records/useRecords';
 
 export default function NewRestringScreen(): ReactElement {
   const { t } = useTranslation('rackets');

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { space } from '../../../constants/tokens';
 import { useDrawWords } from '../../../hooks/tournaments/useDrawWords';
-import { useIsWideWindow } from '../../../hooks/tournaments/useIsWideWindow';
+import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { Row, Text, VirtualList } from '../../ui';
 import { BracketSection } from './BracketSection';

@@ -9,7 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDrawWords } from '../../../hooks/tournaments/useDrawWords';
-import { useIsWideWindow } from '../../../hooks/tournaments/useIsWideWindow';
+import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
 import { ChipGroup, SearchField, Stack, Text, VirtualList, type Option } from '../../ui';
 import type { LiveDivisionProps } from './liveProps';
 import { MatchCard } from './MatchCard';

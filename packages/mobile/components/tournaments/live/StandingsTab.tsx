@@ -7,7 +7,7 @@ import {
 } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsWideWindow } from '../../../hooks/tournaments/useIsWideWindow';
+import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
 import { useFormat } from '../../../hooks/useFormat';
 import { PlacementTag } from '../../history/PlacementTag';
 import { EmptyState, List, ListRow, Section, Stack, VirtualList } from '../../ui';

@@ -6,7 +6,7 @@ import { BoardView } from '../../../../components/board/BoardView';
 import { CourtRoom } from '../../../../components/court/CourtRoom';
 import { RecordGone } from '../../../../components/records/RecordGone';
 import { Button, IconButton, Row, Screen, Stack } from '../../../../components/ui';
-import { useRecord } from '../../../../hooks/useRecords';
+import { useRecord } from '../../../../hooks/records/useRecords';
 import { goBack } from '../../../../services/goBack';
 import { deleteRecords } from '../../../../services/records/recordWrites';
 

@@ -1,8 +1,8 @@
 import type { MyResult } from '@hanekumi/shared';
 import { useTranslation } from 'react-i18next';
-import { setCached } from '../services/api/queries';
-import { toast } from '../store/toasts';
-import { useApiMutation } from './useApiMutation';
+import { setCached } from '../../services/api/queries';
+import { toast } from '../../store/toasts';
+import { useApiMutation } from '../useApiMutation';
 
 interface AnswerResultMutation {
   answerResult: (result: MyResult, confirmed: boolean) => void;

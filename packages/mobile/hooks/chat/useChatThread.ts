@@ -2,10 +2,10 @@ import type { ChatPage } from '@hanekumi/shared';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { api } from '../services/api/api';
-import { apiQuery, refreshQueries } from '../services/api/queries';
-import { inBackground } from '../services/background';
-import { advanceThread, threadRequest } from '../services/chat/thread';
+import { api } from '../../services/api/api';
+import { apiQuery, refreshQueries } from '../../services/api/queries';
+import { inBackground } from '../../services/background';
+import { advanceThread, threadRequest } from '../../services/chat/thread';
 
 const POLL_MS = 3000;
 

@@ -1,9 +1,9 @@
 import type { Invite } from '@hanekumi/shared';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useState } from 'react';
-import { setCached } from '../services/api/queries';
-import { clearDraft, readDraft, saveDraft } from '../store/drafts';
-import { useApiMutation } from './useApiMutation';
+import { setCached } from '../../services/api/queries';
+import { clearDraft, readDraft, saveDraft } from '../../store/drafts';
+import { useApiMutation } from '../useApiMutation';
 
 interface ShownInvite {
   invite: Invite | undefined;

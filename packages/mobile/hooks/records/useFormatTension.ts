@@ -1,6 +1,6 @@
 import { tensionFromKg } from '@hanekumi/shared';
 import { useTranslation } from 'react-i18next';
-import { usePreferences } from '../store/preferences';
+import { usePreferences } from '../../store/preferences';
 
 /** Formats a stored tension in the user's preferred unit. */
 export function useFormatTension(): (tensionKg: number) => string {

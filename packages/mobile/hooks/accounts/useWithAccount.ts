@@ -1,8 +1,8 @@
 import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../store/confirmation';
-import { useReturnPath } from '../store/returnPath';
-import { useSession } from '../store/session';
+import { confirm } from '../../store/confirmation';
+import { useReturnPath } from '../../store/returnPath';
+import { useSession } from '../../store/session';
 
 /** Runs an action that needs an account, or gives `reason` and leads through sign-in and back. */
 export function useWithAccount(reason: string): (action: () => void) => Promise<void> {

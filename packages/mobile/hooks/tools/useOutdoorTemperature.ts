@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { api } from '../services/api/api';
-import { parts } from '../services/parts';
+import { api } from '../../services/api/api';
+import { parts } from '../../services/parts';
 
 /** Whole degrees, or why there are none. */
 export type TemperatureReading = number | 'reading' | 'denied' | 'failed';

@@ -1,4 +1,4 @@
-import { useApiQuery } from './useApiQuery';
+import { useApiQuery } from '../useApiQuery';
 
 const POLL_MS = 15_000;
 

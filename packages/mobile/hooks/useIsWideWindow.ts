@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { contentWidth } from '../../constants/tokens';
+import { contentWidth } from '../constants/tokens';
 
 export function useIsWideWindow(): boolean {
   return useWindowDimensions().width >= contentWidth.reading;

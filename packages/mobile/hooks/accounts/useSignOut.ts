@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { signOut } from '../services/session/sessionLifecycle';
-import { confirm } from '../store/confirmation';
-import { useOutbox } from '../store/outbox';
+import { signOut } from '../../services/session/sessionLifecycle';
+import { confirm } from '../../store/confirmation';
+import { useOutbox } from '../../store/outbox';
 
 /** Signs out after asking, with a warning if unsent writes would be lost. */
 export function useSignOut(): () => Promise<void> {

@@ -1,6 +1,6 @@
 import { BREAK_SECONDS, type MatchState } from '@hanekumi/shared';
 import { useMemo } from 'react';
-import { useScoreboard } from '../store/scoreboard';
+import { useScoreboard } from '../../store/scoreboard';
 import { useElapsed } from './useElapsed';
 
 /** Null outside a break. */

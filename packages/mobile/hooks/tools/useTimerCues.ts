@@ -2,10 +2,10 @@ import type { TimerCue } from '@hanekumi/shared';
 import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
-import finish from '../assets/sounds/finish.wav';
-import rest from '../assets/sounds/rest.wav';
-import tick from '../assets/sounds/tick.wav';
-import work from '../assets/sounds/work.wav';
+import finish from '../../assets/sounds/finish.wav';
+import rest from '../../assets/sounds/rest.wav';
+import tick from '../../assets/sounds/tick.wav';
+import work from '../../assets/sounds/work.wav';
 
 // Otherwise iOS closes the audio session after each beep, and the next one starts late.
 const SOUND_EFFECT = { keepAudioSessionActive: true };

@@ -1,8 +1,8 @@
 import { nameKey, splitOpponents } from '@hanekumi/shared';
 import { useQueries } from '@tanstack/react-query';
-import { apiQuery } from '../services/api/queries';
-import { useAccount } from '../store/session';
-import { useApiQuery } from './useApiQuery';
+import { apiQuery } from '../../services/api/queries';
+import { useAccount } from '../../store/session';
+import { useApiQuery } from '../useApiQuery';
 import { useRecords } from './useRecords';
 
 const RECENT_MATCHES = 300;

@@ -1,9 +1,9 @@
 import type { EndpointName, FriendStatus, NamedPerson } from '@hanekumi/shared';
 import { useTranslation } from 'react-i18next';
-import { restartThreads } from '../services/chat/thread';
-import { confirm } from '../store/confirmation';
-import { toast } from '../store/toasts';
-import { useApiMutation } from './useApiMutation';
+import { restartThreads } from '../../services/chat/thread';
+import { confirm } from '../../store/confirmation';
+import { toast } from '../../store/toasts';
+import { useApiMutation } from '../useApiMutation';
 
 type FriendAction = 'request' | 'accept' | 'remove' | 'block' | 'unblock';
 

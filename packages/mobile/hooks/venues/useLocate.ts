@@ -2,8 +2,8 @@ import type { Position } from '@hanekumi/shared';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { parts } from '../services/parts';
-import { toast } from '../store/toasts';
+import { parts } from '../../services/parts';
+import { toast } from '../../store/toasts';
 
 /** Finds the device when asked, and says how to go on when it cannot. */
 export function useLocate(

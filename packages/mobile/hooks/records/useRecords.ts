@@ -1,8 +1,8 @@
 import type { RecordOf, RecordType } from '@hanekumi/shared';
 import { useMemo, useState } from 'react';
-import { withQueuedWrites } from '../services/records/recordLists';
-import { useQueuedWrites } from '../store/outbox';
-import { useReplica } from '../store/records';
+import { withQueuedWrites } from '../../services/records/recordLists';
+import { useQueuedWrites } from '../../store/outbox';
+import { useReplica } from '../../store/records';
 
 /** The user's records of one type, newest first, including those that are not sent yet. */
 export function useRecords<Type extends RecordType>(type: Type): RecordOf<Type>[] {

@@ -1,9 +1,9 @@
 import type { InboxItem } from '@hanekumi/shared';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { api } from '../services/api/api';
-import { setCached } from '../services/api/queries';
-import { inBackground } from '../services/background';
-import { useApiQuery } from './useApiQuery';
+import { api } from '../../services/api/api';
+import { setCached } from '../../services/api/queries';
+import { inBackground } from '../../services/background';
+import { useApiQuery } from '../useApiQuery';
 
 interface Inbox {
   query: UseQueryResult<InboxItem[]>;

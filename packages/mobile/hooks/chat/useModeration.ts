@@ -1,8 +1,8 @@
 import type { EndpointName } from '@hanekumi/shared';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../store/confirmation';
-import { toast } from '../store/toasts';
-import { useApiMutation } from './useApiMutation';
+import { confirm } from '../../store/confirmation';
+import { toast } from '../../store/toasts';
+import { useApiMutation } from '../useApiMutation';
 
 type Moderation = Record<'delete' | 'report' | 'keep', (messageId: string) => unknown>;
 
