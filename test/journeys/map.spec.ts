@@ -76,7 +76,7 @@ test('a venue picked in the event editor links the event to the map', async ({
   await press(page, 'Choose from the map');
   await page.getByRole('searchbox').fill('itoman');
   await press(page, /Itoman Arena.*km/);
-  await press(page, 'Choose this venue');
+  await press(page, 'Use this venue');
   await expect(page.getByLabel('Venue', { exact: true })).toHaveValue('Itoman Arena');
   await press(page, 'Save');
 

@@ -5,7 +5,7 @@ export const venues = {
   typeOrPick: 'Type a name, or choose from the map.',
   picked: 'Chosen from the map, so the event offers directions.',
   openMap: 'Map and directions',
-  pick: 'Choose this venue',
+  pick: 'Use this venue',
   search: 'Search by name or address',
   kind: 'Kind of place',
   filters: { practice: 'Practice', tournament: 'Tournament', shop: 'Shops' },
