@@ -20,11 +20,10 @@ const test = base.extend({
 
 test.skip(skipVideoTests, 'ffmpeg was not found');
 
-/** A silent 192x108 match, with one rally every 15 s. */
+/** A silent 256x144 match, with one rally every 15 s. */
 const createMatchFile = (seconds) =>
   drawMatch(test.info().outputPath('match.mp4'), {
     points: seconds / POINT_SECONDS,
-    size: [192, 108],
     soundCodec: null,
   });
 

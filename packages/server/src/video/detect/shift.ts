@@ -27,7 +27,12 @@ function shiftsWithin(reach: number, step: number): Shift[] {
     .sort((a, b) => hypot(a.x, a.y) - hypot(b.x, b.y));
 }
 
-const COARSE = shiftsWithin(REACH - 2, 2);
+/** A step of 2 can skip over a thin court line, so the common small shifts are all tried. */
+const DENSE_SEARCH_RADIUS = 3;
+const COARSE = [
+  ...shiftsWithin(DENSE_SEARCH_RADIUS, 1),
+  ...shiftsWithin(REACH - 2, 2).filter(({ x, y }) => max(abs(x), abs(y)) > DENSE_SEARCH_RADIUS),
+];
 const FINE = shiftsWithin(1, 1);
 
 /** Where between its two neighbours a V-shaped minimum really lies. */
