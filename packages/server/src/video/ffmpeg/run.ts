@@ -30,6 +30,9 @@ export async function run(
     await Promise.all([once(child, 'close'), ...readers.map((read, i) => read(pipes[i]!))]);
   } catch (error) {
     child.kill('SIGKILL');
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+      throw new Error(`${program} was not found. Install ffmpeg, or set FFMPEG_PATH.`);
+    }
     throw deadline.aborted ? new UnusableVideo('timed_out') : error;
   }
 
