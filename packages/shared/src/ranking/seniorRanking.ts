@@ -42,22 +42,21 @@ const agree = (a: Prefecture | null, b: Prefecture | null): boolean => !a || !b 
 /** One name is one player, unless the prefectures differ or it stands twice in one tournament. */
 function tallyPlayers(results: readonly SeniorResult[], table: PointsTable): Tally[] {
   const byName = new Map<string, Tally[]>();
-  for (const { tournamentId, placement, ...player } of results) {
-    const key = looseNameKey(player.playerName);
+  for (const { tournamentId, placement, playerName, prefecture, club } of results) {
+    const key = looseNameKey(playerName);
     const namesakes = byName.get(key) ?? [];
     byName.set(key, namesakes);
 
     const points = table.find(({ top }) => isWithinTop(placement, top))?.points ?? 0;
     const known = namesakes.find(
-      ({ prefecture, tournamentIds }) =>
-        agree(prefecture, player.prefecture) && !tournamentIds.includes(tournamentId),
+      (tally) => agree(tally.prefecture, prefecture) && !tally.tournamentIds.includes(tournamentId),
     );
     if (known) {
       known.points += points;
-      known.prefecture ??= player.prefecture;
+      known.prefecture ??= prefecture;
       known.tournamentIds.push(tournamentId);
     } else {
-      namesakes.push({ ...player, points, tournamentIds: [tournamentId] });
+      namesakes.push({ playerName, prefecture, club, points, tournamentIds: [tournamentId] });
     }
   }
   return [...byName.values()].flat();

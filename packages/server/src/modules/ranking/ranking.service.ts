@@ -77,8 +77,14 @@ export async function getSeniorOverview(db: Database): Promise<SeniorOverview> {
 /** Computed on reading, so a change to the points or the results shows at once. */
 export async function listSeniorRanks(db: Database, choice: RankingChoice): Promise<SeniorRank[]> {
   const [rows, points] = await Promise.all([rankedResults(db).execute(choice), getPointsTable(db)]);
-  const perPlayer = rows.flatMap(({ players, ...result }) =>
-    players.map(({ name, ...player }) => ({ ...result, ...player, playerName: name })),
+  const perPlayer = rows.flatMap(({ tournamentId, placement, players }) =>
+    players.map(({ name, club, prefecture }) => ({
+      tournamentId,
+      placement,
+      playerName: name,
+      club,
+      prefecture,
+    })),
   );
   return rankSeniors(perPlayer, points);
 }

@@ -7,6 +7,7 @@ import {
 } from '@hanekumi/shared';
 import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { buildJsonObject } from '../../db/json';
 import { firstRow, hideSelectivity, prepared } from '../../db/queries';
 import type { Dependencies } from '../../dependencies';
 import { dayInJapan } from '../../utils/japanTime';
@@ -22,13 +23,15 @@ type Found = Omit<TournamentSummary, 'phase'> & Pick<Tournament, 'inAppEntry' | 
 function searchStatement(
   statementName: string,
   scope?: SQL,
-): (db: Database) => { execute(values: Record<string, unknown>): Promise<Found[]> } {
+): (db: Database) => {
+  execute(values: Record<string, unknown>): Promise<{ tournament: Found }[]>;
+} {
   const { id, name, region, kinds, date, deadline, feeYen, live, inAppEntry, entryUrl } =
     tournaments;
   const columns = { id, name, region, kinds, date, deadline, feeYen, live, inAppEntry, entryUrl };
   return prepared(statementName, (db) =>
     db
-      .select({ ...columns, venueName: venues.name })
+      .select({ tournament: buildJsonObject({ ...columns, venueName: venues.name }) })
       .from(tournaments)
       .leftJoin(venues, eq(venues.id, tournaments.venueId))
       .where(
@@ -60,7 +63,10 @@ export async function searchTournaments(
   const kinds = kind ? [kind] : [];
   const found = await search(db).execute({ from, to, after, region, kinds, name: nameKey(name) });
   const today = dayInJapan();
-  return found.map((tournament) => ({ ...tournament, phase: tournamentPhase(tournament, today) }));
+  return found.map(({ tournament }) => ({
+    phase: tournamentPhase(tournament, today),
+    ...tournament,
+  }));
 }
 
 const tournamentForUser = prepared('tournament_for_user', (db) =>

@@ -1,7 +1,8 @@
 import type { Bounds, VenueKind, VenueMap } from '@hanekumi/shared';
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
-import { prepared } from '../../db/queries';
+import { aggregateJsonArray } from '../../db/json';
+import { firstRow, prepared } from '../../db/queries';
 import { mergeCells } from './mergeCells';
 import { LONGITUDE_SCALE, venueCells, venues } from './venues.tables';
 
@@ -35,8 +36,9 @@ export async function rebuildVenueCells(tx: Database, area: Bounds): Promise<voi
 
 const cellsInView = prepared('venue_cells_in_view', (db) => {
   const { level, x, y, kind, count, lat, lng, south, north, west, east, venueId } = venueCells;
+  const cell = { kind, count, lat, lng, south, north, west, east, id: venueId, name: venues.name };
   return db
-    .select({ kind, count, lat, lng, south, north, west, east, id: venueId, name: venues.name })
+    .select({ cells: aggregateJsonArray(cell, x, y, kind) })
     .from(venueCells)
     .leftJoin(venues, eq(venues.id, venueId))
     .where(
@@ -57,7 +59,7 @@ export async function getVenueMap(
   const fittingLevel = Math.ceil(Math.log2(span / MOST_CELLS_ACROSS));
   const level = Math.min(Math.max(fittingLevel, FINEST_LEVEL), COARSEST_LEVEL);
   const size = 2 ** level;
-  const cells = await cellsInView(db).execute({
+  const rows = await cellsInView(db).execute({
     level,
     firstX: Math.floor(west / size),
     lastX: Math.floor(east / size),
@@ -65,5 +67,5 @@ export async function getVenueMap(
     lastY: Math.floor(north / size),
     kind: kind ?? null,
   });
-  return mergeCells(cells, size);
+  return mergeCells(firstRow(rows).cells, size);
 }

@@ -56,7 +56,7 @@ export async function listNearbyVenues(
   const filter = { kind: kind ?? null, patterns: wordPatterns(search) };
   const nearest = await nearestVenues(db).execute({ ...origin, ...filter });
   return nearest
-    .map((venue) => ({ ...venue, distanceKm: distanceKm(origin, venue) }))
+    .map((venue) => ({ distanceKm: distanceKm(origin, venue), ...venue }))
     .sort((a, b) => a.distanceKm - b.distanceKm);
 }
 
