@@ -25,7 +25,7 @@ function createStorage() {
 function loadAppModules(storage) {
   jest.resetModules();
   jest.doMock('@react-native-async-storage/async-storage', () => storage);
-  jest.doMock('react-native', () => ({}));
+  jest.doMock('react-native', () => ({ AppState: { addEventListener() {} } }));
   jest.doMock('expo-constants', () => ({}));
   jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
   jest.doMock('@hanekumi/mobile/services/connection', () => ({ recheckConnection() {} }));
