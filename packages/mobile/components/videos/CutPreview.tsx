@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fixedColors } from '../../constants/palettes';
 import { space } from '../../constants/tokens';
-import { type CutPlayback, usePlayhead } from '../../hooks/useCutPlayback';
+import { type CutPlayback, usePlayhead } from '../../hooks/videos/useCutPlayback';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { Divider, IconButton, Notice, Row, Stack, Text } from '../ui';
 import { Timeline } from './Timeline';

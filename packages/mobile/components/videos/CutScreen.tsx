@@ -1,8 +1,8 @@
 import { keptSpans, spansLength, type VideoCut, type VideoJob } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCutCorrection } from '../../hooks/useCutCorrection';
-import { useCutPlayback, type VideoVersion } from '../../hooks/useCutPlayback';
+import { useCutCorrection } from '../../hooks/videos/useCutCorrection';
+import { useCutPlayback, type VideoVersion } from '../../hooks/videos/useCutPlayback';
 import { useDeleteVideo } from '../../hooks/useDeleteVideo';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLandscape } from '../../hooks/useIsLandscape';

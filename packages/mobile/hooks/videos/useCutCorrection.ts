@@ -1,6 +1,6 @@
 import type { VideoCut, VideoPiece } from '@hanekumi/shared';
 import { useEffect, useState } from 'react';
-import { clearDraft, readDraft, saveDraft } from '../store/drafts';
+import { clearDraft, readDraft, saveDraft } from '../../store/drafts';
 
 interface CutCorrection {
   /** The cut's pieces, as the user has marked them. */
