@@ -1,5 +1,5 @@
 import type { EndpointName, RequestOf } from '@hanekumi/shared';
-import { useOutbox, type QueuedWrite, type WriteSubject } from '../../store/outbox';
+import { useOutbox, type WriteSubject } from '../../store/outbox';
 import { drainOutbox, isBeingSent } from './sender';
 import { nextWriteId, removeWrite, storeWrite } from './storedWrites';
 
@@ -20,7 +20,7 @@ export async function queueWrite<N extends EndpointName>(
       write.key === subject.key &&
       (write.refusal ?? (write === writes.at(-1) && write.name === name && !isBeingSent(write))),
   );
-  await storeWrite({ id: nextWriteId(), name, request, ...subject } as QueuedWrite);
+  await storeWrite({ id: nextWriteId(), name, request, ...subject });
   await Promise.all(outdated.map(({ id }) => removeWrite(id)));
   drainOutbox();
 }

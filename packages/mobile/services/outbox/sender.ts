@@ -1,10 +1,4 @@
-import {
-  ApiError,
-  type AnyRequest,
-  type EndpointName,
-  type RequestOf,
-  type ResponseOf,
-} from '@hanekumi/shared';
+import { ApiError, type EndpointName, type RequestOf, type ResponseOf } from '@hanekumi/shared';
 import { useOutbox, type QueuedWrite } from '../../store/outbox';
 import { useSession } from '../../store/session';
 import { api, callApi } from '../api/api';
@@ -55,7 +49,7 @@ async function send(write: QueuedWrite): Promise<void> {
   if (!(await isStillStored(write))) return removeWrite(write.id);
   if (sessionChanged()) return;
 
-  const outcome = await callApi(write.name, write.request as AnyRequest).catch(asRefusal);
+  const outcome = await callApi(write.name, write.request).catch(asRefusal);
   if (sessionChanged()) return;
   if (outcome instanceof ApiError) {
     const newest = useOutbox
