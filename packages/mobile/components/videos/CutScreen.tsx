@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCutCorrection } from '../../hooks/videos/useCutCorrection';
 import { useCutPlayback, type VideoVersion } from '../../hooks/videos/useCutPlayback';
-import { useDeleteVideo } from '../../hooks/useDeleteVideo';
+import { useDeleteVideo } from '../../hooks/videos/useDeleteVideo';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { goBack } from '../../services/goBack';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/tokens';
-import { useDeleteVideo } from '../../hooks/useDeleteVideo';
+import { useDeleteVideo } from '../../hooks/videos/useDeleteVideo';
 import { useFormat } from '../../hooks/useFormat';
 import { isWorking } from '../../services/videos/videoJobs';
 import { Card, Icon, IconButton, ListRow, Notice, Row, Stack, Tag, Text } from '../ui';

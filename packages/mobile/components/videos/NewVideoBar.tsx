@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import type { NewVideo } from '../../hooks/useNewVideo';
+import type { NewVideo } from '../../hooks/videos/useNewVideo';
 import { Button, IconTile, Notice, Row, Stack, Text } from '../ui';
 
 interface NewVideoBarProps {

@@ -8,7 +8,7 @@ import { JobCard } from '../../../components/videos/JobCard';
 import { NewVideoBar } from '../../../components/videos/NewVideoBar';
 import { QuotaCard } from '../../../components/videos/QuotaCard';
 import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useNewVideo } from '../../../hooks/useNewVideo';
+import { useNewVideo } from '../../../hooks/videos/useNewVideo';
 import { isUnfinished, pollWhileWorking } from '../../../services/videos/videoJobs';
 import { useIsOffline } from '../../../store/connection';
 

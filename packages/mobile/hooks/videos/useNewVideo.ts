@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PickedVideo } from '../services/videos/pickedVideo';
-import { pickVideo } from '../services/videos/pickVideo';
-import { uploadVideo } from '../services/videos/uploadVideo';
-import { videoErrorText } from '../services/videos/videoJobs';
-import { useApiMutation } from './useApiMutation';
+import type { PickedVideo } from '../../services/videos/pickedVideo';
+import { pickVideo } from '../../services/videos/pickVideo';
+import { uploadVideo } from '../../services/videos/uploadVideo';
+import { videoErrorText } from '../../services/videos/videoJobs';
+import { useApiMutation } from '../useApiMutation';
 
 export interface NewVideo {
   /** Picked, and waiting for the user's go-ahead. */

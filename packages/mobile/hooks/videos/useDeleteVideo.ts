@@ -1,8 +1,8 @@
 import type { VideoJob } from '@hanekumi/shared';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../store/confirmation';
-import { useVideoUploads } from '../store/videoUploads';
-import { useApiMutation } from './useApiMutation';
+import { confirm } from '../../store/confirmation';
+import { useVideoUploads } from '../../store/videoUploads';
+import { useApiMutation } from '../useApiMutation';
 
 /** Deletes a job, or cancels it. A failed one holds nothing to lose, so it goes unasked. */
 export function useDeleteVideo(onDeleted?: () => void): (job: VideoJob) => Promise<void> {
