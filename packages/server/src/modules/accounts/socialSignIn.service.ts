@@ -8,6 +8,7 @@ import {
 } from '@hanekumi/shared';
 import { and, eq } from 'drizzle-orm';
 import type { Identity } from '../../adapters/identityProvider';
+import { acquireAdvisoryLock } from '../../db/advisoryLock';
 import type { Database } from '../../db/connection';
 import { firstRow } from '../../db/queries';
 import type { Dependencies } from '../../dependencies';
@@ -46,6 +47,8 @@ async function accountOf(
   issuer: string,
   { subject, verifiedEmail }: Identity,
 ): Promise<Account> {
+  // Without the lock, two simultaneous first sign-ins would both insert the identity.
+  await acquireAdvisoryLock(tx, `identity:${issuer}:${subject}`);
   const [known] = await tx
     .select()
     .from(identities)

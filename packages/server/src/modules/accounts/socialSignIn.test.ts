@@ -1,6 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { startLocalIssuer } from '@hanekumi/dev/server/localIssuer';
 import { useTestServer } from '@hanekumi/test/api/testServer';
+import { waitForBlockedQuery } from '@hanekumi/test/api/waitForBlockedQuery';
+import { signInWithProvider } from './socialSignIn.service';
 
 const server = useTestServer();
 let issuer;
@@ -73,4 +75,18 @@ test('the data export lists linked identities', async () => {
 
   const { account } = await user.api.exportMyData();
   expect(account.identities).toEqual([{ issuer: issuer.provider.issuer, subject: 'exported' }]);
+});
+
+test('simultaneous first sign-ins of one identity share one account', async () => {
+  const provider = { issuer: 'https://id.example', identify: async () => ({ subject: 'new' }) };
+  const dependencies = { ...server.dependencies, identityProviders: [provider] };
+  let secondSignIn;
+  const firstSession = await server.db.transaction(async (tx) => {
+    const session = await signInWithProvider({ ...dependencies, db: tx }, provider);
+    secondSignIn = signInWithProvider(dependencies, provider);
+    await waitForBlockedQuery(server);
+    return session;
+  });
+
+  expect((await secondSignIn).account.id).toBe(firstSession.account.id);
 });

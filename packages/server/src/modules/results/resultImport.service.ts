@@ -1,5 +1,6 @@
 import type { PlayKind } from '@hanekumi/shared';
 import { sql } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../db/advisoryLock';
 import type { Database } from '../../db/connection';
 import { findOrCreatePastTournament } from '../tournaments/pastTournaments.service';
 import { tournaments } from '../tournaments/tournaments.tables';
@@ -47,7 +48,7 @@ export function importResults(db: Database, imported: ImportedResult[]): Promise
 
   return db.transaction(async (tx) => {
     // Two imports at once would each create the tournament that neither finds.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('import results'))`);
+    await acquireAdvisoryLock(tx, 'import-results');
     const tournamentIds = new Map<string, string>();
     for (const [key, past] of named) {
       tournamentIds.set(key, await findOrCreatePastTournament(tx, past));
