@@ -96,3 +96,14 @@ test('a refused form keeps what was typed, and typed markup stays text', async (
     expect(text).not.toContain(name);
   }
 });
+
+test('the server refuses a copy of the session cookie after 7 days', async () => {
+  const operator = await operatorBrowser(server);
+  const { cookies } = (await operator.get('/admin/venues')).request;
+  const getStatus = async () =>
+    (await supertest(server.url).get('/admin/venues').set('Cookie', cookies)).status;
+  expect(await getStatus()).toBe(200);
+
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 8 * 86_400_000);
+  expect(await getStatus().finally(() => clock.mockRestore())).toBe(303);
+});
