@@ -91,6 +91,11 @@ export async function saveSettings(
     .insert(notificationSettings)
     .values({ userId, ...settings })
     .onConflictDoUpdate({ target: notificationSettings.userId, set: settings });
+  if (settings.mail) return;
+  await db
+    .update(notifications)
+    .set({ awaitsMail: false })
+    .where(and(eq(notifications.userId, userId), notifications.awaitsMail));
 }
 
 export async function deleteOldNotifications(db: Database): Promise<void> {

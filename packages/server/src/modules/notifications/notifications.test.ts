@@ -65,3 +65,12 @@ test.each([
   expect(server.mailsTo(user.email)).toEqual([]);
   expect(await user.api.listNotifications()).toHaveLength(1);
 });
+
+test('turning mail off cancels the mail that is already queued', async () => {
+  const user = await server.addUser();
+  await notify(server.db, [user.id], { kind: 'friend_request', name: 'Ken' });
+  await user.api.saveNotificationSettings({ body: { mutedKinds: [], mail: false } });
+  await server.runJobs({ minutes: 6 });
+
+  expect(server.mailsTo(user.email)).toEqual([]);
+});
