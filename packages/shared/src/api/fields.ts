@@ -54,6 +54,7 @@ export function parseTypedNumber(typed: string): number {
   const text = typed
     .normalize('NFKC')
     .trim()
-    .replace(/^¥\s*|\s*円$/g, '');
+    .replace(/^¥|円$/g, '')
+    .trim();
   return /^-?(\d+|\d{1,3}(,\d{3})+)(\.\d*)?$/.test(text) ? Number(text.replace(/,/g, '')) : NaN;
 }
