@@ -50,6 +50,7 @@ export const NEARBY_VENUES_LIMIT = 30;
 
 const latitude = z.coerce.number<number>().min(-90).max(90);
 const longitude = z.coerce.number<number>().min(-180).max(180);
+export const positionQuerySchema = z.strictObject({ lat: latitude, lng: longitude });
 
 export const venueEndpoints = {
   getVenueMap: endpoint({
@@ -69,9 +70,7 @@ export const venueEndpoints = {
     method: 'GET',
     path: '/venues',
     access: 'user',
-    query: z.strictObject({
-      lat: latitude,
-      lng: longitude,
+    query: positionQuerySchema.extend({
       kind: venueKindSchema.optional(),
       search: textSchema(100).default(''),
     }),
