@@ -24,7 +24,7 @@ export const privacyTexts = defineTexts({
         id: 'visibility',
         title: 'Who sees it',
         items: [
-          'Members of your groups see your display name, gender, level, answers, messages and pairings. Friends see your display name, gender and level. There is no public search of users.',
+          'Members of your groups see your display name, gender, level, answers, messages and pairings. Friends, and people with a pending friend request to or from you, see your display name, gender and level. There is no public search of users.',
           'Only you see your records, personal events and videos in the app.',
           'A tournament’s operator sees your entry. The names in draws, results and rankings are shown to all users.',
         ],
@@ -52,7 +52,7 @@ export const privacyTexts = defineTexts({
         title: 'Exporting and deleting',
         items: [
           'In the app, open More, then Account and data. The link below does the same in a browser.',
-          'Deletion is immediate. Your chat messages and the pairings that you played in stay with the group, without your name. Paid or drawn entries and published results stay with the tournament, without a link to your account.',
+          'Deletion is immediate. Your chat messages, the group events that you created and the pairings that you played in stay with the group, without your name. Paid or drawn entries and published results stay with the tournament, without a link to your account.',
         ],
       },
     ],
@@ -80,7 +80,7 @@ export const privacyTexts = defineTexts({
         id: 'visibility',
         title: '情報が見える範囲',
         items: [
-          '同じグループのメンバーには、表示名、性別、レベル、出欠、メッセージ、組み合わせが表示されます。友だちには表示名、性別、レベルが表示されます。ユーザーを検索する機能はありません。',
+          '同じグループのメンバーには、表示名、性別、レベル、出欠、メッセージ、組み合わせが表示されます。友だちと、友だち申請のやり取り中の相手には、表示名、性別、レベルが表示されます。ユーザーを検索する機能はありません。',
           '個人の記録、個人の予定、動画をアプリで見られるのは本人だけです。',
           '申し込み内容は大会の運営者に表示されます。ドロー、結果、ランキングの氏名はすべてのユーザーに表示されます。',
         ],
@@ -108,7 +108,7 @@ export const privacyTexts = defineTexts({
         title: '書き出しと削除',
         items: [
           'アプリの「その他」から「アカウントとデータ」を開いてください。下のリンクから、ブラウザでも同じ操作ができます。',
-          '削除はすぐに反映されます。チャットと参加した組み合わせは、名前を消してグループに残ります。支払い済みまたはドロー確定後の申し込みと公開済みの結果は、アカウントとの結び付きを外して大会の記録に残ります。',
+          '削除はすぐに反映されます。チャット、作成したグループの予定、参加した組み合わせは、名前を消してグループに残ります。支払い済みまたはドロー確定後の申し込みと公開済みの結果は、アカウントとの結び付きを外して大会の記録に残ります。',
         ],
       },
     ],

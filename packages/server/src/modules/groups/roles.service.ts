@@ -13,6 +13,18 @@ export function isMembership(
   return and(eq(memberships.groupId, groupId), eq(memberships.userId, userId));
 }
 
+/** A condition for a query that does not join `memberships`. */
+export function hasMembership(groupId: SQLWrapper, userId: string): SQL {
+  return sql`exists (select from ${memberships} where ${isMembership(groupId, userId)})`;
+}
+
+export function listAdmins(db: Database, groupId: string): Promise<{ userId: string }[]> {
+  return db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.groupId, groupId), eq(memberships.role, 'admin')));
+}
+
 const roleInGroup = prepared('role_in_group', (db) =>
   db
     .select({ role: memberships.role })

@@ -1,17 +1,22 @@
-import { and, arrayContains, eq, isNull } from 'drizzle-orm';
+import { and, arrayContains, eq, isNull, or } from 'drizzle-orm';
+import { hasMembership } from '../groups/roles.service';
 import type { PersonalData } from '../privacy/personalData';
+import { anonymizeParticipants } from './anonymizeParticipants';
 import { pairingSessions } from './pairings.tables';
 
-const NAMELESS = { name: '—', gender: 'unspecified' } as const;
-
-const { id, session, ownerId, eventId, memberIds, heldAt } = pairingSessions;
+const { id, session, ownerId, eventId, groupId, memberIds, heldAt } = pairingSessions;
 
 /** Others keep the games that someone played with them, without that person's name. */
 export const pairingPrivacy: PersonalData = {
   name: 'pairings',
   tables: [pairingSessions],
+  // A former group's sessions are omitted, because they would reveal later edits by others.
   export: (db, userId) =>
-    db.select({ id, session }).from(pairingSessions).where(eq(ownerId, userId)).orderBy(heldAt),
+    db
+      .select({ id, session })
+      .from(pairingSessions)
+      .where(and(eq(ownerId, userId), or(isNull(eventId), hasMembership(groupId, userId))))
+      .orderBy(heldAt),
   beforeDeletion: async (tx, userId) => {
     await tx.delete(pairingSessions).where(and(isNull(eventId), eq(ownerId, userId)));
     const playedIn = await tx
@@ -20,12 +25,9 @@ export const pairingPrivacy: PersonalData = {
       .where(arrayContains(memberIds, [userId]))
       .for('update');
     for (const row of playedIn) {
-      const participants = row.session.participants.map((player) =>
-        player.id === userId ? { ...player, ...NAMELESS } : player,
-      );
       await tx
         .update(pairingSessions)
-        .set({ session: { ...row.session, participants } })
+        .set({ session: anonymizeParticipants(row.session, [userId]) })
         .where(eq(id, row.id));
     }
   },

@@ -9,10 +9,12 @@ import {
   type PairingSession,
   type SavedPairing,
 } from '@hanekumi/shared';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../db/advisoryLock';
 import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
 import { lockEvent } from '../events/events.service';
+import { anonymizeParticipants, listAnonymizedIds } from './anonymizeParticipants';
 import { pairingSessions } from './pairings.tables';
 import { getPairingSession } from './pairingViews.service';
 
@@ -23,7 +25,7 @@ interface Stored {
 
 /** Makes other writes of the session wait, even before it has a row to lock. */
 async function lockToEdit(tx: Database, id: string, userId: string): Promise<Stored | null> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`pairing:${id}`}, 0))`);
+  await acquireAdvisoryLock(tx, `pairing:${id}`);
   const [row] = await tx
     .select({ eventId: pairingSessions.eventId })
     .from(pairingSessions)
@@ -61,7 +63,9 @@ export function savePairingSession(
     }
 
     if (!stored) await requireRoom(tx, userId);
-    const session = { ...sent, event };
+    // The device's copy can still hold the names of accounts that have since been deleted.
+    const deletedUserIds = saved ? listAnonymizedIds(saved.session) : [];
+    const session = anonymizeParticipants({ ...sent, event }, deletedUserIds);
     const { groupName: _, ...headline } = pairingHeadline(session);
     const memberIds = session.participants.flatMap((player) => (player.guest ? [] : player.id));
     const columns = { session, ...headline, memberIds, savedAt: now, savedById: userId };

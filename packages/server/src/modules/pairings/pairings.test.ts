@@ -128,3 +128,25 @@ test('the largest night fits in a request, and a player on two courts does not',
     fields: { result: expect.stringContaining('round 1') },
   });
 });
+
+test("a later save from a device does not restore a deleted account's name", async () => {
+  const { owner, member, event } = await practice();
+  const setup = nightSetup('mmf', 1, 1);
+  setup.participants.push(player(member.id, { name: 'Member' }));
+  const request = pairingRequest(event, setup);
+  await owner.api.savePairingSession(request);
+  await member.api.deleteAccount();
+
+  const { session } = await owner.api.savePairingSession(edited(request, { playedRounds: 1 }));
+  expect(session.participants.map(({ name }) => name)).toEqual(['p0', 'p1', 'p2', '—']);
+});
+
+test("a removed admin's export omits the group's pairings", async () => {
+  const { owner, admin, group, first } = await practice();
+  await admin.api.savePairingSession(first);
+  const { id: personalId } = await admin.api.savePairingSession(pairingRequest(null));
+  expect((await admin.api.exportMyData()).pairings).toHaveLength(2);
+
+  await owner.api.removeMember({ params: { groupId: group.id, memberId: admin.id } });
+  expect((await admin.api.exportMyData()).pairings.map(({ id }) => id)).toEqual([personalId]);
+});
