@@ -5,7 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { authenticate } from '../middleware/authenticate';
 import { setApiHeaders } from '../middleware/securityHeaders';
 import { validateRequest } from '../middleware/validateRequest';
-import { spendLimit } from '../modules/limits/limits.service';
+import { getIpLimitKey, spendLimit } from '../modules/limits/limits.service';
 import { handlers } from './handlers';
 import { sendJson } from './sendJson';
 
@@ -21,7 +21,8 @@ function serveEndpoint(name: EndpointName, dependencies: Dependencies): RequestH
     const caller = endpoint.access === 'public' ? undefined : await authenticate(db, request);
     const parts = validateRequest(endpoint, request);
     if (endpoint.limit) {
-      await spendLimit(db, `${name}:${caller?.userId ?? request.ip}`, endpoint.limit);
+      const callerKey = caller?.userId ?? getIpLimitKey(request.ip);
+      await spendLimit(db, `${name}:${callerKey}`, endpoint.limit);
     }
     // A client that timed out resends the write and moves on. This copy could undo a later one.
     if (request.socket.destroyed) return;

@@ -1,9 +1,10 @@
 import { rawCall } from '@hanekumi/test/api/rawCall';
 import { useTestServer } from '@hanekumi/test/api/testServer';
 import { contract, REQUEST_PARTS } from '@hanekumi/shared';
+import supertest from 'supertest';
 import { z } from 'zod';
 
-const server = useTestServer();
+const server = useTestServer({ settings: { TRUSTED_PROXIES: '1' } });
 
 const BOUNDING_KEYWORDS = {
   string: ['maxLength', 'pattern', 'enum', 'const'],
@@ -51,4 +52,17 @@ test('a rate limit refuses the account that reached it, and no other', async () 
 
   expect(await getStatus(user)).toBe(429);
   expect(await getStatus(otherUser)).toBe(200);
+});
+
+test.each([
+  ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 429],
+  ['2001:db8:0:2::1', '2001:db8:0:3::1', 200],
+  ['::ffff:192.0.2.1', '::ffff:192.0.2.2', 200],
+])('once %s has reached a rate limit, %s gets %d', async (firstIp, secondIp, expectedStatus) => {
+  const requestFrom = (ip) =>
+    supertest(server.url).get('/api/v1/weather?lat=35&lng=139').set('X-Forwarded-For', ip);
+  await requestFrom(firstIp);
+  await server.query('update rate_limits set points = $1', [contract.getWeather.limit.calls]);
+
+  expect((await requestFrom(secondIp)).status).toBe(expectedStatus);
 });

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies';
 import type { Caller } from '../../http/router';
 import { findSession, revokeSession } from '../../modules/accounts/sessions.service';
 import { sendSignInCode, signInWithCode } from '../../modules/accounts/signInCodes.service';
-import { spendLimit } from '../../modules/limits/limits.service';
+import { getIpLimitKey, spendLimit } from '../../modules/limits/limits.service';
 import { findOperatorEmail } from '../../modules/operators/operators.service';
 import { hashToken } from '../../utils/secrets';
 import { consoleRequest } from '../consoleRequest';
@@ -66,7 +66,8 @@ export function signInRoutes(
 
     const { email, code } = data;
     try {
-      await spendLimit(db, `console-sign-in:${request.ip}`, contract.requestSignInCode.limit);
+      const limitKey = `console-sign-in:${getIpLimitKey(request.ip)}`;
+      await spendLimit(db, limitKey, contract.requestSignInCode.limit);
       if (code) {
         cookies.set(response, 'session', await openOperatorSession(dependencies, email, code));
         return send(response, redirect('/admin'));
