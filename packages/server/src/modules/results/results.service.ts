@@ -1,5 +1,5 @@
 import type { Placement, PlayKind } from '@hanekumi/shared';
-import { and, count, desc, eq, exists, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { readPage, type Paged } from '../../db/paging';
 import { firstRow } from '../../db/queries';
@@ -28,8 +28,13 @@ export type ResultsPage = Paged<TournamentHeading & { results: number; seniorRes
 const heading = { id: tournaments.id, name: tournaments.name, date: tournaments.date };
 
 /** A known result takes the new placing and spelling, and stays in the ranking if it was there. */
-export async function saveResults(tx: Database, rows: ResultRow[]): Promise<void> {
+export async function saveResults(
+  tx: Database,
+  rows: ResultRow[],
+  extraUpdates: Partial<Record<keyof ResultRow, SQL>> = {},
+): Promise<void> {
   const set = {
+    ...extraUpdates,
     placement: sql`excluded.placement`,
     players: sql`excluded.players`,
     season: sql`coalesce(excluded.season, ${results.season})`,
@@ -41,7 +46,7 @@ export async function saveResults(tx: Database, rows: ResultRow[]): Promise<void
   }
 }
 
-/** Players keep their answers to the results that are published again. */
+/** A result that is published again keeps its players' answers and stays in the senior ranking. */
 export function replacePublishedResults(
   db: Database,
   tournamentId: string,
@@ -56,11 +61,19 @@ export function replacePublishedResults(
       players: players.map(({ name }) => ({ name, club, prefecture: null })),
     })),
   );
+  const isWithdrawn = sql`${results.id} <> all(${sql.param(rows.map(({ id }) => id))})`;
   return db.transaction(async (tx) => {
     await tx
       .delete(results)
-      .where(and(eq(results.tournamentId, tournamentId), eq(results.source, 'published')));
-    await saveResults(tx, rows);
+      .where(
+        and(eq(results.tournamentId, tournamentId), eq(results.source, 'published'), isWithdrawn),
+      );
+    await saveResults(tx, rows, {
+      source: sql`excluded.source`,
+      division: sql`excluded.division`,
+      kind: sql`excluded.kind`,
+      userId: sql`excluded.user_id`,
+    });
   });
 }
 

@@ -1,6 +1,8 @@
+import { stageTournament } from '@hanekumi/dev/sample/stageTournament';
 import { addResults } from '@hanekumi/test/api/addResults';
 import { useTestServer } from '@hanekumi/test/api/testServer';
-import { deleteImportedResults } from './results.service';
+import { seniorResultFile } from './resultFile';
+import { deleteImportedResults, replacePublishedResults } from './results.service';
 
 const server = useTestServer();
 beforeEach(() => server.query('delete from results'));
@@ -118,4 +120,22 @@ test('a user cannot confirm a result under another name', async () => {
   await expect(
     api.answerResultMatch({ params: { resultId: id }, body: { confirmed: true } }),
   ).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('publishing placings again keeps them in the senior ranking', async () => {
+  const { api } = await server.addUser();
+  const { tournamentId } = await stageTournament(server.db, {
+    name: 'Masters',
+    date: '2026-05-10',
+  });
+  const placement = { type: 'place', rank: 1 };
+  const placings = [
+    { division: '45MS', kind: 'singles', placement, club: '', players: [{ name: 'Ken Sato' }] },
+  ];
+  await replacePublishedResults(server.db, tournamentId, placings);
+  await addResults(server, ['Masters,2026-05-10,45MS,1,Ken Sato,'], seniorResultFile);
+  await replacePublishedResults(server.db, tournamentId, placings);
+
+  const query = { season: 2026, ageBracket: 45, discipline: 'ms' };
+  expect(await api.listSeniorRanks({ query })).toMatchObject([{ playerName: 'Ken Sato' }]);
 });
