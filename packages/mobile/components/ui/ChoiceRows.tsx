@@ -16,6 +16,9 @@ interface ChoiceRowProps extends RowContentProps {
 
 const noSidePadding = { paddingHorizontal: 0 };
 
+/** react-native-web applies `thumbColor` only while the switch is off. */
+const THUMB_COLORS = { thumbColor: fixedColors.white, activeThumbColor: fixedColors.white };
+
 const marks = {
   checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
   radio: { on: 'radiobox-marked', off: 'radiobox-blank' },
@@ -72,7 +75,7 @@ export function SwitchRow({
         onValueChange={(next) => void onChange(next)}
         disabled={disabled}
         trackColor={{ false: colors.outline, true: colors.brand }}
-        thumbColor={fixedColors.white}
+        {...THUMB_COLORS}
       />
     </View>
   );

@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useConfirmation } from '../../store/confirmation';
 import { queueOverlay, useOverlays } from '../../store/overlays';
 import { ConfirmDialog } from './ConfirmDialog';
-import { Toasts } from './Toasts';
+import { OverlayToasts, ScreenToasts } from './Toasts';
 
 interface OverlayProps {
   label: string;
@@ -49,7 +49,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
             {children}
           </View>
           <ConfirmDialog />
-          <Toasts />
+          <OverlayToasts />
         </GestureHandlerRootView>
       </SafeAreaProvider>
     </Modal>
@@ -63,7 +63,7 @@ export function OverlayHost(): ReactElement {
   return (
     <>
       {question && <Overlay label={question.title} />}
-      {idle && <Toasts />}
+      {idle && <ScreenToasts />}
     </>
   );
 }

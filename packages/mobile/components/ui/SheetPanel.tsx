@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motionMs, radius, space } from '../../constants/tokens';
@@ -29,6 +29,8 @@ export interface SheetPanelProps {
 const TALL = ['100%'];
 const HEIGHT_SHARE = 0.88;
 const SLIDE = { duration: motionMs.normal };
+/** Over-drag adds padding below the sheet, which a browser scrolls into view when focus moves. */
+const OVER_DRAG_RESISTANCE = Platform.select({ web: 0 });
 
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end' },
@@ -93,6 +95,7 @@ export function SheetPanel({
           animationConfigs={SLIDE}
           snapPoints={tall ? TALL : undefined}
           enableDynamicSizing={!tall}
+          overDragResistanceFactor={OVER_DRAG_RESISTANCE}
           enablePanDownToClose
           backgroundComponent={Ground}
           handleComponent={Handle}
@@ -126,6 +129,8 @@ export function SheetPanel({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      {/* Intercepts touches, so that a double tap does not press a button of the closing sheet. */}
+      {!open && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants/tokens';
 import { dismissToast, useToasts, type Toast } from '../../store/toasts';
@@ -10,11 +11,12 @@ import { Touchable } from './Touchable';
 
 const icons = { info: 'information', success: 'check-circle', error: 'alert-circle' } as const;
 
-/** Keeps a toast's button off the header's. */
-const HEADER_CLEARANCE = 64;
+/** Clears the tab bar, and a footer of one button and one line of text. */
+const FOOTER_CLEARANCE = 112;
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'box-none' },
+  list: { pointerEvents: 'box-none' },
   toast: {
     minWidth: 200,
     maxWidth: 340,
@@ -58,19 +60,36 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-export function Toasts(): ReactElement {
+function ToastList(): ReactElement {
   const { toasts } = useToasts();
-  const { top } = useSafeAreaInsets();
   return (
-    <Stack
-      role="status"
-      gap="sm"
-      align="center"
-      style={[styles.host, { top: top + HEADER_CLEARANCE }]}
-    >
+    <Stack role="status" gap="sm" align="center" style={styles.list}>
       {toasts.map((toast) => (
         <ToastCard key={toast.message} toast={toast} />
       ))}
     </Stack>
+  );
+}
+
+/** Above the footer and the keyboard, so that a toast covers only content that can scroll. */
+export function ScreenToasts(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.host, { bottom: bottom + FOOTER_CLEARANCE }]}
+    >
+      <ToastList />
+    </KeyboardStickyView>
+  );
+}
+
+/** At the top, because a sheet has its buttons at the bottom. */
+export function OverlayToasts(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.host, { top: top + space.lg }]}>
+      <ToastList />
+    </View>
   );
 }
