@@ -16,9 +16,13 @@ export const useConfirmation = create<{ question: OpenQuestion | null }>(() => (
   question: null,
 }));
 
+export function dismissConfirmation(): void {
+  useConfirmation.getState().question?.answer(false);
+}
+
 /** Asks a yes-or-no question. A newer question answers the open one with no. */
 export function confirm(question: Question): Promise<boolean> {
-  useConfirmation.getState().question?.answer(false);
+  dismissConfirmation();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       useConfirmation.setState({ question: null });

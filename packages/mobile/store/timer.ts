@@ -64,6 +64,11 @@ export function endTimer(): void {
   useTimer.setState({ run: null });
 }
 
+/** A practice menu's run holds an account's drills, and this store is shared by the device. */
+export function endMenuTimer(): void {
+  if (useTimer.getState().run?.menu) endTimer();
+}
+
 function setStopwatch(next: (stopwatch: Stopwatch, now: number) => Stopwatch): void {
   useTimer.setState(({ run }) => ({
     run: run && { ...run, stopwatch: next(run.stopwatch, Date.now()) },

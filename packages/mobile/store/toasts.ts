@@ -23,6 +23,10 @@ export function dismissToast(shown: Toast): void {
   useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((other) => other !== shown) }));
 }
 
+export function dismissAllToasts(): void {
+  useToasts.setState({ toasts: [] });
+}
+
 const show =
   (kind: Toast['kind']) =>
   (message: string, action?: ToastAction): void => {

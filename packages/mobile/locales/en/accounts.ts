@@ -62,6 +62,7 @@ export const accounts = {
     action: 'Sign out',
     question: 'Sign out?',
     safe: 'Your records stay in your account, and are removed from this device.',
+    unsavedPairings: 'You have unsaved pairings. Signing out now loses them.',
     unsent_one: '{{count}} change has not been sent. Signing out now loses it.',
     unsent_other: '{{count}} changes have not been sent. Signing out now loses them.',
   },

@@ -1,5 +1,6 @@
+import { endMenuTimer } from '../../store/timer';
 import { onWriteSent } from '../outbox/outbox';
-import type { Startup } from '../session/startup';
+import { onSignOut, type Startup } from '../session/startup';
 import { onSyncMoment } from '../syncMoments';
 import { openReplica } from './replica';
 
@@ -9,6 +10,7 @@ export const recordsStartup: Startup = async () => {
     onSyncMoment(replica.pull),
     onWriteSent('saveRecord', replica.accept),
     onWriteSent('deleteRecord', replica.accept),
+    onSignOut(endMenuTimer),
     replica.close,
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,6 +1,8 @@
 import type { Session } from '@hanekumi/shared';
+import { dismissConfirmation } from '../../store/confirmation';
 import { clearPendingSignIn } from '../../store/pendingSignIn';
 import { useSession } from '../../store/session';
+import { dismissAllToasts } from '../../store/toasts';
 import { api, onTokenRefused } from '../api/api';
 import { inBackground } from '../background';
 import { wipeUserStorage } from '../storage/userStorage';
@@ -18,6 +20,9 @@ async function open(session: Session): Promise<void> {
 }
 
 function close({ expired = false } = {}): void {
+  // Their buttons would act on the data of a user who is no longer signed in.
+  dismissConfirmation();
+  dismissAllToasts();
   stopUserServices?.();
   stopUserServices = undefined;
   useSession.setState({ session: null, expired });

@@ -1,0 +1,39 @@
+import { storeSessionDraft } from '@hanekumi/mobile/services/pairings/sessionDrafts';
+import { deleteRecords } from '@hanekumi/mobile/services/records/recordWrites';
+import { startTimer, useTimer } from '@hanekumi/mobile/store/timer';
+import { DEFAULT_TIMER_PLAN, planSegments } from '@hanekumi/shared';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { aCost } from '../api/recordBuilders';
+import { renderApp, wait } from '../app/renderApp';
+import { pairingRequest } from '../pairing/sessions';
+import { pressButton } from './support/pairings';
+
+async function signOut() {
+  await pressButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await screen.findByLabelText('E-mail address');
+  await wait(200);
+}
+
+test('signing out warns of unsaved pairings', async () => {
+  await renderApp('/more');
+  const { params, body } = pairingRequest(null);
+  await act(() => storeSessionDraft({ id: params.sessionId, session: body }));
+  await pressButton('Sign out');
+  expect(screen.getByText(/unsaved pairings/)).toBeOnTheScreen();
+});
+
+test('signing out removes a running practice menu from the timer', async () => {
+  await renderApp('/more');
+  startTimer({ segments: planSegments(DEFAULT_TIMER_PLAN), menu: { name: 'Monday', drills: [] } });
+  await signOut();
+  expect(useTimer.getState().run).toBeNull();
+});
+
+test('signing out withdraws the offer to undo a deletion', async () => {
+  await renderApp('/more');
+  await act(() => deleteRecords(aCost()));
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  await signOut();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
