@@ -11,7 +11,8 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SignedInLayout(): ReactElement {
   const returnPath = useReturnPath(({ path }) => path);
   useEffect(() => {
-    if (!returnPath) return;
+    // A court tool can open a second instance of this layout above the first.
+    if (!returnPath || useReturnPath.getState().path === null) return;
     useReturnPath.setState({ path: null });
     router.push(returnPath);
   }, [returnPath]);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PastedLinkField } from '../../components/scan/PastedLinkField';
 import { QrScanner } from '../../components/scan/QrScanner';
 import { Notice, Screen } from '../../components/ui';
+import { goBack } from '../../services/goBack';
 
 export default function ScanScreen(): ReactElement {
   const { t } = useTranslation('invites');
@@ -16,7 +17,9 @@ export default function ScanScreen(): ReactElement {
     const route = joinLinkRoute(text);
     if (route && !followed.current) {
       followed.current = true;
-      router.replace(route);
+      // `route` is in the root stack, where `replace` would discard every signed-in screen.
+      goBack();
+      router.push(route);
     }
     return route !== null;
   }

@@ -16,7 +16,7 @@ export function AcceptInvite({ token }: { token: string }): ReactElement {
     if (!data) return;
     refreshGroups();
     toast.success(t(data.wasMember ? 'alreadyMember' : 'joined', { groupName: data.groupName }));
-    router.replace(`/groups/${data.groupId}`);
+    router.dismissTo(`/groups/${data.groupId}`);
   }, [data, t]);
 
   if (isDeadLink(query.error)) return <DeadLink title={t('expired')} message={t('expiredHint')} />;
