@@ -15,8 +15,13 @@ function byDay(events: ClubEvent[]): Map<string, ClubEvent[]> {
   return days;
 }
 
+interface MonthEvents extends DerivedQuery<Map<string, ClubEvent[]>> {
+  /** False while `data` is derived from the upcoming events alone. */
+  includesPastDays: boolean;
+}
+
 /** A month's events by day. */
-export function useMonthEvents(month: string): DerivedQuery<Map<string, ClubEvent[]>> {
+export function useMonthEvents(month: string): MonthEvents {
   const from = parseISO(month);
   const query = { from: from.toISOString(), to: addMonths(from, 1).toISOString() };
   const ofMonth = useEventList('listEvents', { query });
@@ -32,5 +37,5 @@ export function useMonthEvents(month: string): DerivedQuery<Map<string, ClubEven
     const past = (ofMonth.data ?? upcoming).filter((event) => hasEnded(event, now));
     return byDay([...past, ...upcoming.filter((event) => !hasEnded(event, now))]);
   }, [month, ofMonth.data, upcoming, isOffline]);
-  return withData(ofMonth, days);
+  return { ...withData(ofMonth, days), includesPastDays: ofMonth.data !== undefined };
 }

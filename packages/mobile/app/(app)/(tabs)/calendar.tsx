@@ -9,6 +9,7 @@ import { LaterEvents } from '../../../components/calendar/LaterEvents';
 import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { QueryView } from '../../../components/data/QueryView';
 import { Button, Card, Grid, MonthStepper, Screen, Section, Stack } from '../../../components/ui';
+import { withData } from '../../../hooks/derivedQuery';
 import { useHolidays } from '../../../hooks/events/useHolidays';
 import { useMonthEvents } from '../../../hooks/events/useMonthEvents';
 import { useFormat } from '../../../hooks/useFormat';
@@ -24,6 +25,7 @@ export default function CalendarScreen(): ReactElement {
   const day = picked ?? today;
   const month = monthOfDay(day);
   const events = useMonthEvents(month);
+  const isDayLoaded = day >= today || events.includesPastDays;
   const holiday = useHolidays(month).get(day);
 
   const marksOf = (each: string): DayMark[] =>
@@ -67,7 +69,7 @@ export default function CalendarScreen(): ReactElement {
             title={[format.day(day), holiday].filter(Boolean).join(' · ')}
             testID="day-events"
           >
-            <QueryView query={events} compact>
+            <QueryView query={withData(events, isDayLoaded ? events.data : undefined)} compact>
               {(byDay) => <DayEvents events={byDay.get(day)} />}
             </QueryView>
           </Section>
