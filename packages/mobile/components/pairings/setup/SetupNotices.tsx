@@ -30,9 +30,13 @@ export function UnsavedSessionNotice(): ReactElement | null {
 export function EventSetupNotice({ event }: { event: ClubEvent }): ReactElement | null {
   const { t } = useTranslation('pairingSetup');
   const sessionId = useEventSessionId(event.id);
+  const isUnsaved = usePairingStore(({ drafts }) => drafts.some(({ id }) => id === sessionId));
   if (!event.canEdit) return <Notice message={t('privateSession')} />;
   return sessionId ? (
-    <ExistingSessionNotice sessionId={sessionId} message={t('sessionExists')} />
+    <ExistingSessionNotice
+      sessionId={sessionId}
+      message={t(isUnsaved ? 'unsavedExists' : 'sessionExists')}
+    />
   ) : null;
 }
 
