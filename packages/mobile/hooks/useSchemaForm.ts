@@ -1,6 +1,6 @@
 import { ApiError, isErrorCode } from '@hanekumi/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -26,6 +26,11 @@ export interface SchemaForm<Input extends FieldValues, Output>
   submit: (save: (values: Output) => unknown) => () => Promise<void>;
 }
 
+/** An emptied number field holds null, and an untouched one undefined. Both are omitted. */
+function serializeValues(values: unknown): string {
+  return JSON.stringify(values, (_key, value: unknown) => value ?? undefined);
+}
+
 /** A form checked by the schema that the server uses too. With a `draft` name, it survives a kill. */
 export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
@@ -41,9 +46,17 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     defaultValues: { ...defaultValues, ...restored },
   });
 
+  const pendingSubmission = useRef<Promise<void>>(null);
+
+  // A draft without changes would only restore stale defaults, such as an earlier day's date.
+  const updateDraft = useEffectEvent((draftName: string, values: unknown) => {
+    if (serializeValues(values) === serializeValues(defaultValues)) clearDraft(draftName);
+    else saveDraft(draftName, values);
+  });
+
   useEffect(() => {
     if (!draft) return;
-    const { unsubscribe } = form.watch((values, { name }) => name && saveDraft(draft, values));
+    const { unsubscribe } = form.watch((values, { name }) => name && updateDraft(draft, values));
     return unsubscribe;
   }, [draft, form]);
 
@@ -57,6 +70,17 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     toastError(error);
   }
 
+  function validateAndSave(save: (values: Output) => unknown): Promise<void> {
+    return form.handleSubmit(async (values) => {
+      try {
+        await save(values);
+        if (draft) clearDraft(draft);
+      } catch (error) {
+        showFailure(error);
+      }
+    })();
+  }
+
   return {
     ...form,
     draftRestored: restored !== undefined,
@@ -65,14 +89,12 @@ export function useSchemaForm<Input extends FieldValues, Output>(
       setRestored(undefined);
       if (draft) clearDraft(draft);
     },
-    submit: (save) => () =>
-      form.handleSubmit(async (values) => {
-        try {
-          await save(values);
-          if (draft) clearDraft(draft);
-        } catch (error) {
-          showFailure(error);
-        }
-      })(),
+    submit: (save) => () => {
+      // The keyboard's return key stays enabled while the submit button is busy.
+      pendingSubmission.current ??= validateAndSave(save).finally(() => {
+        pendingSubmission.current = null;
+      });
+      return pendingSubmission.current;
+    },
   };
 }

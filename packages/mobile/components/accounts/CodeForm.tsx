@@ -1,4 +1,5 @@
 import { hasErrorCode, signInCodeSchema } from '@hanekumi/shared';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -24,11 +25,14 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactElemen
       form.setError('code', { message: error.code });
     }),
   );
-  const resend = (): Promise<void> =>
-    requestCode(email).then(() => {
+  const resend = useMutation({
+    mutationFn: () => requestCode(email),
+    onSuccess() {
       form.reset();
       toast.success(t('resent'));
-    }, toastError);
+    },
+    onError: toastError,
+  });
 
   return (
     <>
@@ -45,7 +49,13 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactElemen
       />
       <Button label={t('action')} busy={form.formState.isSubmitting} onPress={verify} />
       <Row wrap justify="center">
-        <Button compact variant="text" label={t('resend')} onPress={resend} />
+        <Button
+          compact
+          variant="text"
+          label={t('resend')}
+          busy={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
         <Button compact variant="text" label={t('changeAddress')} onPress={onChangeAddress} />
       </Row>
     </>

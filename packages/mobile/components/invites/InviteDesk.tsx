@@ -93,6 +93,7 @@ export function InviteDesk({ groupId, groupName, open }: InviteDeskProps): React
           icon="account-plus-outline"
           title={t('nextPerson')}
           subtitle={t('nextPersonHint')}
+          disabled={shown.creating}
           onPress={() => shown.create(1)}
         />
         <ListRow

@@ -1,5 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -26,12 +27,15 @@ const styles = StyleSheet.create({
 /** What every tappable thing is built on. State goes in `aria-*` props, which all platforms read. */
 export function Touchable({ onPress, disabled, style, ...rest }: TouchableProps): ReactElement {
   const still = useReducedMotion();
+  const navigation = useContext(NavigationContext);
   return (
     <Pressable
       role="button"
       {...rest}
       disabled={disabled}
       onPress={() => {
+        // The second tap of a double tap can reach a screen that the first one navigated away from.
+        if (navigation?.isFocused() === false) return;
         void selectionAsync();
         onPress?.();
       }}

@@ -49,7 +49,8 @@ export function NewEventEditor({
       mode="new"
       groupName={groupName}
       initial={{ ...initial, day: day ?? initial.day }}
-      draft={draft}
+      // One draft per `day`, so that an abandoned draft does not override the calendar's selection.
+      draft={day ? `${draft}:${day}` : draft}
       origin={model && t('filledFrom', { title: model.title, day: format.day(model.start) })}
       onSave={save}
     />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCanMarkPlayed } from '../../../hooks/pairings/useCanMarkPlayed';
 import type { RoundEditor } from '../../../hooks/pairings/useRoundEditor';
 import { toastError } from '../../../services/errorText';
 import type { LoadedSession } from '../../../services/pairings/localSessions';
@@ -36,6 +37,7 @@ function ToolButton(props: Action & { icon: IconName; disabled: boolean }): Reac
 function PrimaryButton({ loaded, editor }: ResultToolbarProps): ReactElement {
   const { t } = useTranslation(['pairings', 'common']);
   const { playedRounds, rounds } = loaded.session;
+  const canMarkPlayed = useCanMarkPlayed(loaded);
   if (loaded.syncState === 'unsaved') {
     const handleSave = (): Promise<void> =>
       saveSession(loaded)
@@ -51,7 +53,7 @@ function PrimaryButton({ loaded, editor }: ResultToolbarProps): ReactElement {
     );
   }
   if (editor.roundIndex === playedRounds) {
-    return <Button label={t('markPlayed')} onPress={editor.markPlayed} />;
+    return <Button label={t('markPlayed')} disabled={!canMarkPlayed} onPress={editor.markPlayed} />;
   }
   return (
     <Button

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { space } from '../../../constants/tokens';
+import { useCanMarkPlayed } from '../../../hooks/pairings/useCanMarkPlayed';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { useNow } from '../../../hooks/useNow';
@@ -27,7 +28,8 @@ export function WallView({ loaded }: { loaded: LoadedSession }): ReactElement {
   const isLandscape = width > height;
   const divideLength = (length: number, paneCount: number): number =>
     (length - space.lg) / paneCount - space.lg;
-  const canMarkPlayed = canEdit && syncState !== 'unsaved' && playedRounds < rounds;
+  const canMarkPlayed = useCanMarkPlayed(loaded);
+  const hasMarkButton = canEdit && syncState !== 'unsaved' && playedRounds < rounds;
 
   return (
     <Screen
@@ -36,11 +38,12 @@ export function WallView({ loaded }: { loaded: LoadedSession }): ReactElement {
       title={session.event?.title ?? t('title')}
       subtitle={format.time(now)}
       actions={
-        canMarkPlayed && (
+        hasMarkButton && (
           <Button
             compact
             variant="tinted"
             label={t('markPlayed')}
+            disabled={!canMarkPlayed}
             onPress={() => applyRoundPlayed(loaded, playedRounds).catch(toastError)}
           />
         )
