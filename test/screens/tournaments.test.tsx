@@ -122,7 +122,7 @@ test('a failed poll keeps the draw on screen with a warning', async () => {
   await wait(POLL_INTERVAL_MS);
 
   expect(await screen.findByText('These results may be out of date')).toBeOnTheScreen();
-  expect(screen.getByTestId('next-match')).toHaveTextContent(/v Seed 4/);
+  expect(screen.getByTestId('next-match')).toHaveTextContent(/vs Seed 4/);
 });
 
 test('standings name the tie-break that decided each rank', async () => {

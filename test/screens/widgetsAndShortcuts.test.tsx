@@ -65,7 +65,7 @@ describe('icon shortcuts', () => {
     await renderApp('/timer');
     await act(async () => setPreferences({ language: 'ja' }));
     const titles = QuickActions.setItems.mock.lastCall[0].map(({ title }) => title);
-    expect(titles).toEqual(['組み合わせ', 'タイマー', '作戦盤', '試合記録']);
+    expect(titles).toEqual(['組み合わせ', 'タイマー', '作戦ボード', '試合記録']);
   });
 
   test.each(shortcuts)('%s opens %s on a cold start', async (id, path) => {

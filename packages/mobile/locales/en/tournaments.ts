@@ -76,7 +76,7 @@ export const tournaments = {
     noDrawHint: 'It appears here as soon as the organiser makes it.',
     myNext: 'Your next match',
     myTurn: 'You are on now',
-    against: 'v {{opponent}}',
+    against: 'vs {{opponent}}',
     ahead_one: '{{count}} match ahead',
     ahead_other: '{{count}} matches ahead',
     upNext: 'Up next',

@@ -22,7 +22,7 @@ export const accounts: typeof english = {
       scoreboard: 'スコアボード',
       timer: 'タイマー',
       board: '作戦ボード',
-      handbook: 'ルールブック',
+      handbook: 'ルール・審判',
       shuttle: 'シャトル番号',
     },
   },

@@ -12,7 +12,7 @@ export const chat: typeof english = {
   tooLong: '長すぎて送信できません（{{length}} / {{max}}文字）',
   loadOlder: '以前のメッセージを読み込む',
   deletedMessage: 'メッセージは削除されました',
-  deletedAccount: '退会したユーザー',
+  deletedAccount: '削除されたアカウント',
   reported: '報告あり',
   delete: {
     action: 'メッセージを削除',

@@ -14,7 +14,7 @@ export const costs: typeof english = {
   byCategory: '分類ごとの合計',
   empty: '費用の記録はまだありません',
   emptyMonth: 'この月の費用はありません',
-  emptyHint: 'シャトル・ガット・用具などの出費を記録しましょう。',
+  emptyHint: 'シャトル・ガット・用具などの費用を記録しましょう。',
   ofRestring:
     '「{{racket}}」の張り替え代です。変更は張り替えの記録にも反映されます。削除しても張り替えの記録は残ります。',
 };

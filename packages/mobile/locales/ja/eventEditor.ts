@@ -34,6 +34,6 @@ export const eventEditor: typeof english = {
   checkFields: '赤く表示された項目を確認してください。',
   adminsOnly: '予定を編集できるのは管理者だけです',
   saveSeries: '{{events}}件の予定を保存',
-  created_one: '予定を{{count}}件作成しました',
+  created_one: '予定を作成しました',
   created_other: '予定を{{count}}件作成しました',
 };

@@ -3,7 +3,7 @@ import type { history as english } from '../en/history';
 export const history: typeof english = {
   title: '戦績・レポート',
   waiting: 'あなたの結果ですか？',
-  moreWaiting: 'ほかに{{total}}件の確認があります。',
+  moreWaiting: '確認待ちの結果が、ほかに{{total}}件あります。',
   listedAs: '結果に載っている名前',
   withPartner: 'ペア：{{names}}',
   confirm: '自分です',
@@ -17,11 +17,11 @@ export const history: typeof english = {
   podiums: '4位以内',
   titles: '優勝',
   results: '戦績',
-  openTournament: '大会を見る',
+  openTournament: '大会を開く',
   recordMatch: 'この大会の試合を記録',
   names: '照合する名前',
   rejectedResults: '「別の人」とした結果',
   empty: '戦績はまだありません',
   emptyHint: 'あなたの名前がある大会結果が公開されると、ここに確認が表示されます。',
-  setResultName: '大会で使う名前を設定',
+  setResultName: '大会結果に載る氏名を設定',
 };

@@ -31,7 +31,7 @@ export const invites: typeof english = {
   alreadyMember: '「{{groupName}}」には参加済みです',
   scan: {
     title: 'QRコードを読み取る',
-    hint: '招待や友だちのQRコードを写してください。',
+    hint: '招待や友だちのQRコードにカメラを向けてください。',
     foreignCode: '羽組の招待や友だちのQRコードではありません。',
     paste: 'またはリンクを貼り付け',
     open: 'リンクを開く',

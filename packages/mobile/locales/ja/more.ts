@@ -24,7 +24,7 @@ export const more: typeof english = {
     tournaments: '大会',
     history: '戦績・レポート',
     ranking: 'シニアランキング',
-    map: 'マップ',
+    map: '地図',
     friends: '友だち',
     scan: 'QRコードを読み取る',
     inbox: 'お知らせ',

@@ -15,7 +15,7 @@ export const tournaments: typeof english = {
     empty: '大会が見つかりません',
     emptyHint: '都道府県や種目、開催月を変えてみてください。',
     noneListed: '大会が公開されると、ここに表示されます。',
-    more: 'さらに表示',
+    more: 'もっと見る',
     clear: 'これからの大会をすべて表示',
   },
   phases: { open: '受付中', upcoming: '開催予定', today: '本日開催', past: '終了' },

@@ -1,7 +1,7 @@
 import type { venues as english } from '../en/venues';
 
 export const venues: typeof english = {
-  title: 'マップ',
+  title: '地図',
   pickTitle: '会場を選ぶ',
   pickFromMap: '地図から選ぶ',
   typeOrPick: '会場名を入力するか、地図から選べます。',
