@@ -26,7 +26,7 @@ test('a notification opens one screen while a court tool has opened a signed-in 
   await renderApp('/more');
   await pressButton('Timer');
   act(() => router.push('/settings'));
-  act(() => useReturnPath.setState({ path: '/unsent' }));
+  await act(async () => useReturnPath.setState({ path: '/unsent' }));
   await wait(100);
   await pressButton('Back');
   expect(screen).toHavePathname('/settings');

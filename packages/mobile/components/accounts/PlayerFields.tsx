@@ -1,12 +1,11 @@
-import { genderSchema, type Profile, type profileSchema } from '@hanekumi/shared';
+import type { Profile, profileSchema } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { FormTextField } from '../form';
-import { Field, LevelBadge, List, RadioRow, Segments, Stack } from '../ui';
-
-const LEVELS = [1, 2, 3, 4, 5] as const;
+import { GenderField, LEVELS } from '../people/PlayerAttributeFields';
+import { Field, LevelBadge, List, RadioRow, Stack, Text } from '../ui';
 
 interface PlayerFieldsProps {
   control: Control<z.input<typeof profileSchema>, unknown, Profile>;
@@ -25,22 +24,19 @@ export function PlayerFields({ control }: PlayerFieldsProps): ReactElement {
         hint={t('profile.nameHint')}
         autoComplete="name"
       />
-      <Field
-        label={t('profile.gender')}
+      <GenderField
         hint={t('profile.genderHint')}
         error={gender.fieldState.error && t('profile.chooseOne')}
-      >
-        <Segments
-          label={t('profile.gender')}
-          options={genderSchema.options.map((value) => ({
-            value,
-            label: t(`common:gender.${value}`),
-          }))}
-          value={gender.field.value}
-          onChange={gender.field.onChange}
-        />
-      </Field>
-      <Field label={t('profile.level')} error={level.fieldState.error && t('profile.chooseOne')}>
+        value={gender.field.value}
+        onChange={gender.field.onChange}
+      />
+      <Field label={t('profile.level')}>
+        {/* Below the list, the error would be off the screen of a small phone. */}
+        {level.fieldState.error && (
+          <Text variant="small" tone="danger" role="alert">
+            {t('profile.chooseOne')}
+          </Text>
+        )}
         <Stack role="radiogroup" aria-label={t('profile.level')}>
           <List>
             {LEVELS.map((value) => (

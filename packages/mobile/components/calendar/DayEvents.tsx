@@ -2,7 +2,7 @@ import type { ClubEvent } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventRow } from '../events/EventRow';
-import { ShortenedList } from '../events/ShortenedList';
+import { ShortenedList } from '../data/ShortenedList';
 import { EmptyState } from '../ui';
 
 export function DayEvents({ events = [] }: { events?: ClubEvent[] }): ReactElement {

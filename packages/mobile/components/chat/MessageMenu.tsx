@@ -1,11 +1,10 @@
 import type { ChatMessage } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import type { MenuState } from '../../hooks/useMenuSubject';
 import { useModeration } from '../../hooks/chat/useModeration';
 import { copyText } from '../../services/copyText';
-import { toastError } from '../../services/errorText';
+import { openLink } from '../../services/openLink';
 import { useAccount } from '../../store/session';
 import { usePersonActions } from '../friends/usePersonActions';
 import { ActionSheet, type MenuAction } from '../ui';
@@ -35,7 +34,7 @@ export function MessageMenu({
   const links = [...new Set(text.match(WEB_LINK))].map((url): MenuAction => ({
     label: url,
     icon: 'open-in-new',
-    onPress: () => Linking.openURL(url).catch(toastError),
+    onPress: () => openLink(url),
   }));
   return (
     <ActionSheet

@@ -7,7 +7,7 @@ import { Card, Section, Text } from '../ui';
 import { AnswerCounts, type AnswerTab } from './AnswerCounts';
 import { AnswerSheet } from './AnswerSheet';
 import { AttendeeRow } from './AttendeeRow';
-import { ShortenedList } from './ShortenedList';
+import { ShortenedList } from '../data/ShortenedList';
 
 const PEOPLE_SHOWN = 20;
 

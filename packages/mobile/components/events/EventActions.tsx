@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useFormat } from '../../hooks/useFormat';
 import { serverUrl } from '../../services/api/serverUrl';
+import { toastError } from '../../services/errorText';
 import { refreshEvents } from '../../services/events/eventCache';
 import { goBack } from '../../services/goBack';
 import { shareText } from '../../services/shareText';
@@ -53,7 +54,7 @@ export function EventActions({ event }: { event: ClubEvent }): ReactElement {
   const share = {
     label: t('common:share'),
     icon: 'share-variant-outline',
-    onPress: () => shareText(lines.filter(Boolean).join('\n')),
+    onPress: () => shareText(lines.filter(Boolean).join('\n')).catch(toastError),
   } satisfies Action;
 
   if (!event.canEdit) return <IconButton {...share} />;

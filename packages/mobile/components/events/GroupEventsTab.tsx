@@ -8,7 +8,7 @@ import { hasEnded } from '../../services/events/schedule';
 import { QueryView } from '../data/QueryView';
 import { Button, EmptyState, Row, Section, Stack } from '../ui';
 import { EventRow } from './EventRow';
-import { ShortenedList } from './ShortenedList';
+import { ShortenedList } from '../data/ShortenedList';
 
 interface GroupEventsTabProps {
   groupId: string;

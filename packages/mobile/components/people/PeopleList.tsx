@@ -1,12 +1,11 @@
-import { foldForSearch, type NamedPerson } from '@hanekumi/shared';
+import { matchesSearch, type NamedPerson } from '@hanekumi/shared';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, List, SearchField, Stack, Text } from '../ui';
+import { ShortenedList } from '../data/ShortenedList';
+import { SearchField, Stack, Text } from '../ui';
 
 const SEARCH_FROM = 16;
 const PAGE_SIZE = 40;
-
-const searchKey = (name: string): string => foldForSearch(name).replace(/\s/g, '');
 
 interface PeopleListProps<Item> {
   people: Item[];
@@ -20,10 +19,8 @@ export function PeopleList<Item extends NamedPerson>({
 }: PeopleListProps<Item>): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const [search, setSearch] = useState('');
-  const [shown, setShown] = useState(PAGE_SIZE);
-  const wanted = searchKey(search);
-  const found = wanted
-    ? people.filter(({ displayName }) => searchKey(displayName).includes(wanted))
+  const found = search
+    ? people.filter(({ displayName }) => matchesSearch(displayName, search))
     : people;
   return (
     <Stack>
@@ -35,17 +32,10 @@ export function PeopleList<Item extends NamedPerson>({
           {t('common:noResults')}
         </Text>
       ) : (
-        <List>
-          {found.slice(0, shown).map((person) => (
-            <Fragment key={person.id}>{children(person)}</Fragment>
-          ))}
-        </List>
-      )}
-      {found.length > shown && (
-        <Button
-          variant="text"
-          label={t('showMore', { remaining: found.length - shown })}
-          onPress={() => setShown(shown + PAGE_SIZE)}
+        <ShortenedList
+          items={found}
+          pageSize={PAGE_SIZE}
+          renderItem={(person) => <Fragment key={person.id}>{children(person)}</Fragment>}
         />
       )}
     </Stack>

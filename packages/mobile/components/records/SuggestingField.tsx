@@ -1,4 +1,4 @@
-import { nameKey } from '@hanekumi/shared';
+import { matchesSearch } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { ScrollView } from 'react-native';
@@ -25,7 +25,7 @@ export function SuggestingField<Values extends FieldValues, Output>({
   const typed = String(field.value);
   const matching = suggestions.includes(typed)
     ? []
-    : suggestions.filter((each) => nameKey(each).includes(nameKey(typed))).slice(0, MOST_SHOWN);
+    : suggestions.filter((each) => matchesSearch(each, typed)).slice(0, MOST_SHOWN);
   return (
     <Stack gap="xs">
       <FormTextField {...input} autoCorrect={false} autoComplete="off" />

@@ -1,4 +1,4 @@
-import { genderSchema, rosterPersonSchema, type Person } from '@hanekumi/shared';
+import { rosterPersonSchema, type Person } from '@hanekumi/shared';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
@@ -9,9 +9,8 @@ import { api } from '../../services/api/api';
 import { refreshQueries } from '../../services/api/queries';
 import { refreshEvents } from '../../services/events/eventCache';
 import { FormTextField } from '../form';
-import { Button, ChipGroup, confirm, Field, Segments, Stack, toast } from '../ui';
-
-const LEVELS = [1, 2, 3, 4, 5] as const;
+import { GenderField, LevelField } from '../people/PlayerAttributeFields';
+import { Button, confirm, Stack, toast } from '../ui';
 
 interface RosterFormProps {
   groupId: string;
@@ -35,7 +34,9 @@ export function RosterForm({ groupId, person, onDone }: RosterFormProps): ReactE
     level: 2,
   };
   const params = { groupId, personId };
-  const form = useSchemaForm(rosterPersonSchema, initial);
+  const form = useSchemaForm(rosterPersonSchema, initial, {
+    draft: person ? undefined : `roster:${groupId}`,
+  });
   const { control } = form;
   const { isSubmitting } = useFormState({ control });
   const { field: gender } = useController({ control, name: 'gender' });
@@ -52,7 +53,7 @@ export function RosterForm({ groupId, person, onDone }: RosterFormProps): ReactE
 
   function startAnother(): void {
     setNewId(randomUUID());
-    form.resetField('displayName');
+    form.resetField('displayName', { defaultValue: '' });
     form.setFocus('displayName');
   }
 
@@ -69,25 +70,8 @@ export function RosterForm({ groupId, person, onDone }: RosterFormProps): ReactE
   return (
     <Stack gap="lg">
       <FormTextField control={control} name="displayName" label={t('name')} autoComplete="off" />
-      <Field label={t('gender')}>
-        <Segments
-          label={t('gender')}
-          options={genderSchema.options.map((value) => ({
-            value,
-            label: t(`common:gender.${value}`),
-          }))}
-          value={gender.value}
-          onChange={gender.onChange}
-        />
-      </Field>
-      <Field label={t('level')}>
-        <ChipGroup
-          label={t('level')}
-          options={LEVELS.map((value) => ({ value, label: t(`common:level.${value}`) }))}
-          value={level.value}
-          onChange={level.onChange}
-        />
-      </Field>
+      <GenderField value={gender.value} onChange={gender.onChange} />
+      <LevelField value={level.value} onChange={level.onChange} />
       <Stack gap="xs">
         <Button label={t('common:save')} busy={isSubmitting} onPress={saveThen(onDone)} />
         {person ? (

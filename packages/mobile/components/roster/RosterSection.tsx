@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { QueryView } from '../data/QueryView';
-import { ShortenedList } from '../events/ShortenedList';
+import { ShortenedList } from '../data/ShortenedList';
 import { EmptyState, GenderMarker, LevelBadge, ListRow, Section, Sheet, type Action } from '../ui';
 import { RosterForm } from './RosterForm';
 

@@ -1,3 +1,4 @@
+import { matchesSearch } from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,8 +13,6 @@ import { SearchField } from './TextField';
 /** More options than this get a search field. */
 const SCANNABLE_OPTIONS = 12;
 
-const fold = (text: string): string => text.normalize('NFKC').toLowerCase().trim();
-
 export function Select<Value extends OptionValue>({
   options,
   value,
@@ -24,7 +23,7 @@ export function Select<Value extends OptionValue>({
   const [open, setOpen] = useState(false);
   const [search, setSearch] = useState('');
   const searchable = options.length > SCANNABLE_OPTIONS;
-  const matching = options.filter((option) => fold(option.label).includes(fold(search)));
+  const matching = options.filter((option) => matchesSearch(option.label, search));
 
   return (
     <>

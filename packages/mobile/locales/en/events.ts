@@ -14,7 +14,6 @@ export const events = {
   capacity: 'Capacity {{capacity}}',
   deadline: 'Deadline: {{deadline}}',
   makePairings: 'Make pairings',
-  showMore: 'Show more ({{remaining}})',
   gone: 'This event is not available',
   goneHint: 'It was deleted, or you are not in its group.',
   copy: 'Copy to other dates',

@@ -20,7 +20,6 @@ export const groups = {
   inviteMembers: 'Invite members',
   aloneHint: 'You are the only member so far. Bring the others in with a link or a QR code.',
   searchByName: 'Search by name',
-  showMore: 'Show more ({{remaining}})',
   makeRole: { admin: 'Make admin', member: 'Take away admin role' },
   adminHint: 'Admins manage events, invites and members',
   handOver: {

@@ -28,8 +28,6 @@ export const pairingSetup = {
   todayEvent: { title: 'Use today’s attendees', subtitle: '{{title}} · {{total}} attending' },
   player: {
     name: 'Name',
-    gender: 'Gender',
-    level: 'Level',
     levelHint: 'For pairing only. Their profile stays at level {{level}}.',
     levelAdjusted: 'Level adjusted',
     fixedPartner: 'Fixed partner',

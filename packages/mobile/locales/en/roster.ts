@@ -7,8 +7,6 @@ export const roster = {
   emptyHint:
     'Add pupils or members with no smartphone. You answer for them, and they join pairings.',
   name: 'Name',
-  gender: 'Gender',
-  level: 'Level',
   saveAndAdd: 'Save and add another',
   saved: 'Saved {{name}}',
   remove: 'Remove from roster',

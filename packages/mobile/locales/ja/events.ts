@@ -16,7 +16,6 @@ export const events: typeof english.events = {
   capacity: '定員{{capacity}}人',
   deadline: '回答期限 {{deadline}}',
   makePairings: '組み合わせを作る',
-  showMore: 'もっと見る（残り{{remaining}}）',
   gone: 'この予定は表示できません',
   goneHint: '削除されたか、参加していないグループの予定です。',
   copy: '別の日にコピー',

@@ -22,7 +22,6 @@ export const groups: typeof english = {
   inviteMembers: 'メンバーを招待',
   aloneHint: 'メンバーはまだあなただけです。リンクやQRコードで仲間を招待しましょう。',
   searchByName: '名前で検索',
-  showMore: 'もっと見る（あと{{remaining}}人）',
   makeRole: { admin: '管理者にする', member: '管理者から外す' },
   adminHint: '予定・招待・メンバーを管理できます',
   handOver: {

@@ -24,7 +24,7 @@ export const pairingSetup: typeof english = {
   summary: '各ラウンド：試合{{playing}}人、休憩{{resting}}人',
   unusedCourts_one: '{{count}}面空き',
   unusedCourts_other: '{{count}}面空き',
-  generate: '組み合わせを作成',
+  generate: '組み合わせを作る',
   copyLast: '前回の設定をコピー',
   copied: '前回の設定をコピーしました',
   unsavedExists: '未保存の組み合わせがあります。新しく作ると置き換わります。',
@@ -34,8 +34,6 @@ export const pairingSetup: typeof english = {
   todayEvent: { title: '今日の参加者で作る', subtitle: '{{title}}・参加{{total}}人' },
   player: {
     name: '名前',
-    gender: '性別',
-    level: 'レベル',
     levelHint: '組み合わせ専用です。プロフィールはレベル{{level}}のままです。',
     levelAdjusted: 'レベル調整済み',
     fixedPartner: '固定ペアの相手',

@@ -1,7 +1,7 @@
-import { Linking } from 'react-native';
 import { serverUrl } from '../api/serverUrl';
 import { currentLanguage } from '../i18n';
+import { openLink } from '../openLink';
 
 export async function openPrivacyPage(): Promise<void> {
-  await Linking.openURL(`${serverUrl}/privacy?lang=${currentLanguage()}`);
+  await openLink(`${serverUrl}/privacy?lang=${currentLanguage()}`);
 }

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { FormTextField } from '../../form';
 import { Button, Stack, toast } from '../../ui';
-import { GenderField, LevelField } from './PlayerAttributeFields';
+import { GenderField, LevelField } from '../../people/PlayerAttributeFields';
 import type { AddPlayersProps } from './setupProps';
 
 export function GuestForm({

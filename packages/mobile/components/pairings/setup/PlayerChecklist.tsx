@@ -1,4 +1,4 @@
-import { foldForSearch, type PairingParticipant } from '@hanekumi/shared';
+import { matchesSearch, type PairingParticipant } from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,9 +19,7 @@ export function PlayerChecklist({
 }: PlayerChecklistProps): ReactElement {
   const { t } = useTranslation(['pairingSetup', 'common']);
   const [query, setQuery] = useState('');
-  const matches = players.filter(({ name }) =>
-    foldForSearch(name).includes(foldForSearch(query.trim())),
-  );
+  const matches = players.filter(({ name }) => matchesSearch(name, query));
   return (
     <View>
       {players.length >= MIN_SEARCHABLE_COUNT && (

@@ -14,7 +14,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, Field, List, ListRow, Row, TextField } from '../../ui';
-import { GenderField, LevelField } from './PlayerAttributeFields';
+import { GenderField, LevelField } from '../../people/PlayerAttributeFields';
 import { PlayerChecklist } from './PlayerChecklist';
 import type { SetupProps } from './setupProps';
 

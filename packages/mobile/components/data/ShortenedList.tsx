@@ -14,7 +14,7 @@ export function ShortenedList<Item>({
   pageSize,
   renderItem,
 }: ShortenedListProps<Item>): ReactElement {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation();
   const [shown, setShown] = useState(pageSize);
   return (
     <List>
