@@ -152,3 +152,27 @@ test('the bracket steps to a later round', async () => {
   expect(screen.getByText('Winner of match 2')).toBeOnTheScreen();
   expect(screen.queryByText('Match 2')).toBeNull();
 });
+
+describe("an entry that someone else made under the user's name", () => {
+  const renderNameMatch = () =>
+    renderTournament(`${DETAIL_URL}/live`, {}, (world, tournament) => {
+      world.addEntry(tournament, { playerName: world.me.displayName });
+      world.addEntry(tournament, { playerName: 'Opponent' });
+      world.makeDraw(tournament, { type: 'knockout' });
+    });
+
+  test('is not pinned without a confirmation', async () => {
+    await renderNameMatch();
+    await screen.findByText('Is this your entry?');
+
+    expect(screen.queryByTestId('next-match')).toBeNull();
+  });
+
+  test('stays pinned across a restart once it is confirmed', async () => {
+    const app = await renderNameMatch();
+    await pressButton('That’s me');
+    await app.restart();
+
+    expect(await screen.findByTestId('next-match')).toHaveTextContent(/vs Opponent/);
+  });
+});

@@ -74,6 +74,7 @@ export const tournaments = {
     division: 'Division',
     noDraw: 'The draw is not out yet',
     noDrawHint: 'It appears here as soon as the organiser makes it.',
+    nameMatch: 'Is this your entry?',
     myNext: 'Your next match',
     myTurn: 'You are on now',
     against: 'vs {{opponent}}',

@@ -81,6 +81,7 @@ export const tournaments: typeof english = {
     division: '部門',
     noDraw: '組み合わせは未発表です',
     noDrawHint: '主催者が作成すると、ここに表示されます。',
+    nameMatch: 'この出場者はあなたですか？',
     myNext: 'あなたの次の試合',
     myTurn: 'あなたの試合です',
     against: '対 {{opponent}}',

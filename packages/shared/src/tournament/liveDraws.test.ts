@@ -1,4 +1,4 @@
-import { findOwnEntrantIds, mergeLiveUpdate, searchEntrantIds } from '.';
+import { findOwnEntrantIds, findUnansweredNameMatch, mergeLiveUpdate, searchEntrantIds } from '.';
 
 function createDivision(id: string, name = id) {
   const entrants = {
@@ -34,21 +34,35 @@ describe('mergeLiveUpdate', () => {
   });
 });
 
-describe('findOwnEntrantIds', () => {
-  const division = createDivision('women');
+test.each([
+  ['an entry made from the account', ['second'], {}, ['second']],
+  ['a confirmed name match', [], { first: true, second: false }, ['first']],
+  ['no unanswered name match', [], { first: null }, []],
+])('findOwnEntrantIds returns %s', (_, ownEntryIds, answers, expectedIds) => {
+  expect(findOwnEntrantIds([createDivision('women')], ownEntryIds, answers)).toEqual(expectedIds);
+});
 
-  test('prefers the own entry to a namesake', () => {
-    expect(findOwnEntrantIds(division, ['second'], '佐藤 愛子')).toEqual(['second']);
+describe('findUnansweredNameMatch', () => {
+  function findEntrantId(resultName, { ownEntrantIds = [], answers = {} } = {}) {
+    const profile = { displayName: 'Nickname', resultName };
+    const divisions = [createDivision('women')];
+    return findUnansweredNameMatch(divisions, profile, ownEntrantIds, answers)?.entrantId;
+  }
+
+  test('offers an entry that the partner made', () => {
+    expect(findEntrantId('高橋美咲')).toBe('first');
   });
 
-  test('matches by name when the partner made the entry', () => {
-    expect(findOwnEntrantIds(division, ['entry-in-another-division'], '髙橋美咲')).toEqual([
-      'first',
-    ]);
+  test("offers the next entry after a namesake's is rejected", () => {
+    expect(findEntrantId('佐藤 愛子', { answers: { first: false } })).toBe('second');
+  });
+
+  test('ignores a namesake in a division where the user has an entry', () => {
+    expect(findEntrantId('佐藤 愛子', { ownEntrantIds: ['second'] })).toBeUndefined();
   });
 
   test('does not match part of a name', () => {
-    expect(findOwnEntrantIds(division, [], '佐藤')).toEqual([]);
+    expect(findEntrantId('佐藤')).toBeUndefined();
   });
 });
 

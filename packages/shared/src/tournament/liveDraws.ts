@@ -1,5 +1,6 @@
 import type { LiveDivision, LiveUpdate } from '../contract/tournaments';
-import { looseNameKey, nameKey } from '../japan';
+import { looseNameKey } from '../japan';
+import { resultNameKeys } from '../results/players';
 
 export interface LiveDraws {
   revision: number;
@@ -18,22 +19,44 @@ export function mergeLiveUpdate(previous: LiveDraws | undefined, update: LiveUpd
   return { revision: update.revision, divisions };
 }
 
-/**
- * Returns the player's own entry in `division`. Without one, entrants are matched by `playerName`,
- * because the partner or the operator may have made the entry.
- */
-export function findOwnEntrantIds(
-  division: LiveDivision,
-  ownEntryIds: readonly string[],
-  playerName: string,
-): string[] {
-  const entryIds = ownEntryIds.filter((id) => id in division.entrants);
-  if (entryIds.length > 0) return entryIds;
+/** By entrant id, whether an entry with the user's name is theirs. Null is unanswered. */
+export type NameMatchAnswers = Record<string, boolean | null>;
 
-  const playerKey = nameKey(playerName);
-  return Object.entries(division.entrants)
-    .filter(([, { players }]) => players.some((name) => nameKey(name) === playerKey))
-    .map(([id]) => id);
+export interface EntrantNameMatch {
+  division: LiveDivision;
+  entrantId: string;
+}
+
+/** Returns the entries that the user made or confirmed. A matching name alone proves nothing. */
+export function findOwnEntrantIds(
+  divisions: readonly LiveDivision[],
+  ownEntryIds: readonly string[],
+  answers: NameMatchAnswers,
+): string[] {
+  return divisions
+    .flatMap(({ entrants }) => Object.keys(entrants))
+    .filter((id) => ownEntryIds.includes(id) || answers[id] === true);
+}
+
+/**
+ * Returns the next entry to ask about: one with the name in `profile`, in a division where the user
+ * has no entry. The partner or the operator may have made it, or it may be a namesake's.
+ */
+export function findUnansweredNameMatch(
+  divisions: readonly LiveDivision[],
+  profile: { displayName: string; resultName: string },
+  ownEntrantIds: readonly string[],
+  answers: NameMatchAnswers,
+): EntrantNameMatch | undefined {
+  const nameKeys = resultNameKeys(profile);
+  for (const division of divisions) {
+    if (ownEntrantIds.some((id) => id in division.entrants)) continue;
+    for (const [entrantId, { players }] of Object.entries(division.entrants)) {
+      const hasName = players.some((name) => nameKeys.includes(looseNameKey(name)));
+      if (hasName && answers[entrantId] !== false) return { division, entrantId };
+    }
+  }
+  return undefined;
 }
 
 /** Returns the entrants with a player or a club whose name contains `searchText`. */

@@ -1,7 +1,13 @@
-import { findOwnEntrantIds, type LiveDivision, type Tournament } from '@hanekumi/shared';
+import {
+  findOwnEntrantIds,
+  findUnansweredNameMatch,
+  type LiveDivision,
+  type Tournament,
+} from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveDraws } from '../../../hooks/tournaments/useLiveDraws';
+import { useNameMatchAnswers } from '../../../hooks/tournaments/useNameMatchAnswers';
 import { errorText } from '../../../services/errorText';
 import { useAccount } from '../../../store/session';
 import { OnlineOnly } from '../../data/OnlineOnly';
@@ -10,6 +16,7 @@ import { EmptyState, ErrorState, Screen, SectionTabs, Skeleton, Stack } from '..
 import { BracketTab } from './BracketTab';
 import { DivisionPicker } from './DivisionPicker';
 import { DrawTab } from './DrawTab';
+import { NameMatchPrompt } from './NameMatchPrompt';
 import { NextMatchBanner } from './NextMatchBanner';
 import { ProgressTab } from './ProgressTab';
 import { StandingsTab } from './StandingsTab';
@@ -31,11 +38,11 @@ interface LiveContentProps {
 function LiveContent(props: LiveContentProps): ReactElement {
   const { tournament, divisions, tab, divisionId, onSelectDivision } = props;
   const { t } = useTranslation('tournaments');
-  const { resultName, displayName } = useAccount();
+  const account = useAccount();
+  const { answers, saveAnswer } = useNameMatchAnswers();
   const ownEntryIds = tournament.divisions.flatMap(({ myEntry }) => myEntry?.id ?? []);
-  const ownEntrantIds = divisions.flatMap((division) =>
-    findOwnEntrantIds(division, ownEntryIds, resultName || displayName),
-  );
+  const ownEntrantIds = findOwnEntrantIds(divisions, ownEntryIds, answers ?? {});
+  const nameMatch = answers && findUnansweredNameMatch(divisions, account, ownEntrantIds, answers);
   const division =
     divisions.find(({ id }) => id === divisionId) ??
     divisions.find(({ entrants }) => ownEntrantIds.some((id) => id in entrants)) ??
@@ -48,6 +55,7 @@ function LiveContent(props: LiveContentProps): ReactElement {
   return (
     <>
       <NextMatchBanner divisions={divisions} ownEntrantIds={ownEntrantIds} />
+      {nameMatch && <NameMatchPrompt {...nameMatch} onAnswer={saveAnswer} />}
       {DivisionTab ? (
         <>
           <DivisionPicker divisions={divisions} value={division.id} onChange={onSelectDivision} />

@@ -1,14 +1,11 @@
 import { countMatchesAhead, liveMatchLabel, nextMatchOf, sideLabel } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { space } from '../../../constants/tokens';
 import { useDrawWords } from '../../../hooks/tournaments/useDrawWords';
 import { useFormat } from '../../../hooks/useFormat';
 import { Row, Stack, Text } from '../../ui';
+import { BANNER_MARGINS, BANNER_MAX_FONT_SCALE } from './bannerLayout';
 import type { LiveDivisionsProps } from './liveProps';
-
-/** The banner does not scroll, so larger text would leave no room for the tab below it. */
-const MAX_FONT_SCALE = 1.4;
 
 export function NextMatchBanner({
   divisions,
@@ -26,7 +23,7 @@ export function NextMatchBanner({
   const isPlaying = match.status === 'playing';
   const textProps = {
     tone: isPlaying ? 'onSolid' : 'text',
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: BANNER_MAX_FONT_SCALE,
   } as const;
 
   function getStatusLabel(): string {
@@ -44,7 +41,7 @@ export function NextMatchBanner({
       padding="md"
       rounded="card"
       background={isPlaying ? 'brand' : 'brandTint'}
-      style={{ marginHorizontal: space.lg, marginTop: space.md }}
+      style={BANNER_MARGINS}
     >
       <Row justify="space-between">
         <Text {...textProps} variant="label">
