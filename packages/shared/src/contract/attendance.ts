@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
 import { idSchema, languageSchema, monthSchema, textSchema } from '../api/fields';
 import { personSchema } from './accounts';
+import { groupParamsSchema } from './groups';
 
 export const ANSWER_NOTE_LENGTH = 100;
 
@@ -79,7 +80,7 @@ export const attendanceEndpoints = {
     method: 'GET',
     path: '/groups/:groupId/attendance',
     access: 'admin',
-    params: z.strictObject({ groupId: idSchema }),
+    params: groupParamsSchema,
     query: localMonthSchema,
     response: monthAttendanceSchema,
   }),
@@ -87,7 +88,7 @@ export const attendanceEndpoints = {
     method: 'GET',
     path: '/groups/:groupId/attendance/csv',
     access: 'admin',
-    params: z.strictObject({ groupId: idSchema }),
+    params: groupParamsSchema,
     query: localMonthSchema.extend({ language: languageSchema }),
     response: z.object({ csv: z.string() }),
   }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
 import { idSchema } from '../api/fields';
 import { personSchema, profileSchema } from './accounts';
+import { groupParamsSchema } from './groups';
 
 export const ROSTER_LIMIT = 300;
 
@@ -18,7 +19,7 @@ export const rosterEndpoints = {
     method: 'GET',
     path: '/groups/:groupId/roster',
     access: 'member',
-    params: z.strictObject({ groupId: idSchema }),
+    params: groupParamsSchema,
     response: z.array(personSchema),
     keptOffline: true,
   }),
