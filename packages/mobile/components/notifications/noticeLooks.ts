@@ -7,6 +7,7 @@ export const noticeLooks: Record<NoticeKind, { icon: IconName; tone: Tone }> = {
   event_changed: { icon: 'calendar-edit', tone: 'caution' },
   event_cancelled: { icon: 'calendar-remove', tone: 'danger' },
   waitlist_promoted: { icon: 'account-check-outline', tone: 'good' },
+  roster_promoted: { icon: 'account-check-outline', tone: 'good' },
   answer_reminder: { icon: 'clock-alert-outline', tone: 'caution' },
   video_done: { icon: 'movie-check-outline', tone: 'good' },
   video_failed: { icon: 'movie-remove-outline', tone: 'danger' },

@@ -17,6 +17,7 @@ export const notifications = {
     event_changed: 'Changed events',
     event_cancelled: 'Cancelled events',
     waitlist_promoted: 'A place from the waiting list',
+    roster_promoted: 'A place for someone on the roster',
     answer_reminder: 'Reminders to answer',
     video_done: 'Finished videos',
     video_failed: 'Failed videos',

@@ -19,6 +19,7 @@ export const notifications: typeof english = {
     event_changed: '予定の変更',
     event_cancelled: '予定の中止',
     waitlist_promoted: 'キャンセル待ちの繰り上げ',
+    roster_promoted: '名簿メンバーの繰り上げ',
     answer_reminder: '出欠のリマインド',
     video_done: '動画カットの完了',
     video_failed: '動画カットの失敗',

@@ -22,6 +22,7 @@ const noticeSchema = z.discriminatedUnion('kind', [
       'event_changed',
       'event_cancelled',
       'waitlist_promoted',
+      'roster_promoted',
       'answer_reminder',
     ]),
     eventId: idSchema,
@@ -32,6 +33,8 @@ const noticeSchema = z.discriminatedUnion('kind', [
     count: z.int().optional(),
     /** Set for `event_changed` only. */
     changedFields: z.array(changedFieldSchema).optional(),
+    /** Set for `roster_promoted` only. */
+    promotedNames: z.array(z.string()).optional(),
   }),
   z.object({ kind: z.enum(['video_done', 'video_failed']), videoJobId: idSchema }),
   z.object({ kind: z.enum(['friend_request']), name: z.string() }),

@@ -1,10 +1,15 @@
 import type { Language } from '../api/fields';
-import type { Notice } from '../contract/notifications';
+import type { ChangedField, Notice } from '../contract/notifications';
 import { noticeWording } from './wording';
 
 export interface NoticeText {
   title: string;
   body: string;
+}
+
+export function formatChangedFields(fields: ChangedField[], language: Language): string {
+  const { fieldNames, listSeparator } = noticeWording[language];
+  return fields.map((field) => fieldNames[field]).join(listSeparator);
 }
 
 /** The one wording of a notice, for the inbox, the phone's alert and the mail. */
@@ -16,11 +21,11 @@ export function noticeText(
   const words = noticeWording[language];
   const title = words.titles[notice.kind];
   if ('eventId' in notice) {
-    const { count = 1, changedFields = [] } = notice;
+    const { count = 1, changedFields, promotedNames } = notice;
     const when = formatInstant(notice.start) + (count > 1 ? words.andMore(count - 1) : '');
     const lines = [`${when} · ${notice.title}`, notice.groupName];
-    const fieldNames = changedFields.map((field) => words.fieldNames[field]);
-    if (fieldNames.length > 0) lines.push(words.listChanges(fieldNames));
+    if (changedFields) lines.push(words.listChanges(formatChangedFields(changedFields, language)));
+    if (promotedNames) lines.push(promotedNames.join(words.listSeparator));
     return { title, body: lines.join('\n') };
   }
   if ('videoJobId' in notice) return { title, body: words[notice.kind] };

@@ -4,7 +4,8 @@ import type { ChangedField, NoticeKind } from '../contract/notifications';
 interface Wording {
   titles: Record<NoticeKind, string>;
   fieldNames: Record<ChangedField, string>;
-  listChanges(fieldNames: string[]): string;
+  listSeparator: string;
+  listChanges(fieldList: string): string;
   andMore(count: number): string;
   video_done: string;
   video_failed: string;
@@ -17,6 +18,7 @@ export const noticeWording: Record<Language, Wording> = {
       event_changed: 'Event changed',
       event_cancelled: 'Event cancelled',
       waitlist_promoted: 'A place opened up: you are in',
+      roster_promoted: 'A place opened up for someone on the roster',
       answer_reminder: 'Are you coming?',
       video_done: 'Your video is ready',
       video_failed: 'Your video could not be cut',
@@ -34,7 +36,8 @@ export const noticeWording: Record<Language, Wording> = {
       courts: 'courts',
       notes: 'notes',
     },
-    listChanges: (fieldNames) => `Changed: ${fieldNames.join(', ')}`,
+    listSeparator: ', ',
+    listChanges: (fieldList) => `Changed: ${fieldList}`,
     andMore: (count) => ` and ${count} more`,
     video_done: 'Preview the rallies and save them.',
     video_failed: 'Open it to see why.',
@@ -45,6 +48,7 @@ export const noticeWording: Record<Language, Wording> = {
       event_changed: '予定が変更されました',
       event_cancelled: '予定が中止になりました',
       waitlist_promoted: '空きが出て、参加が確定しました',
+      roster_promoted: '名簿メンバーの参加が繰り上げで確定しました',
       answer_reminder: '出欠を回答してください',
       video_done: '動画のカットが完了しました',
       video_failed: '動画をカットできませんでした',
@@ -62,7 +66,8 @@ export const noticeWording: Record<Language, Wording> = {
       courts: 'コート数',
       notes: 'メモ',
     },
-    listChanges: (fieldNames) => `変更点：${fieldNames.join('、')}`,
+    listSeparator: '、',
+    listChanges: (fieldList) => `変更点：${fieldList}`,
     andMore: (count) => ` ほか${count}件`,
     video_done: 'ラリーを確認して保存できます。',
     video_failed: '開いて理由を確認してください。',

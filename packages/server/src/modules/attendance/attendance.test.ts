@@ -75,6 +75,10 @@ test('the waiting list moves up in order, however a place comes free', async () 
     const { attending, waiting } = await namesBy(owner, event);
     return `${attending.join('')}|${waiting.join('')}`;
   };
+  const setCapacity = async (capacity) => {
+    const [latest] = await owner.api.listUpcomingEvents();
+    await editEvent(owner, latest, { capacity });
+  };
   for (const member of members) await answer(member, event, 'yes');
   await answer(b, event, 'yes', 'A new note keeps my turn');
   expect(await line()).toBe('A|BCDEF');
@@ -82,18 +86,18 @@ test('the waiting list moves up in order, however a place comes free', async () 
   await answer(a, event, 'no');
   await answer(a, event, 'yes');
   expect(await line()).toBe('B|CDEFA');
-  await editEvent(owner, event, { capacity: 2 });
+  await setCapacity(2);
   expect(await line()).toBe('BC|DEFA');
   await owner.api.removeMember({ params: { groupId: group.id, memberId: b.id } });
   expect(await line()).toBe('CD|EFA');
   const told = await Promise.all([a, c, d].map((user) => timesTold(user, 'waitlist_promoted')));
   expect(told).toEqual([0, 1, 1]);
 
-  await editEvent(owner, event, { capacity: 1 });
+  await setCapacity(1);
   expect(await line()).toBe('CD|EFA');
   await answer(c, event, 'undecided');
   expect(await line()).toBe('D|EFA');
-  await editEvent(owner, event, { capacity: null });
+  await setCapacity(null);
   expect(await line()).toBe('DEFA|');
 });
 
@@ -214,4 +218,29 @@ test('an answer that waits for the lock while the last place is taken joins the 
   });
 
   expect(await outcome).toMatchObject({ waiting: true });
+});
+
+test('the admins are notified when a roster person is promoted', async () => {
+  const { owner, admin, member, group } = await twoClubs(server);
+  const event = await addEvent(admin, group, { capacity: 1 });
+  await answer(member, event, 'yes');
+  await answerFor(admin, event, await addRosterPerson(admin, group), 'yes');
+  await answer(member, event, 'no');
+
+  const expectedNotice = { kind: 'roster_promoted', eventId: event.id, promotedNames: ['Pupil'] };
+  expect((await noticesOf(owner)).at(-1)).toMatchObject(expectedNotice);
+  expect((await noticesOf(admin)).at(-1)).toMatchObject(expectedNotice);
+  expect(await timesTold(member, 'roster_promoted')).toBe(0);
+});
+
+test('a reminder that falls due while the event is cancelled is sent once it is restored', async () => {
+  const { owner, member, group } = await twoClubs(server);
+  const { id: eventId } = await addEvent(owner, group, { answerBy: hoursFromNow(12) });
+  await owner.api.setEventCancelled({ params: { eventId }, body: { cancelled: true } });
+  await server.query('update events set remind_at = now() where id = $1', [eventId]);
+  await sendDueReminders(server.db);
+
+  await owner.api.setEventCancelled({ params: { eventId }, body: { cancelled: false } });
+  await sendDueReminders(server.db);
+  expect(await timesTold(member, 'answer_reminder')).toBe(1);
 });

@@ -15,14 +15,17 @@ export function reminderTime(answerBy: string | null): string | null {
   return lead > 0 ? new Date(deadline - lead).toISOString() : null;
 }
 
+/** A cancelled event keeps `remindAt`, so its reminder is still sent if it is restored. */
+const isReminderDue = and(lte(events.remindAt, now), eq(events.cancelled, false));
+
 async function remind(tx: Database, eventId: string): Promise<void> {
   const [event] = await tx
     .update(events)
     .set({ remindAt: null })
-    .where(and(eq(events.id, eventId), lte(events.remindAt, now)))
+    .where(and(eq(events.id, eventId), isReminderDue))
     .returning();
   if (!event?.groupId || !event.answerBy) return;
-  if (event.cancelled || Date.parse(event.answerBy) < Date.now()) return;
+  if (Date.parse(event.answerBy) < Date.now()) return;
   const unanswered = await tx
     .select({ userId: memberships.userId })
     .from(memberships)
@@ -35,6 +38,6 @@ async function remind(tx: Database, eventId: string): Promise<void> {
 }
 
 export async function sendDueReminders(db: Database): Promise<void> {
-  const due = await db.select({ id: events.id }).from(events).where(lte(events.remindAt, now));
+  const due = await db.select({ id: events.id }).from(events).where(isReminderDue);
   for (const { id } of due) await db.transaction((tx) => remind(tx, id));
 }

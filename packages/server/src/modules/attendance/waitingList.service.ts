@@ -4,8 +4,27 @@ import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
 import { notifyAboutEvent, type NoticedEvent } from '../events/eventNotices.service';
 import { events } from '../events/events.tables';
+import { listAdmins } from '../groups/roles.service';
+import { rosterPeople } from '../roster/roster.tables';
 import { attendingCount } from './attendance.subqueries';
 import { attendance } from './attendance.tables';
+
+/** Roster people have no inbox, so the admins are notified on their behalf. */
+async function notifyRosterPromotion(
+  tx: Database,
+  event: NoticedEvent,
+  rosterIds: string[],
+): Promise<void> {
+  if (!event.groupId || rosterIds.length === 0) return;
+  const people = await tx
+    .select({ displayName: rosterPeople.displayName })
+    .from(rosterPeople)
+    .where(inArray(rosterPeople.id, rosterIds))
+    .orderBy(rosterPeople.displayName);
+  const promotedNames = people.map(({ displayName }) => displayName);
+  const admins = await listAdmins(tx, event.groupId);
+  await notifyAboutEvent(tx, 'roster_promoted', { ...event, promotedNames }, admins);
+}
 
 /** Gives free places to those who have waited longest. The caller holds the event's lock. */
 export async function fillFreePlaces(
@@ -26,8 +45,10 @@ export async function fillFreePlaces(
     .where(
       and(eq(attendance.eventId, event.id), sql`${attendance.personId} = any(array${nextInLine})`),
     )
-    .returning({ userId: attendance.userId });
+    .returning({ userId: attendance.userId, rosterId: attendance.rosterId });
   await notifyAboutEvent(tx, 'waitlist_promoted', event, promoted);
+  const rosterIds = promoted.flatMap(({ rosterId }) => rosterId ?? []);
+  await notifyRosterPromotion(tx, event, rosterIds);
 }
 
 /**

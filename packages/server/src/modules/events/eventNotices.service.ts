@@ -9,14 +9,15 @@ import { events } from './events.tables';
 
 export type NoticedEvent = Pick<ClubEvent, 'id' | 'groupId' | 'title' | 'start' | 'end'> & {
   changedFields?: ChangedField[];
+  promotedNames?: string[];
 };
 
 type GroupNoticeKind = 'event_created' | 'event_changed' | 'event_cancelled';
 
 export async function notifyAboutEvent(
   tx: Database,
-  kind: GroupNoticeKind | 'waitlist_promoted' | 'answer_reminder',
-  { id: eventId, groupId, title, start, changedFields }: NoticedEvent,
+  kind: GroupNoticeKind | 'waitlist_promoted' | 'roster_promoted' | 'answer_reminder',
+  { id: eventId, groupId, title, start, changedFields, promotedNames }: NoticedEvent,
   people: { userId: string | null }[],
   count?: number,
 ): Promise<void> {
@@ -25,7 +26,8 @@ export async function notifyAboutEvent(
   const { groupName } = firstRow(
     await tx.select({ groupName: groups.name }).from(groups).where(eq(groups.id, groupId)),
   );
-  await notify(tx, userIds, { kind, eventId, groupName, title, start, count, changedFields });
+  const notice = { kind, eventId, groupName, title, start, count, changedFields, promotedNames };
+  await notify(tx, userIds, notice);
 }
 
 /** Sends every member but `authorId` one notice for the events of `series` that have not ended. */
