@@ -22,7 +22,19 @@ export function editEvent(admin, event, change) {
   const { title, start, end, answerBy, venueName, venueId, courts, notes, capacity } = event;
   return admin.api.updateEvent({
     params: { eventId: event.id },
-    body: { title, start, end, answerBy, venueName, venueId, courts, notes, capacity, ...change },
+    body: {
+      title,
+      start,
+      end,
+      answerBy,
+      venueName,
+      venueId,
+      courts,
+      notes,
+      capacity,
+      expectedUpdatedAt: event.updatedAt,
+      ...change,
+    },
   });
 }
 

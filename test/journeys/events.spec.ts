@@ -201,3 +201,18 @@ test('the calendar shows holidays, and personal events beside the group’s', as
   await confirmWith(page, 'Delete event');
   await expect(day).toContainText('Nothing on this day');
 });
+
+test("saving over another admin's edit needs a confirmation", async ({ openApp, server }) => {
+  const { owner, admin, group } = await twoClubs(server);
+  const event = await addEvent(owner, group);
+  const page = await openApp(admin, `/events/${event.id}/edit`);
+  await page.getByLabel('Title', { exact: true }).fill('Match day');
+  await editEvent(owner, event, { title: 'Footwork' });
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alertdialog')).toContainText('changed while you were editing');
+  expect(await owner.api.listUpcomingEvents()).toMatchObject([{ title: 'Footwork' }]);
+
+  await confirmWith(page, 'Overwrite with mine');
+  await expect.poll(owner.api.listUpcomingEvents).toMatchObject([{ title: 'Match day' }]);
+});

@@ -79,3 +79,49 @@ test("removal from a group deletes the offline copies of the group's events", as
   await wait(100);
   expect((await AsyncStorage.getAllKeys()).join()).not.toContain(id);
 });
+
+describe("a draft that predates another admin's edit", () => {
+  async function saveOutdatedDraft() {
+    const id = '8c1d2e3f-7b4d-4c1e-9a55-0123456789ab';
+    const app = await renderApp(`/events/${id}/edit`, {
+      arrange: ({ world }) =>
+        world.addEvent({
+          id,
+          start: '2099-01-01T10:00:00.000Z',
+          end: '2099-01-01T12:00:00.000Z',
+          updatedAt: '2020-01-01T00:00:00.000Z',
+        }),
+    });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Match day');
+    const [event] = app.fake.world.events;
+    Object.assign(event, { venueName: 'West Gym', updatedAt: '2020-01-02T00:00:00.000Z' });
+    await app.restart();
+    await wait(100);
+    await press('button', 'Save');
+    return event;
+  }
+
+  test('is refused and kept', async () => {
+    const event = await saveOutdatedDraft();
+    expect(screen.getByText(/differs in: venue, title/)).toBeOnTheScreen();
+    await press('button', 'Cancel');
+
+    expect(event).toMatchObject({ title: 'Practice', venueName: 'West Gym' });
+    expect(screen.getByDisplayValue('Match day')).toBeOnTheScreen();
+  });
+
+  test('can be discarded for the latest version', async () => {
+    await saveOutdatedDraft();
+    await press('button', 'Cancel');
+    await press('button', 'Discard');
+
+    expect(screen.getByDisplayValue('West Gym')).toBeOnTheScreen();
+  });
+
+  test('overwrites it after a confirmation', async () => {
+    const event = await saveOutdatedDraft();
+    await press('button', 'Overwrite with mine');
+
+    expect(event).toMatchObject({ title: 'Match day', venueName: '' });
+  });
+});

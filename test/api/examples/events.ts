@@ -28,10 +28,10 @@ export const eventExamples = {
   createEvents: (world) => ({
     body: { ...ofGroup(world), ...details, dates: [{ id: randomUUID(), ...times() }] },
   }),
-  updateEvent: async (world) => ({
-    params: await ofEvent(world),
-    body: { ...details, ...times() },
-  }),
+  updateEvent: async ({ owner, group }) => {
+    const { id: eventId, updatedAt } = await addEvent(owner, group);
+    return { params: { eventId }, body: { ...details, ...times(), expectedUpdatedAt: updatedAt } };
+  },
   setEventCancelled: async (world) => ({ params: await ofEvent(world), body: { cancelled: true } }),
   deleteEvent: async (world) => ({ params: await ofEvent(world) }),
 

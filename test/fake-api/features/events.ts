@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { listChangedFields } from '@hanekumi/server/src/modules/events/eventChange';
 import { answerObstacle, ApiError, attendanceStatus, placeAnswer } from '@hanekumi/shared';
 import { hoursFromNow } from '../../api/addEvent';
 
@@ -77,7 +78,16 @@ export const eventsFake = (world) => {
     },
     createEvents: ({ body: { dates, ...details } }) =>
       dates.forEach((date) => world.addEvent({ ...details, ...date })),
-    updateEvent: change,
+    updateEvent: ({ params, body: { expectedUpdatedAt, ...body } }) => {
+      const event = find(params);
+      const changedFields = listChangedFields(event, body);
+      if (changedFields.length === 0) return;
+      if (expectedUpdatedAt !== event.updatedAt) {
+        const details = { updatedAt: event.updatedAt, changedFields };
+        throw new ApiError('event_edit_conflict', { details });
+      }
+      change({ params, body });
+    },
     setEventCancelled: change,
     answerEvent: answer,
     answerEventFor: answer,

@@ -30,6 +30,12 @@ export const eventEditor = {
   notifies: 'Saving notifies the members.',
   needsNetwork: 'Saving needs the network. What you enter is kept on this device.',
   checkFields: 'Check the fields marked in red.',
+  conflict: {
+    title: 'This event changed while you were editing',
+    message:
+      'Your version differs in: {{fields}}. To start from the latest version instead, cancel and discard your changes.',
+    overwrite: 'Overwrite with mine',
+  },
   adminsOnly: 'Only admins can edit events',
   saveSeries: 'Save {{events}} events',
   created_one: 'Event created',

@@ -32,6 +32,12 @@ export const eventEditor: typeof english = {
   notifies: '保存するとメンバーに通知されます。',
   needsNetwork: '保存には通信が必要です。入力した内容はこの端末に残ります。',
   checkFields: '赤く表示された項目を確認してください。',
+  conflict: {
+    title: '編集中に予定が変更されました',
+    message:
+      '最新の予定と異なる項目：{{fields}}。最新の予定から編集し直すには、キャンセルして入力内容を破棄してください。',
+    overwrite: '自分の内容で上書き',
+  },
   adminsOnly: '予定を編集できるのは管理者だけです',
   saveSeries: '{{events}}件の予定を保存',
   created_one: '予定を作成しました',

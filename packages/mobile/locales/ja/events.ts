@@ -47,6 +47,7 @@ export const eventsErrorTexts: typeof english.eventsErrorTexts = {
   event_ends_before_start: '終了は開始より後にしてください。',
   event_too_long: '予定の長さは14日までです。',
   answer_deadline_after_start: '回答期限は開始より前にしてください。',
+  event_edit_conflict: '編集中に予定が変更されたため、保存していません。入力内容は残っています。',
   too_many_events: '今後の予定は400件までです。不要な予定を削除してください。',
   event_cancelled: 'この予定は中止になりました。',
   answers_closed: '回答期限を過ぎています。変更は管理者に依頼してください。',

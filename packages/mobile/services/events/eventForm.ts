@@ -52,6 +52,8 @@ export const eventFormSchema = z
     weeks: z.int(),
     otherDays: z.array(daySchema),
     seriesId: z.string(),
+    /** The event's `updatedAt` when the edit began. It is a field so that the draft stores it. */
+    expectedUpdatedAt: z.string().optional(),
   })
   .superRefine((values, context) => {
     if (!whenSchema.safeParse(values).success) return;

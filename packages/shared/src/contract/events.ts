@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
 import { idSchema, instantSchema, requiredTextSchema, textSchema } from '../api/fields';
 import { groupPersonSchema, personAnswerSchema, storedAnswerSchema } from './attendance';
+import { groupParamsSchema } from './groups';
+import type { ChangedField } from './notifications';
 
 export const EVENT_LIMITS = {
   courts: 20,
@@ -87,6 +89,13 @@ const eventWithAnswersSchema = z.object({
 });
 export type EventWithAnswers = z.infer<typeof eventWithAnswersSchema>;
 
+/** The `details` of an `event_edit_conflict`. */
+export interface EventEditConflict {
+  updatedAt: string;
+  /** The fields in which the refused edit differs from the stored event. */
+  changedFields: ChangedField[];
+}
+
 const params = z.strictObject({ eventId: idSchema });
 const notifyingLimit = { calls: 200, seconds: 3600 };
 
@@ -113,7 +122,7 @@ export const eventEndpoints = {
     method: 'GET',
     path: '/groups/:groupId/recent-events',
     access: 'member',
-    params: z.strictObject({ groupId: idSchema }),
+    params: groupParamsSchema,
     response: z.array(clubEventSchema),
     keptOffline: true,
   }),
@@ -137,7 +146,11 @@ export const eventEndpoints = {
     path: '/events/:eventId',
     access: 'admin',
     params,
-    body: eventTimesSchema.safeExtend(eventDetailsSchema.shape),
+    body: eventTimesSchema.safeExtend({
+      ...eventDetailsSchema.shape,
+      /** The `updatedAt` of the version that this edit is based on. */
+      expectedUpdatedAt: instantSchema,
+    }),
     limit: notifyingLimit,
   }),
   setEventCancelled: endpoint({
@@ -155,5 +168,6 @@ export const eventErrors = {
   event_ends_before_start: { status: 400, message: 'An event must end after it starts' },
   event_too_long: { status: 400, message: 'An event lasts 14 days at most' },
   answer_deadline_after_start: { status: 400, message: 'The deadline is after the start' },
+  event_edit_conflict: { status: 409, message: 'The event changed after `expectedUpdatedAt`' },
   too_many_events: { status: 409, message: 'There can be 400 upcoming events at most' },
 };

@@ -1,4 +1,10 @@
-import { ApiError, EVENT_LIMITS, type ClubEvent, type NewEvents } from '@hanekumi/shared';
+import {
+  ApiError,
+  EVENT_LIMITS,
+  type ClubEvent,
+  type EventEditConflict,
+  type NewEvents,
+} from '@hanekumi/shared';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
@@ -43,18 +49,25 @@ async function writeChange(tx: Database, event: ClubEvent, change: EventChange):
   await fillFreePlaces(tx, updated);
 }
 
-/** An edit that changes no field sends no notice and keeps `updatedAt`, so no pairing conflicts. */
+/**
+ * An edit that changes no field sends no notice and keeps `updatedAt`, so no pairing conflicts.
+ * It also ignores `expectedUpdatedAt`, so a retry after a lost response succeeds.
+ */
 export async function updateEvents(
   db: Database,
   userId: string,
-  edits: (Omit<EventChange, 'cancelled'> & { id: string })[],
+  edits: (Omit<EventChange, 'cancelled'> & { id: string; expectedUpdatedAt?: string })[],
 ): Promise<void> {
   await db.transaction(async (tx) => {
     const changedEvents: NoticedEvent[] = [];
-    for (const { id, ...change } of edits) {
+    for (const { id, expectedUpdatedAt, ...change } of edits) {
       const event = await lockToEdit(tx, id, userId);
       const changedFields = listChangedFields(event, change);
       if (changedFields.length === 0) continue;
+      if (expectedUpdatedAt !== undefined && expectedUpdatedAt !== event.updatedAt) {
+        const details: EventEditConflict = { updatedAt: event.updatedAt, changedFields };
+        throw new ApiError('event_edit_conflict', { details });
+      }
       await writeChange(tx, event, change);
       if (!event.cancelled) changedEvents.push({ ...event, ...change, changedFields });
     }

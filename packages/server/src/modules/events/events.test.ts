@@ -131,3 +131,42 @@ test('deleting a group announces its upcoming events as cancelled', async () => 
 
   expect((await noticesOf(member)).at(-1)).toMatchObject({ kind: 'event_cancelled', count: 3 });
 });
+
+describe('an edit based on an outdated version', () => {
+  async function arrangeEditedEvent() {
+    const world = await twoClubs(server);
+    const event = await addEvent(world.owner, world.group);
+    await editEvent(world.owner, event, { venueName: 'West Gym' });
+    return { ...world, event };
+  }
+
+  test('is refused, and overwrites nothing', async () => {
+    const { admin, event } = await arrangeEditedEvent();
+
+    await expect(editEvent(admin, event, { courts: 5 })).rejects.toMatchObject({
+      code: 'event_edit_conflict',
+      details: { changedFields: ['venue', 'courts'] },
+    });
+    expect(await admin.api.listUpcomingEvents()).toMatchObject([
+      { venueName: 'West Gym', courts: 2 },
+    ]);
+  });
+
+  test('succeeds if it repeats the saved edit', async () => {
+    const { owner, member, event } = await arrangeEditedEvent();
+    await editEvent(owner, event, { venueName: 'West Gym' });
+
+    const kinds = (await noticesOf(member)).map(({ kind }) => kind);
+    expect(kinds).toEqual(['event_created', 'event_changed']);
+  });
+});
+
+test("a removed admin's export omits the group's events", async () => {
+  const { owner, admin, group } = await twoClubs(server);
+  await addEvent(admin, group);
+  await addEvent(admin, null, { title: 'Dentist' });
+  expect((await admin.api.exportMyData()).events).toHaveLength(2);
+
+  await owner.api.removeMember({ params: { groupId: group.id, memberId: admin.id } });
+  expect(titles((await admin.api.exportMyData()).events)).toEqual(['Dentist']);
+});
