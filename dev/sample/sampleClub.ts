@@ -13,16 +13,22 @@ import { MEMBERS, ORGANISER, SAMPLE_LOGINS, type SampleProfile } from './people'
 
 export type SamplePerson = Account & { api: Api };
 
-/** Adds one feature's data to the sample club. */
-export type SampleLoader = (club: {
+export interface SampleClub {
   dependencies: Dependencies;
   group: { id: string; name: string };
   organiser: SamplePerson;
   members: SamplePerson[];
-}) => Promise<void>;
+  addPerson: (email: string, profile: SampleProfile) => Promise<SamplePerson>;
+}
+
+/** Adds one feature's data to the sample club. */
+export type SampleLoader = (club: SampleClub) => Promise<void>;
 
 /** Fills the database through the real API, so that the sample obeys the product's rules. */
-export async function loadSampleClub(dependencies: Dependencies): Promise<void> {
+export async function loadSampleClub(
+  dependencies: Dependencies,
+  loaders: SampleLoader[] = featureSamples,
+): Promise<void> {
   const { db } = dependencies;
   const server = createApp(dependencies).listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -53,6 +59,6 @@ export async function loadSampleClub(dependencies: Dependencies): Promise<void> 
       ...members.map(({ id }) => ({ groupId: group.id, userId: id, role: 'member' as const })),
     ]);
 
-  for (const load of featureSamples) await load({ dependencies, group, organiser, members });
+  for (const load of loaders) await load({ dependencies, group, organiser, members, addPerson });
   server.close();
 }
