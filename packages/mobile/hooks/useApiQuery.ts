@@ -1,7 +1,7 @@
 import type { ArgumentOf, EndpointName, ResponseOf } from '@hanekumi/shared';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { apiQuery } from '../services/api/queries';
+import { useDeferredIsFocused } from './useDeferredIsFocused';
 
 type Options<N extends EndpointName> = Omit<UseQueryOptions<ResponseOf<N>>, 'queryKey' | 'queryFn'>;
 
@@ -11,6 +11,6 @@ export function useApiQuery<N extends EndpointName>(
   request?: ArgumentOf<N>,
   options?: Options<N>,
 ): UseQueryResult<ResponseOf<N>> {
-  const subscribed = useIsFocused();
+  const subscribed = useDeferredIsFocused();
   return useQuery<ResponseOf<N>>({ ...apiQuery(name, request), subscribed, ...options });
 }

@@ -5,6 +5,7 @@ import { Button, List } from '../ui';
 interface ShortenedListProps<Item> {
   items: Item[];
   pageSize: number;
+  initialRowCount?: number;
   renderItem: (item: Item, index: number) => ReactElement;
 }
 
@@ -12,12 +13,13 @@ interface ShortenedListProps<Item> {
 export function ShortenedList<Item>({
   items,
   pageSize,
+  initialRowCount,
   renderItem,
 }: ShortenedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState(pageSize);
   return (
-    <List>
+    <List initialRowCount={initialRowCount}>
       {items.slice(0, shown).map(renderItem)}
       {items.length > shown && (
         <Button

@@ -10,6 +10,8 @@ import { AttendeeRow } from './AttendeeRow';
 import { ShortenedList } from '../data/ShortenedList';
 
 const PEOPLE_SHOWN = 20;
+/** The event's summary leaves room for at most this many rows in a phone's viewport. */
+const INITIAL_ROW_COUNT = 7;
 
 export function AnswersSection({ event, sheet }: EventWithSheet): ReactElement {
   const { t } = useTranslation('attendance');
@@ -35,6 +37,7 @@ export function AnswersSection({ event, sheet }: EventWithSheet): ReactElement {
             key={tab}
             items={sheet[tab]}
             pageSize={PEOPLE_SHOWN}
+            initialRowCount={INITIAL_ROW_COUNT}
             renderItem={(person) => <AttendeeRow key={person.id} person={person} admin={admin} />}
           />
         )}

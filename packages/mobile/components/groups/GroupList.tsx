@@ -8,8 +8,10 @@ import { useUnreadChats } from '../../hooks/chat/useUnreadChats';
 import { nextEvent } from '../../services/events/schedule';
 import { useAccount } from '../../store/session';
 import { EventRow } from '../events/EventRow';
-import { Avatar, IconButton, List, ListRow, Row, Stack, Text } from '../ui';
+import { Avatar, Deferred, IconButton, List, ListRow, Row, Stack, Text } from '../ui';
 import { RoleTag } from './RoleTag';
+
+const INITIAL_GROUP_COUNT = 8;
 
 interface GroupRowProps {
   group: GroupSummary;
@@ -51,14 +53,16 @@ export function GroupList({ groups }: { groups: GroupSummary[] }): ReactElement 
   const now = useNow();
   return (
     <Stack>
-      {groups.map((group) => {
+      {groups.map((group, index) => {
         const groupEvents = upcoming.filter(({ groupId }) => groupId === group.id);
         const event = nextEvent(groupEvents, now);
         return (
-          <List key={group.id}>
-            <GroupRow group={group} unreadCount={unreadCounts.get(group.id)} />
-            {event && <EventRow event={event} />}
-          </List>
+          <Deferred key={group.id} when={index >= INITIAL_GROUP_COUNT}>
+            <List>
+              <GroupRow group={group} unreadCount={unreadCounts.get(group.id)} />
+              {event && <EventRow event={event} />}
+            </List>
+          </Deferred>
         );
       })}
     </Stack>

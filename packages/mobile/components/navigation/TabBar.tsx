@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/tokens';
@@ -29,6 +29,46 @@ const styles = StyleSheet.create({
   },
 });
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof tabs)[number];
+  active: boolean;
+  badgeCount: number;
+  rail: boolean;
+}
+
+// Memoized because the tab bar re-renders on every navigation, even while it is covered.
+const TabButton = memo(function TabButton(props: TabButtonProps): ReactElement {
+  const { tab, active, badgeCount, rail, navigation } = props;
+  const { route, id, icon } = tab;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const tone = active ? 'brand' : 'secondary';
+  return (
+    <Touchable
+      key={id}
+      role="tab"
+      aria-selected={active}
+      onPress={() => navigation.navigate(route)}
+      style={
+        rail ? [styles.railTab, active && { backgroundColor: colors.brandTint }] : styles.barTab
+      }
+    >
+      <Icon name={active ? icon : `${icon}-outline`} size={24} tone={tone} />
+      <Text
+        variant={rail ? 'strong' : 'tag'}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {t(`tabs.${id}`)}
+      </Text>
+      <View style={rail ? styles.railBadge : styles.barBadge}>
+        <CountBadge count={badgeCount} />
+      </View>
+    </Touchable>
+  );
+});
+
 export function TabBar({
   state,
   navigation,
@@ -39,35 +79,16 @@ export function TabBar({
   const { colors } = useTheme();
   const unreadCount = [...useUnreadChats().values()].reduce((sum, count) => sum + count, 0);
 
-  const buttons = tabs.map(({ route, id, icon }) => {
-    const active = state.routes[state.index]?.name === route;
-    const tone = active ? 'brand' : 'secondary';
-    const badgeCount = id === 'groups' ? unreadCount : 0;
-    return (
-      <Touchable
-        key={id}
-        role="tab"
-        aria-selected={active}
-        onPress={() => navigation.navigate(route)}
-        style={
-          rail ? [styles.railTab, active && { backgroundColor: colors.brandTint }] : styles.barTab
-        }
-      >
-        <Icon name={active ? icon : `${icon}-outline`} size={24} tone={tone} />
-        <Text
-          variant={rail ? 'strong' : 'tag'}
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-        >
-          {t(`tabs.${id}`)}
-        </Text>
-        <View style={rail ? styles.railBadge : styles.barBadge}>
-          <CountBadge count={badgeCount} />
-        </View>
-      </Touchable>
-    );
-  });
+  const buttons = tabs.map((tab) => (
+    <TabButton
+      key={tab.id}
+      tab={tab}
+      active={state.routes[state.index]?.name === tab.route}
+      badgeCount={tab.id === 'groups' ? unreadCount : 0}
+      rail={rail}
+      navigation={navigation}
+    />
+  ));
 
   if (!rail) {
     return (

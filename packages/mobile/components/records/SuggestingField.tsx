@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { FormTextField } from '../form';
-import { Chip, Row, Stack } from '../ui';
+import { Chip, Deferred, Row, Stack } from '../ui';
 
 interface SuggestingFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -15,6 +15,7 @@ interface SuggestingFieldProps<Values extends FieldValues, Output> {
 }
 
 const MOST_SHOWN = 8;
+const INITIAL_CHIP_COUNT = 5;
 
 /** A text field with earlier answers a tap away, narrowed by what is typed. */
 export function SuggestingField<Values extends FieldValues, Output>({
@@ -36,12 +37,10 @@ export function SuggestingField<Values extends FieldValues, Output>({
           keyboardShouldPersistTaps="handled"
         >
           <Row>
-            {matching.map((suggestion) => (
-              <Chip
-                key={suggestion}
-                label={suggestion}
-                onPress={() => field.onChange(suggestion)}
-              />
+            {matching.map((suggestion, index) => (
+              <Deferred key={suggestion} when={index >= INITIAL_CHIP_COUNT}>
+                <Chip label={suggestion} onPress={() => field.onChange(suggestion)} />
+              </Deferred>
             ))}
           </Row>
         </ScrollView>

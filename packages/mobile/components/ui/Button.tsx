@@ -5,6 +5,7 @@ import { radius, space } from '../../constants/tokens';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useColorStyles } from './tokenStyles';
 import { Touchable } from './Touchable';
 
 export interface Action {
@@ -45,6 +46,8 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 50, paddingHorizontal: space.lg },
   compact: { paddingHorizontal: space.md, gap: space.xs },
+  grow: { flex: 1 },
+  outlined: { borderWidth: 1.5 },
 });
 
 export function Button({
@@ -58,6 +61,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const { ink, fill, border } = looks[variant];
   return (
     <Touchable
@@ -67,9 +71,9 @@ export function Button({
       style={[
         styles.button,
         compact ? styles.compact : styles.regular,
-        grow && { flex: 1 },
-        fill && { backgroundColor: colors[fill] },
-        border && { borderWidth: 1.5, borderColor: colors[border] },
+        grow && styles.grow,
+        fill && colorStyles.background[fill],
+        border && [styles.outlined, colorStyles.border[border]],
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}

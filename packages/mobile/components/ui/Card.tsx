@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Tone } from '../../constants/palettes';
-import { radius, space, type Space } from '../../constants/tokens';
-import { useTheme } from '../../hooks/useTheme';
+import { radius, type Space } from '../../constants/tokens';
+import { gapStyles, paddingStyles, useColorStyles } from './tokenStyles';
 import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
@@ -15,6 +15,11 @@ interface CardProps extends ViewProps {
   onPress?: () => unknown;
 }
 
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, borderWidth: 1, borderStyle: 'solid' },
+  dashed: { borderStyle: 'dashed' },
+});
+
 export function Card({
   gap = 'md',
   padding = 'lg',
@@ -24,16 +29,15 @@ export function Card({
   style,
   ...rest
 }: CardProps): ReactElement {
-  const { colors } = useTheme();
-  const look: ViewStyle = {
-    gap: space[gap],
-    padding: space[padding],
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderStyle: dashed ? 'dashed' : 'solid',
-    borderColor: colors[tone ?? (dashed ? 'outline' : 'line')],
-    backgroundColor: tone ? colors[`${tone}Tint`] : colors.card,
-  };
+  const colorStyles = useColorStyles();
+  const look = [
+    styles.card,
+    dashed && styles.dashed,
+    gapStyles[gap],
+    paddingStyles[padding],
+    colorStyles.border[tone ?? (dashed ? 'outline' : 'line')],
+    colorStyles.background[tone ? (`${tone}Tint` as const) : 'card'],
+  ];
   return onPress ? (
     <Touchable {...rest} onPress={onPress} style={[look, style]} />
   ) : (

@@ -46,9 +46,11 @@ export function IconButton({
         size={Math.round(size * 0.55)}
         tone={variant === 'filled' ? 'onSolid' : tone}
       />
-      <View style={styles.count}>
-        <CountBadge count={count} />
-      </View>
+      {count > 0 && (
+        <View style={styles.count}>
+          <CountBadge count={count} />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -1,9 +1,16 @@
 import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import type { ColorName } from '../../constants/palettes';
-import { radius, space, type Space } from '../../constants/tokens';
+import { space, type radius, type Space } from '../../constants/tokens';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { useTheme } from '../../hooks/useTheme';
+import {
+  alignStyles,
+  gapStyles,
+  justifyStyles,
+  paddingStyles,
+  radiusStyles,
+  useColorStyles,
+} from './tokenStyles';
 
 export interface StackProps extends ViewProps {
   ref?: Ref<View>;
@@ -16,6 +23,13 @@ export interface StackProps extends ViewProps {
   rounded?: keyof typeof radius;
 }
 
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  divider: { height: 1 },
+});
+
 export function Stack({
   gap = 'md',
   padding,
@@ -27,16 +41,18 @@ export function Stack({
   style,
   ...rest
 }: StackProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <View
       {...rest}
       style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
-        padding && { padding: space[padding] },
-        grow && { flex: 1 },
-        background && { backgroundColor: colors[background] },
-        rounded && { borderRadius: radius[rounded] },
+        gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        padding && paddingStyles[padding],
+        grow && styles.grow,
+        background && colorStyles.background[background],
+        rounded && radiusStyles[rounded],
         style,
       ]}
     />
@@ -49,7 +65,7 @@ export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): 
       gap="sm"
       align="center"
       {...rest}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      style={[wrap ? styles.wrappingRow : styles.row, style]}
     />
   );
 }
@@ -71,7 +87,7 @@ export function Grid({ columns, minItemWidth, gap = 'md', children }: GridProps)
   const percent = Math.floor(10_000 / count) / 100;
   const half = space[gap] / 2;
   return (
-    <View onLayout={onLayout} style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -half }}>
+    <View onLayout={onLayout} style={[styles.wrappingRow, { margin: -half }]}>
       {Children.map(children, (child) =>
         child ? <View style={{ width: `${percent}%`, padding: half }}>{child}</View> : null,
       )}
@@ -80,5 +96,5 @@ export function Grid({ columns, minItemWidth, gap = 'md', children }: GridProps)
 }
 
 export function Divider(): ReactElement {
-  return <Stack background="line" style={{ height: 1 }} />;
+  return <Stack background="line" style={styles.divider} />;
 }

@@ -43,13 +43,19 @@ export const rowStyles = StyleSheet.create({
   beforeActions: { flex: 1, paddingRight: space.xs },
 });
 
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  value: { maxWidth: '50%' },
+  withActions: { paddingRight: space.sm },
+});
+
 export function RowContent(props: RowContentProps): ReactElement {
   const { title, subtitle, icon, tone, leading, badges, value, trailing, children } = props;
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       {leading}
-      <View style={{ flex: 1 }}>
+      <View style={styles.grow}>
         <Row gap="xs" wrap>
           <Text variant="strong" tone={tone === 'danger' ? tone : 'text'} numberOfLines={2}>
             {title}
@@ -64,7 +70,7 @@ export function RowContent(props: RowContentProps): ReactElement {
         {children}
       </View>
       {value ? (
-        <Text tone="secondary" align="right" digits style={{ maxWidth: '50%' }}>
+        <Text tone="secondary" align="right" digits style={styles.value}>
           {value}
         </Text>
       ) : null}
@@ -81,9 +87,9 @@ export function ListRow({
   testID,
   ...content
 }: ListRowProps): ReactElement {
-  const style = [rowStyles.row, actions ? rowStyles.beforeActions : { flex: 1 }];
+  const style = [rowStyles.row, actions ? rowStyles.beforeActions : styles.grow];
   return (
-    <Row gap="xs" testID={testID} style={actions ? { paddingRight: space.sm } : null}>
+    <Row gap="xs" testID={testID} style={actions ? styles.withActions : null}>
       {onPress ? (
         <Touchable onPress={onPress} disabled={disabled} style={style}>
           <RowContent {...content} />

@@ -1,13 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidth, space, type ContentWidth } from '../../constants/tokens';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Divider, Stack } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -95,7 +91,9 @@ export function Screen(props: ScreenProps): ReactElement {
               {children}
             </Stack>
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
+          {footerBar && (
+            <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
+          )}
         </>
       )}
     </Stack>

@@ -6,11 +6,11 @@ import BottomSheet, {
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motionMs, radius, space } from '../../constants/tokens';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboard';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';

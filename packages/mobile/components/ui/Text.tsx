@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import type { ColorName } from '../../constants/palettes';
 import { typography, type TextVariant } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTheme } from '../../hooks/useTheme';
+import { textAlignStyles, useColorStyles } from './tokenStyles';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -43,7 +43,7 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const BaseText = rest['aria-live'] || rest.role === 'alert' ? AnnouncedText : NativeText;
   return (
     <BaseText
@@ -54,7 +54,8 @@ export function Text({
         variants[variant],
         digits && styles.digits,
         grow && styles.grow,
-        { color: colors[tone], textAlign: align },
+        colorStyles.text[tone],
+        align && textAlignStyles[align],
         size ? { fontSize: size, lineHeight: Math.ceil(size * 1.2) } : null,
         style,
       ]}

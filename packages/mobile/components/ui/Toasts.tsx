@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants/tokens';
 import { dismissToast, useToasts, type Toast } from '../../store/toasts';
 import { Icon } from './Icon';
+import { KeyboardStickyView } from './keyboard';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -4,12 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DISPLAY_FONT } from '../../constants/tokens';
 import { ThemeContext, usePreferredTheme } from '../../hooks/useTheme';
 import '../../services/i18n';
 import { usePreferencesLoaded } from '../../store/preferences';
+import { KeyboardProvider } from './keyboard';
 import { OverlayHost } from './Overlay';
 
 /** Everything that the primitives need around them. */

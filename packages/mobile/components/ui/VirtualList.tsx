@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/tokens';
-import { useTheme } from '../../hooks/useTheme';
 import { Stack } from './Layout';
+import { useColorStyles } from './tokenStyles';
 
 interface VirtualListProps<Item> {
   items: readonly Item[];
@@ -49,8 +49,8 @@ export function VirtualList<Item>({
   onEndReached,
   initialScrollIndex,
 }: VirtualListProps<Item>): ReactElement {
-  const { colors } = useTheme();
-  const row = [styles.row, { backgroundColor: colors.card, borderColor: colors.line }];
+  const colorStyles = useColorStyles();
+  const row = [styles.row, colorStyles.background.card, colorStyles.border.line];
   return (
     <FlashList
       data={items}

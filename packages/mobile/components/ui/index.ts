@@ -11,6 +11,7 @@ export { ConnectionStrip } from './ConnectionStrip';
 export { CrashScreen } from './CrashScreen';
 export { DateField, TimeField } from './DateTimeFields';
 export { DayTile } from './DayTile';
+export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { Field } from './Field';

@@ -1,6 +1,6 @@
 import { useEffect, type RefObject } from 'react';
 import { TextInput, type ScrollView, type View } from 'react-native';
-import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { KeyboardEvents } from './keyboard';
 
 /** Room for the field's label. */
 const LABEL_CLEARANCE = 48;

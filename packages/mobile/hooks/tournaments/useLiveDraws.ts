@@ -1,7 +1,7 @@
 import { mergeLiveUpdate, type LiveDraws } from '@hanekumi/shared';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { api } from '../../services/api/api';
+import { useDeferredIsFocused } from '../useDeferredIsFocused';
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -15,6 +15,6 @@ export function useLiveDraws(tournamentId: string): UseQueryResult<LiveDraws> {
       return mergeLiveUpdate(cached, await api.pollLiveDraws(request));
     },
     refetchInterval: POLL_INTERVAL_MS,
-    subscribed: useIsFocused(),
+    subscribed: useDeferredIsFocused(),
   });
 }

@@ -8,9 +8,9 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { api } from '../../services/api/api';
 import { useDebouncedValue } from '../useDebouncedValue';
+import { useDeferredIsFocused } from '../useDeferredIsFocused';
 
 type PageCursor = Partial<Pick<TournamentSearch, 'from' | 'after'>>;
 
@@ -33,6 +33,6 @@ export function useTournamentSearch(
     getNextPageParam: getNextCursor,
     select: ({ pages }) => pages.flat(),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    subscribed: useDeferredIsFocused(),
   });
 }

@@ -7,7 +7,7 @@ import { RacketsSection } from '../../../components/home/RacketsSection';
 import { RecentActivity } from '../../../components/home/RecentActivity';
 import { InboxButton } from '../../../components/notifications/InboxButton';
 import { RefusedWritesNotice } from '../../../components/outbox/RefusedWritesNotice';
-import { Grid, Screen, Stack } from '../../../components/ui';
+import { Deferred, Grid, Screen, Stack } from '../../../components/ui';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
 import { useAccount } from '../../../store/session';
@@ -35,8 +35,10 @@ export default function HomeScreen(): ReactElement {
           <RacketsSection />
         </Stack>
         <Stack gap="xl">
-          <MonthSummary />
-          <RecentActivity />
+          <Deferred>
+            <MonthSummary />
+            <RecentActivity />
+          </Deferred>
         </Stack>
       </Grid>
     </Screen>

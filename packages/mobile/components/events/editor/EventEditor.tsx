@@ -10,7 +10,7 @@ import {
 } from '../../../services/events/eventForm';
 import { useIsOffline } from '../../../store/connection';
 import { DraftNotice, FormTextField } from '../../form';
-import { Button, Card, Notice, Screen, Stepper, Text } from '../../ui';
+import { Button, Card, Deferred, Notice, Screen, Stepper, Text } from '../../ui';
 import { AnswerRuleFields } from './AnswerRuleFields';
 import { RepeatFields } from './RepeatFields';
 import { VenueFields } from './VenueFields';
@@ -85,14 +85,14 @@ export function EventEditor(props: EventEditorProps): ReactElement {
         <FormTextField control={control} name="notes" optional multiline label={t('notes')} />
       </Card>
       {inGroup && (
-        <>
+        <Deferred>
           <Card gap="lg">
             <AnswerRuleFields form={form} />
           </Card>
           <Text variant="small" tone="secondary" align="center">
             {t('notifies')}
           </Text>
-        </>
+        </Deferred>
       )}
     </Screen>
   );

@@ -1,11 +1,13 @@
 import type { PairingParticipant } from '@hanekumi/shared';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Grid, Section, Sheet, Text, Touchable } from '../../ui';
+import { Deferred, EmptyState, Grid, Section, Sheet, Text, Touchable } from '../../ui';
 import { MIN_TILE_WIDTH, PlayerTile, usePlayerLabel } from '../PlayerTile';
 import { AddPlayerActions } from './AddPlayerActions';
 import { PlayerEditor } from './PlayerEditor';
 import type { SetupProps } from './setupProps';
+
+const INITIAL_TILE_COUNT = 16;
 
 interface ParticipantsSectionProps extends SetupProps {
   knownPlayers: PairingParticipant[];
@@ -50,8 +52,10 @@ export function ParticipantsSection(props: ParticipantsSectionProps): ReactEleme
             {t('playersHint')}
           </Text>
           <Grid columns={4} minItemWidth={MIN_TILE_WIDTH} gap="sm">
-            {setup.participants.map((player) => (
-              <ParticipantButton key={player.id} player={player} onPress={setEditedId} />
+            {setup.participants.map((player, index) => (
+              <Deferred key={player.id} when={index >= INITIAL_TILE_COUNT}>
+                <ParticipantButton player={player} onPress={setEditedId} />
+              </Deferred>
             ))}
           </Grid>
         </>
