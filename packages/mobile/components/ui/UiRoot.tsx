@@ -1,4 +1,5 @@
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -17,6 +18,9 @@ export function UiRoot({ children }: { children: ReactNode }): ReactElement | nu
   const theme = usePreferredTheme();
   const preferencesLoaded = usePreferencesLoaded();
   const [fontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: Inter_700Bold });
+  // Starts the large icon font early without waiting for it. Left to the first icon, a failed
+  // download would be an unhandled rejection.
+  useFonts(MaterialCommunityIcons.font);
   const { page } = theme.colors;
 
   useEffect(() => void setBackgroundColorAsync(page), [page]);
