@@ -4,6 +4,7 @@ import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
 import { firstRow } from '../../db/queries';
 import { releasePlaces } from '../attendance/waitingList.service';
+import { invites } from '../invites/invites.tables';
 import { groups, memberships, removals } from './groups.tables';
 import {
   isMembership,
@@ -52,15 +53,15 @@ async function writeRole(tx: Database, member: MemberKey, role: GroupRole): Prom
   firstRow(await tx.update(memberships).set({ role }).where(isMember).returning());
 }
 
-/** Says whether there was a membership to end. */
+/** Returns the role that `userId` had, or undefined if there was no membership. */
 export async function endMembership(
   tx: Database,
   groupId: string,
   userId: string,
-): Promise<boolean> {
-  const ended = await tx.delete(memberships).where(isMembership(groupId, userId)).returning();
+): Promise<GroupRole | undefined> {
+  const [deleted] = await tx.delete(memberships).where(isMembership(groupId, userId)).returning();
   await releasePlaces(tx, groupId, userId);
-  return ended.length > 0;
+  return deleted?.role;
 }
 
 export function setMemberRole(
@@ -90,7 +91,10 @@ export function removeMember(db: Database, userId: string, member: MemberKey): P
     const group = await lockGroup(tx, member.groupId);
     await requireAdmin(tx, group.id, userId);
     protectOwner(group, member.memberId);
-    if (!(await endMembership(tx, group.id, member.memberId))) return;
+    const removedRole = await endMembership(tx, group.id, member.memberId);
+    if (!removedRole) return;
+    // An admin has seen every open invite's token, and could use one from another account.
+    if (removedRole === 'admin') await tx.delete(invites).where(eq(invites.groupId, group.id));
     await tx
       .insert(removals)
       .values({ groupId: group.id, userId: member.memberId })

@@ -66,6 +66,12 @@ test('a removed member needs an invite made after the removal', async () => {
   expect(await member.api.acceptInvite({ params: { token } })).toMatchObject({ groupId });
 });
 
+test('removing an admin revokes the open invites', async () => {
+  const { owner, admin, outsider, groupId, link } = await invited(10);
+  await owner.api.removeMember({ params: { groupId, memberId: admin.id } });
+  await expect(outsider.api.acceptInvite(link)).rejects.toMatchObject(EXPIRED);
+});
+
 test("a repeat gets the same invite, and another club's admin can neither read nor revoke it", async () => {
   const { admin, outsider, group, otherGroup } = await twoClubs(server);
   const body = { id: randomUUID(), groupId: group.id };
