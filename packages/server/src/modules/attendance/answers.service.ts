@@ -24,39 +24,46 @@ const replacingEarlierAnswer = {
   set: {
     answer: sql`excluded.answer`,
     note: sql`excluded.note`,
-    waiting: sql`excluded.waiting`,
+    waiting: sql`case when attendance.answer = excluded.answer
+      then attendance.waiting else excluded.waiting end`,
     answeredAt: sql`case when attendance.answer = excluded.answer
       then attendance.answered_at else excluded.answered_at end`,
   },
 };
 
 /**
- * Answers an open event that is not full in one statement, and returns no row for any other. It
- * locks the membership and then the event, in the same order as `endMembership`, so a concurrent
- * removal leaves no answer behind.
+ * Stores an answer to an open event in one statement. It returns no row if the event is closed or
+ * the answer could promote someone from the waiting list. It locks the membership and then the
+ * event, in the same order as `endMembership`, so a concurrent removal leaves no answer behind.
  */
 const answerOpenEvent = prepared('answer_open_event', (db) => {
   const eventId = sql.placeholder('eventId');
   const userId = sql.placeholder('userId');
+  const answer = sql.placeholder('answer');
   const isMember = sql`exists (
     select from memberships m where m.group_id = events.group_id and m.user_id = ${userId} for key share)`;
   const isOpen = sql`not cancelled and (answer_by is null or answer_by > now())`;
   // Subqueries see the data from before any wait for the lock, while the row itself is read again.
   const isCountCurrent = sql`lock_count = (select e.lock_count from events e where e.id = ${eventId})`;
-  const hasRoom = sql`(capacity is null or (${isCountCurrent} and ${attendingCount} < capacity))`;
+  const isFull = sql`(capacity is not null and ${attendingCount} >= capacity)`;
+  const isWithdrawal = sql`${answer} <> 'yes' and exists (
+    select from attendance a
+    where a.event_id = events.id and a.person_id = ${userId} and a.answer = 'yes' and not a.waiting)`;
+  const promotesNobody = sql`(capacity is null or (${isCountCurrent} and not (${isWithdrawal} and ${isFull})))`;
   const lockedEvent = db.$with('locked_event').as(
     db
       .update(events)
       .set(incrementLockCount)
-      .where(and(eq(events.id, eventId), isMember, isOpen, hasRoom))
-      .returning({ id: events.id }),
+      .where(and(eq(events.id, eventId), isMember, isOpen, promotesNobody))
+      .returning({ id: events.id, isFull: isFull.as('is_full') }),
   );
   return db
     .with(lockedEvent)
     .insert(attendance)
     .select(
       sql`select id, ${userId}, ${userId}, null::uuid,
-        ${sql.placeholder('answer')}, ${sql.placeholder('note')}, false, now() from locked_event`,
+        ${answer}, ${sql.placeholder('note')}, ${answer} = 'yes' and is_full, clock_timestamp()
+        from locked_event`,
     )
     .onConflictDoUpdate(replacingEarlierAnswer)
     .returning(answerColumns);

@@ -220,6 +220,20 @@ test('an answer that waits for the lock while the last place is taken joins the 
   expect(await outcome).toMatchObject({ waiting: true });
 });
 
+test('an answer that waits for the lock while an attendee is removed takes the vacancy', async () => {
+  const { owner, admin, member, group } = await twoClubs(server);
+  const event = await addEvent(owner, group, { capacity: 1 });
+  await answer(member, event, 'yes');
+  let outcome;
+  await server.db.transaction(async (tx) => {
+    await removeMember(tx, owner.id, { groupId: group.id, memberId: member.id });
+    outcome = answer(admin, event, 'yes');
+    await waitForBlockedQuery(server);
+  });
+
+  expect(await outcome).toMatchObject({ waiting: false });
+});
+
 test('the admins are notified when a roster person is promoted', async () => {
   const { owner, admin, member, group } = await twoClubs(server);
   const event = await addEvent(admin, group, { capacity: 1 });

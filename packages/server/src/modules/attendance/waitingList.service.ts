@@ -2,8 +2,9 @@ import type { ClubEvent } from '@hanekumi/shared';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
+import { prepared } from '../../db/queries';
 import { notifyAboutEvent, type NoticedEvent } from '../events/eventNotices.service';
-import { events } from '../events/events.tables';
+import { events, incrementLockCount } from '../events/events.tables';
 import { listAdmins } from '../groups/roles.service';
 import { rosterPeople } from '../roster/roster.tables';
 import { attendingCount } from './attendance.subqueries';
@@ -26,26 +27,28 @@ async function notifyRosterPromotion(
   await notifyAboutEvent(tx, 'roster_promoted', { ...event, promotedNames }, admins);
 }
 
+const promoteWaitingPeople = prepared('promote_waiting_people', (db) => {
+  const eventId = sql.placeholder('eventId');
+  // Without a capacity this is null, which `limit` treats as no limit.
+  const vacancyCount = sql`(
+    select capacity - least(${attendingCount}, capacity) from events where id = ${eventId})`;
+  const promotedIds = sql`array(
+    select person_id from attendance where event_id = ${eventId} and waiting
+    order by answered_at limit ${vacancyCount})`;
+  return db
+    .update(attendance)
+    .set({ waiting: false })
+    .where(and(eq(attendance.eventId, eventId), sql`${attendance.personId} = any(${promotedIds})`))
+    .returning({ userId: attendance.userId, rosterId: attendance.rosterId });
+});
+
 /** Gives free places to those who have waited longest. The caller holds the event's lock. */
 export async function fillFreePlaces(
   tx: Database,
-  event: NoticedEvent & Pick<ClubEvent, 'cancelled' | 'capacity'>,
+  event: NoticedEvent & Pick<ClubEvent, 'cancelled'>,
 ): Promise<void> {
   if (event.cancelled || Date.parse(event.end) < Date.now()) return;
-  const freePlaces =
-    event.capacity === null
-      ? sql`all`
-      : sql`(select greatest(capacity - ${attendingCount}, 0) from events where id = ${event.id})`;
-  const nextInLine = sql`(
-    select person_id from attendance where event_id = ${event.id} and waiting
-    order by answered_at limit ${freePlaces})`;
-  const promoted = await tx
-    .update(attendance)
-    .set({ waiting: false })
-    .where(
-      and(eq(attendance.eventId, event.id), sql`${attendance.personId} = any(array${nextInLine})`),
-    )
-    .returning({ userId: attendance.userId, rosterId: attendance.rosterId });
+  const promoted = await promoteWaitingPeople(tx).execute({ eventId: event.id });
   await notifyAboutEvent(tx, 'waitlist_promoted', event, promoted);
   const rosterIds = promoted.flatMap(({ rosterId }) => rosterId ?? []);
   await notifyRosterPromotion(tx, event, rosterIds);
@@ -67,6 +70,7 @@ export async function releasePlaces(
     .orderBy(events.id)
     .for('update');
   const eventIds = upcoming.map(({ id }) => id);
+  await tx.update(events).set(incrementLockCount).where(inArray(events.id, eventIds));
   const withdrawn = await tx
     .delete(attendance)
     .where(and(inArray(attendance.eventId, eventIds), eq(attendance.personId, personId)))

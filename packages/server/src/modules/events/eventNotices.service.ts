@@ -1,8 +1,8 @@
 import type { ChangedField, ClubEvent } from '@hanekumi/shared';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
-import { firstRow } from '../../db/queries';
+import { firstRow, prepared } from '../../db/queries';
 import { groups, memberships } from '../groups/groups.tables';
 import { notify } from '../notifications/notifications.service';
 import { events } from './events.tables';
@@ -14,6 +14,13 @@ export type NoticedEvent = Pick<ClubEvent, 'id' | 'groupId' | 'title' | 'start' 
 
 type GroupNoticeKind = 'event_created' | 'event_changed' | 'event_cancelled';
 
+const selectGroupName = prepared('select_group_name', (db) =>
+  db
+    .select({ groupName: groups.name })
+    .from(groups)
+    .where(eq(groups.id, sql.placeholder('groupId'))),
+);
+
 export async function notifyAboutEvent(
   tx: Database,
   kind: GroupNoticeKind | 'waitlist_promoted' | 'roster_promoted' | 'answer_reminder',
@@ -23,9 +30,7 @@ export async function notifyAboutEvent(
 ): Promise<void> {
   const userIds = people.flatMap(({ userId }) => userId ?? []);
   if (!groupId || userIds.length === 0) return;
-  const { groupName } = firstRow(
-    await tx.select({ groupName: groups.name }).from(groups).where(eq(groups.id, groupId)),
-  );
+  const { groupName } = firstRow(await selectGroupName(tx).execute({ groupId }));
   const notice = { kind, eventId, groupName, title, start, count, changedFields, promotedNames };
   await notify(tx, userIds, notice);
 }

@@ -13,6 +13,22 @@ import { queuePushMessages } from './push.service';
 
 const DEFAULT_SETTINGS: NotificationSettings = { mutedKinds: [], mail: true };
 
+const insertNotifications = prepared('insert_notifications', (db) => {
+  const mutesKind = sql`s.muted_kinds ? ${sql.placeholder('kind')}`;
+  const awaitsMail = sql`not exists (
+    select from notification_settings s where s.user_id = recipient_id and (${mutesKind} or not s.mail))`;
+  const isMuted = sql<boolean>`exists (
+    select from notification_settings s where s.user_id = notifications.user_id and ${mutesKind})`;
+  return db
+    .insert(notifications)
+    .select(
+      sql`select gen_random_uuid() as id, recipient_id as user_id, ${sql.placeholder('notice')} as notice,
+        ${sql.placeholder('senderId')} as sender_id, now() as created_at, false as read, ${awaitsMail}
+        from unnest(${sql.placeholder('userIds')}::uuid[]) recipient_id`,
+    )
+    .returning({ id: notifications.id, isMuted });
+});
+
 /**
  * Stores `notice` for each of `userIds`. Call it in the transaction of its cause, and pass
  * `senderId` if the notice contains a user's name.
@@ -24,28 +40,13 @@ export async function notify(
   senderId?: string,
 ): Promise<void> {
   if (userIds.length === 0) return;
-  const saved = await tx
-    .select()
-    .from(notificationSettings)
-    .where(inArray(notificationSettings.userId, userIds));
-  const savedByUser = new Map(saved.map((settings) => [settings.userId, settings]));
-  const settingsOf = (userId: string): NotificationSettings =>
-    savedByUser.get(userId) ?? DEFAULT_SETTINGS;
-  const wantsAlert = (userId: string): boolean =>
-    !settingsOf(userId).mutedKinds.includes(notice.kind);
-
-  const stored = await tx
-    .insert(notifications)
-    .values(
-      userIds.map((userId) => ({
-        userId,
-        notice,
-        senderId,
-        awaitsMail: wantsAlert(userId) && settingsOf(userId).mail,
-      })),
-    )
-    .returning({ id: notifications.id, userId: notifications.userId });
-  const alertIds = stored.filter(({ userId }) => wantsAlert(userId)).map(({ id }) => id);
+  const stored = await insertNotifications(tx).execute({
+    userIds,
+    notice,
+    kind: notice.kind,
+    senderId: senderId ?? null,
+  });
+  const alertIds = stored.filter(({ isMuted }) => !isMuted).map(({ id }) => id);
   await queuePushMessages(tx, alertIds);
   await mailLaterIfUncollected(tx, alertIds);
 }

@@ -19,17 +19,21 @@ export async function registerDevice(
   await db.insert(pushRegistrations).values({ tokenHash, platform }).onConflictDoNothing();
 }
 
-export async function queuePushMessages(tx: Database, notificationIds: string[]): Promise<void> {
-  await tx.insert(pushMessages).select(
-    tx
+const insertPushMessages = prepared('insert_push_messages', (db) =>
+  db.insert(pushMessages).select(
+    db
       .select({ tokenHash: pushRegistrations.tokenHash, notificationId: notifications.id })
       .from(notifications)
       .innerJoin(sessions, eq(sessions.userId, notifications.userId))
       .innerJoin(pushRegistrations, eq(pushRegistrations.tokenHash, sessions.tokenHash))
-      .where(inArray(notifications.id, notificationIds))
+      .where(sql`${notifications.id} = any(${sql.placeholder('notificationIds')})`)
       // A device that signs out at this moment is skipped, instead of failing the transaction.
       .for('key share', { of: pushRegistrations }),
-  );
+  ),
+);
+
+export async function queuePushMessages(tx: Database, notificationIds: string[]): Promise<void> {
+  await insertPushMessages(tx).execute({ notificationIds });
 }
 
 const waitingForDevice = prepared('push_messages_waiting', (db) =>
