@@ -30,7 +30,8 @@ const FINISHES = [1, 2, 4, 4, 8, 8, 8, 8];
 const GUIDELINES = `種目：男女シングルス、男女ダブルス、混合ダブルス（30歳以上、5歳刻み）
 出場資格：各年齢区分の上位8名（組）
 競技方法：予選リーグののち決勝トーナメント。21点3ゲーム。
-受付：8:30から　開会式：9:15から`;
+受付：8:30から
+開会式：9:15から`;
 
 function madeUpDivision(senior: RankingChoice): ImportedResult[] {
   const { season, ageBracket, discipline } = senior;

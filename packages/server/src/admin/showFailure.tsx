@@ -11,7 +11,13 @@ import type { SendReply } from './sendReply';
 import { defineTexts } from './texts';
 import { BarePage, Button, LinkButton, Muted, Row, useTexts } from './ui';
 
-type Explanations = Partial<Record<ErrorCode, string>>;
+const englishExplanations: Partial<Record<ErrorCode, string>> = {
+  not_found: 'This page does not exist, or what it showed has been removed.',
+  forbidden: 'The form is out of date. Go back, reload the page and send it again.',
+  too_large: fileTooLarge.en,
+  internal: 'Something went wrong on the server. Wait a moment and try again.',
+  unavailable: 'The database is not available. Wait a moment and try again.',
+};
 
 const failureTexts = defineTexts({
   en: {
@@ -19,13 +25,7 @@ const failureTexts = defineTexts({
     back: 'Go back',
     home: 'Open the console',
     refused: 'Nothing was changed. Go back, reload the page and try again.',
-    explanations: {
-      not_found: 'This page does not exist, or what it showed has been removed.',
-      forbidden: 'The form is out of date. Go back, reload the page and send it again.',
-      too_large: fileTooLarge.en,
-      internal: 'Something went wrong on the server. Wait a moment and try again.',
-      unavailable: 'The database is not available. Wait a moment and try again.',
-    } as Explanations,
+    explanations: englishExplanations,
   },
   ja: {
     title: '処理できませんでした',

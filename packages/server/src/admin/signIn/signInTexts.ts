@@ -1,6 +1,14 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES, type ErrorCode } from '@hanekumi/shared';
 import { defineTexts } from '../texts';
 
+const englishErrorTexts: Partial<Record<ErrorCode, string>> = {
+  code_wrong: 'That code is not right.',
+  code_expired: 'That code has expired. Ask for a new one.',
+  mail_failed: 'The e-mail could not be sent. Wait a moment and try again.',
+  rate_limited: 'Too many tries. Wait a while and try again.',
+  forbidden: 'This address is not an operator’s. Ask whoever runs the server to add it.',
+};
+
 export const signInTexts = defineTexts({
   en: {
     title: 'Sign in',
@@ -11,13 +19,7 @@ export const signInTexts = defineTexts({
       `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}. It works for ${SIGN_IN_CODE_MINUTES} minutes.`,
     code: 'Code',
     startAgain: 'Ask for a new code',
-    refusals: {
-      code_wrong: 'That code is not right.',
-      code_expired: 'That code has expired. Ask for a new one.',
-      mail_failed: 'The e-mail could not be sent. Wait a moment and try again.',
-      rate_limited: 'Too many tries. Wait a while and try again.',
-      forbidden: 'This address is not an operator’s. Ask whoever runs the server to add it.',
-    } as Partial<Record<ErrorCode, string>>,
+    refusals: englishErrorTexts,
   },
   ja: {
     title: 'ログイン',
