@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+// Each API test file opens a connection pool, and a stock PostgreSQL allows 100 connections.
+const MAX_WORKER_COUNT = 4;
+
 const onNode = {
   testEnvironment: 'node',
   transform: {
@@ -24,7 +29,9 @@ function screensOn(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // The first screen test on a cold cache includes Babel's transform of the app.
+  testTimeout: 180_000,
   projects: [
     {
       ...onNode,

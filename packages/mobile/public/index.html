@@ -21,8 +21,6 @@
       body {
         overflow: hidden;
         background: #f8fafc;
-        /* Breaks Japanese lines between phrases. */
-        word-break: auto-phrase;
       }
       #root {
         display: flex;

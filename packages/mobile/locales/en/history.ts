@@ -11,7 +11,7 @@ export const history = {
   report: 'Monthly participation',
   earlier: 'Earlier months',
   later: 'Later months',
-  tournaments: 'Tournaments',
+  tournaments: 'Played',
   podiums: 'Top 4',
   titles: 'Titles',
   results: 'Results',

@@ -26,7 +26,7 @@ function PrivacyPage({ language, contactAddress }: PrivacyPageProps): ReactEleme
       </head>
       <body>
         <main>
-          <div className="heading">
+          <div className="card-heading">
             <a className="brand" href="/">
               <img src="/admin/assets/mark.svg" alt="" width={36} height={36} />
               <strong>{product}</strong>

@@ -89,7 +89,7 @@ table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nu
   .table.stacked thead, .table.stacked td:empty { display: none; }
   .table.stacked tr { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 12px; padding: 12px 16px; }
   .table.stacked tr + tr { border-top: 1px solid var(--line); }
-  .table.stacked tr td { height: auto; padding: 0; border: 0; }
+  .table.stacked tr td { height: auto; padding: 0; border: 0; overflow-wrap: anywhere; }
   .table.stacked td:first-child { flex: 1 1 55%; }
   .table.stacked td:is(:last-child, [data-label]) { flex-basis: 100%; }
   .table.stacked td.end { width: auto; }
