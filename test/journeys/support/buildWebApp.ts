@@ -1,6 +1,7 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 import { exportWebApp } from '../../../scripts/web/exportWebApp';
+import { precompressFiles } from '../../../scripts/web/precompressFiles';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const PUBLIC_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/public');
@@ -17,4 +18,5 @@ export default async function buildWebApp() {
     SERVER_URL: undefined,
     EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
   });
+  precompressFiles(WEB_DIR, 'gz');
 }
