@@ -5,6 +5,7 @@ import {
   eventFormSchema,
   formOfEvent,
   formRepeating,
+  getDefaultEventDay,
   movedEndTime,
   seriesDates,
   timesOf,
@@ -62,4 +63,11 @@ test.each([
   ['', '21:00'],
 ])('moving a two-hour event to %j ends it at %s', (start, end) => {
   expect(movedEndTime('19:00', '21:00', start)).toBe(end);
+});
+
+test.each([
+  ['2027-01-31T18:59', '2027-01-31'],
+  ['2027-01-31T22:30', '2027-02-01'],
+])('a new event made at %s defaults to %s, so that it is in the future', (now, expectedDay) => {
+  expect(getDefaultEventDay(new Date(now))).toBe(expectedDay);
 });

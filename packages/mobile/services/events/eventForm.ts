@@ -89,6 +89,14 @@ export function seriesDates(values: EventFormValues): NewEvents['dates'] {
   }));
 }
 
+const DEFAULT_START_TIME = '19:00';
+
+/** Returns today, or tomorrow once `DEFAULT_START_TIME` has passed. */
+export function getDefaultEventDay(now: Date): string {
+  const today = localDay(now);
+  return timeOf(now) < DEFAULT_START_TIME ? today : dayAfter(today, 1);
+}
+
 export function blankEventForm(day: string, seriesId: string): EventFormValues {
   return {
     title: '',
@@ -98,7 +106,7 @@ export function blankEventForm(day: string, seriesId: string): EventFormValues {
     notes: '',
     capacity: null,
     day,
-    startTime: '19:00',
+    startTime: DEFAULT_START_TIME,
     endTime: '21:00',
     lengthInDays: 1,
     deadlineDaysBefore: null,

@@ -9,6 +9,7 @@ import {
   blankEventForm,
   detailsOf,
   formRepeating,
+  getDefaultEventDay,
   seriesDates,
   type EventFormValues,
 } from '../../../services/events/eventForm';
@@ -34,7 +35,10 @@ export function NewEventEditor({
   const [{ model, day, seriesId }] = useState(() => ({ ...start, seriesId: randomUUID() }));
   const initial = model
     ? formRepeating(model, localDay(), seriesId)
-    : { ...blankEventForm(localDay(), seriesId), title: groupId ? t('practice') : '' };
+    : {
+        ...blankEventForm(getDefaultEventDay(new Date()), seriesId),
+        title: groupId ? t('practice') : '',
+      };
 
   async function save(values: EventFormValues): Promise<void> {
     const dates = seriesDates(values);
