@@ -1,4 +1,9 @@
-import type { LocalMonth, MonthAttendance, UpcomingAnswers } from '@hanekumi/shared';
+import {
+  ApiError,
+  type LocalMonth,
+  type MonthAttendance,
+  type UpcomingAnswers,
+} from '@hanekumi/shared';
 import { and, eq, gt, gte, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { aggregateJsonArray } from '../../db/json';
@@ -7,7 +12,7 @@ import { users } from '../accounts/accounts.tables';
 import { events } from '../events/events.tables';
 import { upcomingSince } from '../events/eventViews.service';
 import { memberships } from '../groups/groups.tables';
-import { isMembership, requireAdmin } from '../groups/roles.service';
+import { isMembership } from '../groups/roles.service';
 import { answersOfEvent, peopleOfGroup } from './attendance.subqueries';
 
 const EVENTS_KEPT_OFFLINE = 60;
@@ -67,7 +72,11 @@ const answersInRange = prepared('answers_in_range', (db) => {
       ),
     );
   return db
-    .select({ people: peopleOfGroup, events: sql<MonthAttendance['events']>`${answers}` })
+    .select({
+      role: memberships.role,
+      people: peopleOfGroup,
+      events: sql<MonthAttendance['events']>`${answers}`,
+    })
     .from(memberships)
     .where(isMembership(sql.placeholder('groupId'), viewer));
 });
@@ -85,6 +94,8 @@ export async function getMonthAttendance(
   userId: string,
   month: LocalMonth,
 ): Promise<MonthAttendance> {
-  await requireAdmin(db, groupId, userId);
-  return firstRow(await answersInRange(db).execute({ groupId, userId, ...monthRange(month) }));
+  const rows = await answersInRange(db).execute({ groupId, userId, ...monthRange(month) });
+  const { role, ...monthAttendance } = firstRow(rows);
+  if (role !== 'admin') throw new ApiError('forbidden');
+  return monthAttendance;
 }
