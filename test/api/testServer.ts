@@ -19,6 +19,9 @@ import { groups, memberships } from '@hanekumi/server/src/modules/groups/groups.
 import { createApi, profileSchema } from '@hanekumi/shared';
 import { runOnce } from 'graphile-worker';
 
+// Without batching, `runOnce` resolves before the queries that delete or unlock its jobs finish.
+const AWAIT_JOB_OUTCOMES = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+
 /** The real server on a free port and a throwaway database, with short cuts for arranging tests. */
 export async function startTestServer({ settings = {}, adapters = {} } = {}) {
   const database = await createThrowawayDatabase();
@@ -79,7 +82,7 @@ export async function startTestServer({ settings = {}, adapters = {} } = {}) {
          from graphile_worker.jobs where run_at <= now() + $1 * interval '1 minute'`,
         [minutes],
       );
-      await runOnce(runnerOptions(dependencies));
+      await runOnce({ ...runnerOptions(dependencies), preset: AWAIT_JOB_OUTCOMES });
     },
 
     async stop() {
