@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 const BLOCKED_QUERIES = `select from pg_stat_activity
   where datname = current_database() and wait_event_type = 'Lock'`;
 
-/** Resolves once a query in the database of `server` is waiting for a lock. */
-export async function waitForBlockedQuery(server) {
-  while ((await server.query(BLOCKED_QUERIES)).length === 0) await setTimeout(10);
+/** Resolves once `queryCount` queries in the database of `server` are waiting for a lock. */
+export async function waitForBlockedQuery(server, queryCount = 1) {
+  while ((await server.query(BLOCKED_QUERIES)).length < queryCount) await setTimeout(10);
 }

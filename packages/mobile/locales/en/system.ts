@@ -46,6 +46,7 @@ export const systemErrorTexts = {
   unauthorized: 'Please sign in again.',
   forbidden: 'You do not have permission. Ask an admin of the group.',
   not_found: 'This was deleted, or you no longer have access to it.',
+  out_of_sequence: 'Not saved: another change was being sent. Try again.',
   too_large: 'That is too much to send at once. Make it smaller.',
   rate_limited: 'Too many tries. Wait a while and try again.',
   internal: 'The server had a problem. Try again in a moment.',

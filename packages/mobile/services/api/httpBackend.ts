@@ -4,6 +4,7 @@ import {
   contract,
   fillPath,
   isErrorCode,
+  WRITE_SEQUENCE_HEADER,
   type Endpoint,
   type ErrorBody,
 } from '@hanekumi/shared';
@@ -32,7 +33,7 @@ export function createHttpBackend(serverUrl: string): Backend {
     transitional: { clarifyTimeoutError: true },
   });
 
-  return async (name, { params, query, body }, token) => {
+  return async (name, { params, query, body, writeSequence }, token) => {
     const endpoint: Endpoint = contract[name];
     const response = await http
       .request<unknown>({
@@ -40,7 +41,11 @@ export function createHttpBackend(serverUrl: string): Backend {
         url: fillPath(endpoint, params),
         params: query,
         data: body,
-        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        // axios omits a header whose value is undefined.
+        headers: {
+          Authorization: token && `Bearer ${token}`,
+          [WRITE_SEQUENCE_HEADER]: writeSequence,
+        },
       })
       .catch((error: AxiosError) => {
         throw new NetworkError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable');

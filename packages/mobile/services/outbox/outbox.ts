@@ -1,4 +1,4 @@
-import type { EndpointName, RequestOf } from '@hanekumi/shared';
+import type { QueuedEndpointName, RequestOf } from '@hanekumi/shared';
 import { useOutbox, type WriteSubject } from '../../store/outbox';
 import { drainOutbox, isBeingSent } from './sender';
 import { nextWriteId, removeWrite, storeWrite } from './storedWrites';
@@ -7,7 +7,7 @@ export { onWriteSent } from './sender';
 export { removeWrite as discardWrite } from './storedWrites';
 
 /** Saves a write on the device and sends it when it can. It resolves once the write is on disk. */
-export async function queueWrite<N extends EndpointName>(
+export async function queueWrite<N extends QueuedEndpointName>(
   name: N,
   request: RequestOf<N>,
   subject: WriteSubject,

@@ -1,9 +1,16 @@
-import { ApiError, type EndpointName, type RequestOf, type ResponseOf } from '@hanekumi/shared';
+import {
+  ApiError,
+  type EndpointName,
+  type RequestOf,
+  type ResponseOf,
+  type SequenceMismatch,
+} from '@hanekumi/shared';
 import { useOutbox, type QueuedWrite } from '../../store/outbox';
 import { useSession } from '../../store/session';
 import { api, callApi } from '../api/api';
 import { createSignal } from '../signal';
 import { isStillStored, removeWrite, storeRefusal } from './storedWrites';
+import { getWriteSequence, setWriteSequence } from './writeSequence';
 
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 60_000;
@@ -43,23 +50,31 @@ async function asRefusal(error: unknown): Promise<ApiError> {
   return error;
 }
 
+async function handleRefusal(write: QueuedWrite, refusal: ApiError): Promise<void> {
+  if (refusal.code === 'out_of_sequence') {
+    // `write` stays at the head of the queue, so it is sent again with this number.
+    return setWriteSequence((refusal.details as SequenceMismatch).expectedSequence);
+  }
+  const newestWrite = useOutbox
+    .getState()
+    .writes.filter(({ key }) => key === write.key)
+    .at(-1);
+  if (newestWrite?.id === write.id) await storeRefusal(write, refusal.toJSON());
+  else await removeWrite(write.id);
+}
+
 async function send(write: QueuedWrite): Promise<void> {
   const token = useSession.getState().session?.token;
   const sessionChanged = (): boolean => useSession.getState().session?.token !== token;
   if (!(await isStillStored(write))) return removeWrite(write.id);
   if (sessionChanged()) return;
 
-  const outcome = await callApi(write.name, write.request).catch(asRefusal);
+  const writeSequence = getWriteSequence();
+  const outcome = await callApi(write.name, { ...write.request, writeSequence }).catch(asRefusal);
   if (sessionChanged()) return;
-  if (outcome instanceof ApiError) {
-    const newest = useOutbox
-      .getState()
-      .writes.filter(({ key }) => key === write.key)
-      .at(-1);
-    if (newest?.id === write.id) return storeRefusal(write, outcome.toJSON());
-  } else {
-    await sent.emit(write, outcome);
-  }
+  if (outcome instanceof ApiError) return handleRefusal(write, outcome);
+  setWriteSequence(writeSequence + 1);
+  await sent.emit(write, outcome);
   await removeWrite(write.id);
 }
 

@@ -3,6 +3,7 @@ import { keepAnswersOffline, loadOfflineCache } from '../api/offlineCache';
 import { queryClient } from '../api/queries';
 import { drainOutbox, stopSending } from '../outbox/sender';
 import { loadWrites } from '../outbox/storedWrites';
+import { loadWriteSequence } from '../outbox/writeSequence';
 import { setStorageOwner } from '../storage/userStorage';
 import { onSyncMoment } from '../syncMoments';
 import { featureStartups } from './featureStartups';
@@ -11,7 +12,7 @@ import { featureStartups } from './featureStartups';
 export async function startUserServices(userId: string): Promise<() => void> {
   setStorageOwner(userId);
   queryClient.clear();
-  await Promise.all([loadWrites(), loadOfflineCache(), loadDrafts()]);
+  await Promise.all([loadWrites(), loadWriteSequence(), loadOfflineCache(), loadDrafts()]);
   const stops = [
     keepAnswersOffline(),
     onSyncMoment(drainOutbox),

@@ -31,6 +31,8 @@ function createTransactionRunner(pool: Pool): Database['transaction'] {
     try {
       return await connection.transaction((tx) => {
         connectionsByTransaction.set(tx, connection);
+        // A nested transaction joins this one. Drizzle's savepoint would cost two round trips.
+        tx.transaction = (nestedWork) => nestedWork(tx);
         return work(tx);
       }, config);
     } finally {

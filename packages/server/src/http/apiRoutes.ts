@@ -4,29 +4,39 @@ import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { authenticate } from '../middleware/authenticate';
 import { setApiHeaders } from '../middleware/securityHeaders';
-import { validateRequest } from '../middleware/validateRequest';
+import { parseWriteSequence, validateRequest } from '../middleware/validateRequest';
+import { runInSequence } from '../modules/accounts/writeSequence.service';
 import { getIpLimitKey, spendLimit } from '../modules/limits/limits.service';
 import { handlers } from './handlers';
+import type { QueuedWriteDependencies } from './router';
 import { sendJson } from './sendJson';
+
+type Handler = (dependencies: QueuedWriteDependencies, call: unknown) => unknown;
 
 const readJson = express.json({ limit: '256kb' });
 
 function serveEndpoint(name: EndpointName, dependencies: Dependencies): RequestHandler {
   const endpoint: Endpoint = contract[name];
-  const handle = handlers[name] as (dependencies: Dependencies, call: unknown) => unknown;
+  const handle = handlers[name] as Handler;
   const responseSchema = endpoint.response && z.compile(endpoint.response);
   const { db } = dependencies;
 
   return async (request, response) => {
     const caller = endpoint.access === 'public' ? undefined : await authenticate(db, request);
-    const parts = validateRequest(endpoint, request);
+    const call = { ...validateRequest(endpoint, request), ...caller };
+    const sequence = endpoint.queued && parseWriteSequence(request);
     if (endpoint.limit) {
       const callerKey = caller?.userId ?? getIpLimitKey(request.ip);
       await spendLimit(db, `${name}:${callerKey}`, endpoint.limit);
     }
-    // A client that timed out resends the write and moves on. This copy could undo a later one.
+    // A client that has disconnected treats the request as failed, and may have sent a later edit.
     if (request.socket.destroyed) return;
-    const result = await handle(dependencies, { ...parts, ...caller });
+    const result =
+      caller && sequence !== undefined
+        ? await runInSequence(db, caller.tokenHash, sequence, (tx) =>
+            handle({ ...dependencies, db: tx }, call),
+          )
+        : await handle(dependencies, call);
     // Parsing drops whatever the contract does not declare, so a spare column cannot leak.
     if (responseSchema) sendJson(request, response, responseSchema.parse(result));
     else response.status(204).end();

@@ -13,10 +13,13 @@ test('the document has one operation for each endpoint', async () => {
   expect(operationIds.sort()).toEqual(Object.keys(contract).sort());
 });
 
-test('an operation describes its path parameters and its body', async () => {
+test('an operation describes its parameters and its body', async () => {
   const { body } = await request(app).get('/openapi.json');
   const { parameters, requestBody } = body.paths['/events/{eventId}/attendance'].put;
-  expect(parameters).toMatchObject([{ name: 'eventId', in: 'path', required: true }]);
+  expect(parameters).toMatchObject([
+    { name: 'eventId', in: 'path', required: true },
+    { name: 'Write-Sequence', in: 'header', required: false },
+  ]);
   expect(requestBody.content['application/json'].schema.required).toContain('answer');
 });
 

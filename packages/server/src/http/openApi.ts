@@ -3,6 +3,7 @@ import express from 'express';
 import swaggerUi from 'swagger-ui-express';
 import { z } from 'zod';
 import { version } from '../../package.json';
+import { queuedWriteHeadersSchema } from '../middleware/validateRequest';
 
 const errorSchema = z.object({
   code: z.enum(Object.keys(errorCatalog)),
@@ -19,7 +20,10 @@ function describeContent(schema: z.ZodType, io: 'input' | 'output'): object {
   return { 'application/json': { schema: toJsonSchema(schema, io) } };
 }
 
-function describeParameters(location: 'path' | 'query', parameters?: z.ZodType): object[] {
+function describeParameters(
+  location: 'path' | 'query' | 'header',
+  parameters?: z.ZodType,
+): object[] {
   if (!parameters) return [];
   const { properties = {}, required = [] } = toJsonSchema(parameters, 'input');
   return Object.entries(properties).map(([name, schema]) => ({
@@ -31,7 +35,7 @@ function describeParameters(location: 'path' | 'query', parameters?: z.ZodType):
 }
 
 function describeOperation(name: string, endpoint: Endpoint): object {
-  const { path, access, params, query, body, response, limit } = endpoint;
+  const { path, access, params, query, body, response, limit, queued } = endpoint;
   const rateLimit = limit ? ` Rate limit: ${limit.calls} calls in ${limit.seconds} s.` : '';
   const successResponse = response
     ? { 200: { description: 'Success', content: describeContent(response, 'output') } }
@@ -42,7 +46,11 @@ function describeOperation(name: string, endpoint: Endpoint): object {
     description: `Access: \`${access}\`.${rateLimit}`,
     tags: [path.split('/')[1]],
     security: access === 'public' ? [] : [{ bearerToken: [] }],
-    parameters: [...describeParameters('path', params), ...describeParameters('query', query)],
+    parameters: [
+      ...describeParameters('path', params),
+      ...describeParameters('query', query),
+      ...describeParameters('header', queued && queuedWriteHeadersSchema),
+    ],
     requestBody: body && { required: true, content: describeContent(body, 'input') },
     responses: { ...successResponse, default: { $ref: '#/components/responses/Error' } },
   };

@@ -1,9 +1,17 @@
-import { ApiError, REQUEST_PARTS, type Endpoint } from '@hanekumi/shared';
+import { ApiError, REQUEST_PARTS, WRITE_SEQUENCE_HEADER, type Endpoint } from '@hanekumi/shared';
 import type { Request } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 const MAX_NESTING = 16;
 const LONE_SURROGATE = /\p{Surrogate}/u;
+
+export const queuedWriteHeadersSchema = z.object({
+  [WRITE_SEQUENCE_HEADER]: z
+    .string()
+    .regex(/^\d{1,9}$/)
+    .transform(Number)
+    .optional(),
+});
 
 function refuse(path: PropertyKey[], problem: string): never {
   throw new ApiError('invalid_input', { fields: { [path.join('.')]: problem } });
@@ -44,4 +52,9 @@ export function validateRequest(endpoint: Endpoint, request: Request): Record<st
     if (schema) parts[part] = parseInput(schema, request[part] ?? {});
   }
   return parts;
+}
+
+export function parseWriteSequence(request: Request): number | undefined {
+  const headers = { [WRITE_SEQUENCE_HEADER]: request.get(WRITE_SEQUENCE_HEADER) };
+  return parseInput(queuedWriteHeadersSchema, headers)[WRITE_SEQUENCE_HEADER];
 }

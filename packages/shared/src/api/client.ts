@@ -3,6 +3,9 @@ import type { Endpoint, EndpointResponse, SentRequest } from './endpoint';
 
 export type Contract = typeof contract;
 export type EndpointName = keyof Contract;
+export type QueuedEndpointName = {
+  [N in EndpointName]: Contract[N] extends { queued: true } ? N : never;
+}[EndpointName];
 export type RequestOf<N extends EndpointName> = SentRequest<Contract[N]>;
 export type ResponseOf<N extends EndpointName> = EndpointResponse<Contract[N]>;
 
@@ -17,6 +20,8 @@ export interface AnyRequest {
   params?: Record<string, string | number>;
   query?: Record<string, unknown>;
   body?: unknown;
+  /** Sent as the `WRITE_SEQUENCE_HEADER`. */
+  writeSequence?: number;
 }
 
 /** Carries one call to whatever answers it, and rejects with an `ApiError` on a refusal. */

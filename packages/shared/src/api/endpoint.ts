@@ -25,9 +25,14 @@ export interface Endpoint {
   limit?: RateLimit;
   /** The app stores the last answer on the device, to show without a network. */
   keptOffline?: true;
+  /** The app sends it through the outbox, with a `WRITE_SEQUENCE_HEADER`. */
+  queued?: true;
 }
 
 export const API_PREFIX = '/api/v1';
+
+/** The number of queued writes that the server has applied for this session, before this one. */
+export const WRITE_SEQUENCE_HEADER = 'Write-Sequence';
 
 export const REQUEST_PARTS = ['params', 'query', 'body'] as const;
 type Part = (typeof REQUEST_PARTS)[number];

@@ -109,6 +109,7 @@ export const accountEndpoints = {
     access: 'user',
     body: profileSchema,
     response: accountSchema,
+    queued: true,
   }),
   saveLanguage: endpoint({
     method: 'PUT',

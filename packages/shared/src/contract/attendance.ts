@@ -59,6 +59,7 @@ export const attendanceEndpoints = {
     params: z.strictObject({ eventId: idSchema }),
     body: givenAnswerSchema,
     response: personAnswerSchema,
+    queued: true,
   }),
   answerEventFor: endpoint({
     method: 'PUT',
@@ -67,6 +68,7 @@ export const attendanceEndpoints = {
     params: z.strictObject({ eventId: idSchema, personId: idSchema }),
     body: givenAnswerSchema,
     response: personAnswerSchema,
+    queued: true,
   }),
   /** Who answered what for the next events, so that they open in a gym with no signal. */
   getUpcomingAnswers: endpoint({

@@ -63,6 +63,7 @@ export const chatEndpoints = {
     body: z.strictObject({ body: messageBodySchema }),
     response: chatMessageSchema,
     limit: { calls: 120, seconds: 60 },
+    queued: true,
   }),
   deleteMessage: endpoint({
     method: 'DELETE',

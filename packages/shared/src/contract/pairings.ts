@@ -108,6 +108,7 @@ export const pairingEndpoints = {
     body: sessionBodySchema,
     response: savedPairingSchema,
     limit: writeLimit,
+    queued: true,
   }),
   deletePairingSession: endpoint({
     method: 'DELETE',
@@ -115,6 +116,7 @@ export const pairingEndpoints = {
     access: 'admin',
     params,
     limit: writeLimit,
+    queued: true,
   }),
 };
 

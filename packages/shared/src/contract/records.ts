@@ -63,6 +63,7 @@ export const recordEndpoints = {
     body: sentRecordSchema,
     response: recordChangeSchema,
     limit: writeLimit,
+    queued: true,
   }),
   deleteRecord: endpoint({
     method: 'DELETE',
@@ -74,6 +75,7 @@ export const recordEndpoints = {
     }),
     response: recordChangeSchema,
     limit: writeLimit,
+    queued: true,
   }),
 };
 

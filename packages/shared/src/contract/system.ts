@@ -31,12 +31,18 @@ export const systemEndpoints = {
   }),
 };
 
+/** The `details` of an `out_of_sequence`. */
+export interface SequenceMismatch {
+  expectedSequence: number;
+}
+
 export const systemErrors = {
   invalid_input: { status: 400, message: 'Some fields are not valid' },
   malformed_request: { status: 400, message: 'The request could not be read' },
   unauthorized: { status: 401, message: 'Sign in again' },
   forbidden: { status: 403, message: 'You are not allowed to do that' },
   not_found: { status: 404, message: 'Not found' },
+  out_of_sequence: { status: 409, message: '`Write-Sequence` differs from `expectedSequence`' },
   too_large: { status: 413, message: 'The request is too large' },
   rate_limited: { status: 429, message: 'Too many requests; try again later' },
   internal: { status: 500, message: 'Something went wrong on the server' },

@@ -1,5 +1,5 @@
 import type { Gender, Language, Profile } from '@hanekumi/shared';
-import { index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, now } from '../../db/columns';
 
 export const users = pgTable('users', {
@@ -32,6 +32,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     lastUsedAt: instant().notNull().default(now),
+    /** The `Write-Sequence` that this session's next queued write must carry. */
+    writeSequence: integer().notNull().default(0),
   },
   (table) => [index().on(table.userId)],
 );
