@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCameraPermissions } from 'expo-camera';
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { Linking, Share } from 'react-native';
+import { dismissNotificationAsync } from 'expo-notifications';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState, Linking, Share } from 'react-native';
 import { renderApp, wait } from '../app/renderApp';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
@@ -67,6 +68,67 @@ test('the chat polls only while it is open, and keeps unsent text', async () => 
   fireEvent.press(screen.getByRole('tab', { name: 'Chat' }));
   expect(await screen.findByText('Too long to send: 1001 / 1000')).toBeOnTheScreen();
   await wait(100);
+});
+
+describe("a chat's notification", () => {
+  const NOTIFICATION_ID = '2b9e6f0a-3c1d-4e7f-8a52-6d4c0b1e9f33';
+
+  async function openGroupWithNotification() {
+    const notice = { kind: 'chat_message', groupId: GROUP_ID, groupName: 'Sakura Club' };
+    const item = { id: NOTIFICATION_ID, notice, createdAt: '2027-01-01T00:00:00Z', read: false };
+    await renderApp(GROUP, {
+      arrange(fake) {
+        arrange(fake);
+        fake.world.inbox = [item];
+      },
+    });
+    await wait(100);
+    return item;
+  }
+
+  async function openChatTab() {
+    fireEvent.press(await screen.findByRole('tab', { name: 'Chat' }));
+    await wait(100);
+  }
+
+  test('is read once the Chat tab is open, and not before', async () => {
+    const item = await openGroupWithNotification();
+    expect(item.read).toBe(false);
+    await openChatTab();
+    expect(item.read).toBe(true);
+  });
+
+  test("leaves the phone's notification tray once it is read", async () => {
+    await openGroupWithNotification();
+    dismissNotificationAsync.mockClear();
+    await openChatTab();
+    expect(dismissNotificationAsync).toHaveBeenCalledWith(NOTIFICATION_ID);
+  });
+});
+
+test('polling pauses in the background, and resumes in the foreground', async () => {
+  async function setAppState(state) {
+    AppState.currentState = state;
+    const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+    await act(async () => listeners.forEach(([, listener]) => listener(state)));
+  }
+  AppState.addEventListener.mockClear();
+  const { fake } = await renderApp(`${GROUP}?tab=chat`, { arrange });
+  await screen.findByText('No messages yet');
+  await setAppState('background');
+  await wait(100);
+
+  fake.calls = [];
+  await wait(31_000);
+  expect(fake.calls).toEqual([]);
+
+  await setAppState('active');
+  await wait(100);
+  fake.calls = [];
+  await wait(15_000);
+  expect(fake.calls.map(({ name }) => name)).toEqual(
+    expect.arrayContaining(['pollChat', 'listPushMessages']),
+  );
 });
 
 test('an invite for one person is shown again until it has been sent to someone', async () => {

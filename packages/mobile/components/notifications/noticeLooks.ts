@@ -13,5 +13,6 @@ export const noticeLooks: Record<NoticeKind, { icon: IconName; tone: Tone }> = {
   video_failed: { icon: 'movie-remove-outline', tone: 'danger' },
   friend_request: { icon: 'account-plus-outline', tone: 'brand' },
   added_to_group: { icon: 'account-group-outline', tone: 'brand' },
+  chat_message: { icon: 'message-text-outline', tone: 'brand' },
   message_reported: { icon: 'flag-outline', tone: 'danger' },
 };

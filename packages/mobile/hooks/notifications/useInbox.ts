@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../services/api/api';
 import { setCached } from '../../services/api/queries';
 import { inBackground } from '../../services/background';
+import { dismissAlert } from '../../services/notifications/alerts';
 import { useApiQuery } from '../useApiQuery';
 
 interface Inbox {
@@ -17,6 +18,7 @@ function markRead(items: InboxItem[]): void {
     inbox?.map((item) => (ids.includes(item.id) ? { ...item, read: true } : item)),
   );
   inBackground(api.markNotificationsRead({ body: { ids } }));
+  for (const id of ids) inBackground(dismissAlert(id));
 }
 
 export function useInbox(): Inbox {

@@ -4,7 +4,7 @@ export const notifications = {
   open: 'Open',
   markAllRead: 'Mark all as read',
   empty: 'No notifications',
-  emptyHint: 'New and changed events, and finished videos, show up here.',
+  emptyHint: 'New and changed events, chat messages and finished videos show up here.',
   alertsOff: 'Alerts are off on this phone.',
   turnOn: 'Turn on alerts',
   settings: 'Notification settings',
@@ -23,6 +23,7 @@ export const notifications = {
     video_failed: 'Failed videos',
     friend_request: 'Friend requests',
     added_to_group: 'Being added to a group',
+    chat_message: 'Chat messages',
     message_reported: 'Reported messages',
   },
 };

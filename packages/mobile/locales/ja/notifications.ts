@@ -6,7 +6,7 @@ export const notifications: typeof english = {
   open: '開く',
   markAllRead: 'すべて既読にする',
   empty: 'お知らせはありません',
-  emptyHint: '予定の追加や変更、動画の完成をここでお知らせします。',
+  emptyHint: '予定の追加や変更、チャットの新着、動画の完成をここでお知らせします。',
   alertsOff: 'この端末では通知がオフになっています。',
   turnOn: '通知をオンにする',
   settings: '通知の設定',
@@ -25,6 +25,7 @@ export const notifications: typeof english = {
     video_failed: '動画カットの失敗',
     friend_request: '友だち申請',
     added_to_group: 'グループへの追加',
+    chat_message: 'チャットの新着',
     message_reported: 'メッセージの報告',
   },
 };

@@ -52,11 +52,15 @@ export async function showAlert({ id, notice, read }: InboxItem): Promise<void> 
   if (!(await alertsAllowed())) return toastNotice(notice);
 
   await Notifications.scheduleNotificationAsync({
-    // A message that arrives twice replaces its first alert.
+    // A repeated `id`, such as that of a group's chat notice, replaces the earlier alert.
     identifier: id,
     content: { ...describeNotice(notice), sound: true, data: { path: noticePath(notice) } },
     trigger: { channelId: CHANNEL },
   });
+}
+
+export function dismissAlert(notificationId: string): Promise<void> {
+  return Notifications.dismissNotificationAsync(notificationId);
 }
 
 export function dismissAlerts(): Promise<void> {

@@ -5,6 +5,7 @@ import { toastNotice } from './describeNotice';
 
 export const alertsAllowed = (): Promise<boolean> => Promise.resolve(true);
 export const askForAlerts = (): Promise<void> => Promise.resolve();
+export const dismissAlert = (): Promise<void> => Promise.resolve();
 export const dismissAlerts = (): Promise<void> => Promise.resolve();
 export const onAlertTapped = (): (() => void) => () => undefined;
 

@@ -1,4 +1,5 @@
 import { useReturnPath } from '../../store/returnPath';
+import { refreshQueries } from '../api/queries';
 import { inBackground } from '../background';
 import { parts } from '../parts';
 import { onSignOut, type Startup } from '../session/startup';
@@ -10,8 +11,12 @@ export const notificationStartup: Startup = () => {
   const stops = [
     onSyncMoment(() => inBackground(pushChannel.register())),
     pushChannel.onMessage(async (message) => {
-      // Whatever the notice is about has changed on the server, so screens and calendars catch up.
-      announceSyncMoment();
+      // A chat notice is frequent and changes only unread counts. Any other may change any screen.
+      if (message.notice.kind === 'chat_message') {
+        void refreshQueries('listNotifications', 'listUnreadChats');
+      } else {
+        announceSyncMoment();
+      }
       await showAlert(message);
     }),
     onAlertTapped((path) => useReturnPath.setState({ path })),

@@ -1,5 +1,6 @@
 import { accountJobs } from '../modules/accounts/accounts.jobs';
 import { attendanceJobs } from '../modules/attendance/attendance.jobs';
+import { chatJobs } from '../modules/chat/chat.jobs';
 import { importJobs } from '../modules/imports/imports.jobs';
 import { inviteJobs } from '../modules/invites/invites.jobs';
 import { limitJobs } from '../modules/limits/limits.jobs';
@@ -11,6 +12,7 @@ import type { JobHandler } from './job';
 export const allJobs: JobHandler[] = [
   ...accountJobs,
   ...attendanceJobs,
+  ...chatJobs,
   ...importJobs,
   ...inviteJobs,
   ...limitJobs,

@@ -34,6 +34,8 @@ interface JobOptions {
   runAt?: Date | string;
   /** A waiting job with the same key is replaced. */
   key?: string;
+  /** With `preserve_run_at`, the replacement keeps the waiting job's `runAt`. */
+  keyMode?: 'replace' | 'preserve_run_at';
   maxAttempts?: number;
 }
 
@@ -42,11 +44,12 @@ export async function addJob<Payload>(
   db: Database,
   kind: JobKind<Payload>,
   payload: Payload,
-  { runAt, key, maxAttempts }: JobOptions = {},
+  { runAt, key, keyMode = 'replace', maxAttempts }: JobOptions = {},
 ): Promise<void> {
   await db.execute(sql`
     select graphile_worker.add_job(
       ${kind.name}, ${JSON.stringify(payload)}::json,
-      run_at => ${runAt ?? null}, job_key => ${key ?? null}, max_attempts => ${maxAttempts ?? null}
+      run_at => ${runAt ?? null}, max_attempts => ${maxAttempts ?? null},
+      job_key => ${key ?? null}, job_key_mode => ${keyMode}
     )`);
 }

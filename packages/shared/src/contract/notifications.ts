@@ -39,7 +39,7 @@ const noticeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['video_done', 'video_failed']), videoJobId: idSchema }),
   z.object({ kind: z.enum(['friend_request']), name: z.string() }),
   z.object({
-    kind: z.enum(['added_to_group', 'message_reported']),
+    kind: z.enum(['added_to_group', 'chat_message', 'message_reported']),
     groupId: idSchema,
     groupName: z.string(),
   }),

@@ -37,5 +37,6 @@ export function noticePath(notice: Notice): string {
   if ('eventId' in notice) return `/events/${notice.eventId}`;
   if ('videoJobId' in notice) return `/videos/${notice.videoJobId}`;
   if (notice.kind === 'friend_request') return '/friends';
+  if (notice.kind === 'chat_message') return `/groups/${notice.groupId}?tab=chat`;
   return `/groups/${notice.groupId}${notice.kind === 'message_reported' ? '/reports' : ''}`;
 }

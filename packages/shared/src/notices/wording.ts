@@ -24,6 +24,7 @@ export const noticeWording: Record<Language, Wording> = {
       video_failed: 'Your video could not be cut',
       friend_request: 'Friend request',
       added_to_group: 'You were added to a group',
+      chat_message: 'New chat messages',
       message_reported: 'A chat message was reported',
     },
     fieldNames: {
@@ -54,6 +55,7 @@ export const noticeWording: Record<Language, Wording> = {
       video_failed: '動画をカットできませんでした',
       friend_request: '友だち申請が届きました',
       added_to_group: 'グループに追加されました',
+      chat_message: 'チャットに新着メッセージがあります',
       message_reported: 'メッセージが報告されました',
     },
     fieldNames: {

@@ -19,6 +19,8 @@ export const chats = pgTable('chats', {
     .primaryKey()
     .references(() => groups.id, { onDelete: 'cascade' }),
   revision: integer().notNull(),
+  /** Members have been notified of the messages up to this revision. */
+  notifiedRevision: integer().notNull().default(0),
 });
 
 export const chatMessages = pgTable(

@@ -165,3 +165,81 @@ test('a report reaches each admin once, and only they see it', async () => {
   await admin.api.dismissReport(about(message));
   expect(await admin.api.listReportedMessages({ params })).toEqual([]);
 });
+
+describe('notifications', () => {
+  const runNotificationJob = () => server.runJobs({ minutes: 1 });
+
+  async function runNotificationAndMailJobs() {
+    await runNotificationJob();
+    await server.runJobs({ minutes: 10 });
+  }
+
+  test("a group's messages collapse into one notification, which alerts again", async () => {
+    const { owner, member, params, say } = await chatRoom();
+    await member.api.registerForPush({ body: { platform: 'ios' } });
+    await say(owner, 'One');
+    await runNotificationJob();
+    const [{ id }] = await member.api.listPushMessages();
+    await member.api.confirmPushMessages({ body: { ids: [id] } });
+
+    await say(owner, 'Two');
+    await say(owner, 'Three');
+    await runNotificationJob();
+    const expected = [{ id, read: false, notice: { kind: 'chat_message', ...params } }];
+    expect(await member.api.listPushMessages()).toMatchObject(expected);
+    expect(await member.api.listNotifications()).toMatchObject(expected);
+  });
+
+  test('the author is not notified', async () => {
+    const { owner, say } = await chatRoom();
+    await say(owner, 'Hello');
+    await runNotificationJob();
+    expect(await owner.api.listNotifications()).toEqual([]);
+  });
+
+  test('a member who has already read the message is not notified', async () => {
+    const { owner, member, params, say } = await chatRoom();
+    const { position } = await say(owner, 'Hello');
+    await member.api.markChatRead({ params, body: { position } });
+    await runNotificationJob();
+    expect(await member.api.listNotifications()).toEqual([]);
+  });
+
+  test("a blocked author's message does not repeat the alert for an older one", async () => {
+    const { owner, admin, member, say } = await chatRoom();
+    await say(owner, 'Hello');
+    await runNotificationJob();
+    await member.api.registerForPush({ body: { platform: 'ios' } });
+    await member.api.blockPerson({ params: { personId: admin.id } });
+
+    await say(admin, 'Rude');
+    await runNotificationJob();
+    expect(await member.api.listPushMessages()).toEqual([]);
+  });
+
+  test('a member who muted chat messages gets no alert and no mail', async () => {
+    const { owner, member, say } = await chatRoom();
+    await member.api.registerForPush({ body: { platform: 'ios' } });
+    await member.api.saveNotificationSettings({
+      body: { mutedKinds: ['chat_message'], mail: true },
+    });
+    await say(owner, 'Hello');
+    await runNotificationAndMailJobs();
+    expect(await member.api.listPushMessages()).toEqual([]);
+    expect(server.mailsTo(member.email)).toEqual([]);
+  });
+
+  test('a second mail is sent only after the chat has been read', async () => {
+    const { owner, member, params, say } = await chatRoom();
+    await say(owner, 'One');
+    await runNotificationAndMailJobs();
+    const { position } = await say(owner, 'Two');
+    await runNotificationAndMailJobs();
+    expect(server.mailsTo(member.email)).toHaveLength(1);
+
+    await member.api.markChatRead({ params, body: { position } });
+    await say(owner, 'Three');
+    await runNotificationAndMailJobs();
+    expect(server.mailsTo(member.email)).toHaveLength(2);
+  });
+});

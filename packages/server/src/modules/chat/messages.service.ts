@@ -7,6 +7,7 @@ import { getGroup } from '../groups/groups.service';
 import { requireAdmin, requireMember } from '../groups/roles.service';
 import { notify } from '../notifications/notifications.service';
 import { chatMessages, chats } from './chat.tables';
+import { scheduleChatNotification } from './chatNotices.service';
 
 /**
  * The counter's row stays locked until the transaction ends, so revisions commit in order and a
@@ -62,6 +63,7 @@ export function sendMessage(
         setWhere: and(isMessage(key), eq(chatMessages.userId, userId)),
       })
       .returning();
+    await scheduleChatNotification(tx, groupId);
     return { ...firstRow(rows), author, reported: false };
   });
 }

@@ -5,28 +5,30 @@ import { prepared } from '../../db/queries';
 import { isNotBlocked } from '../friends/relations';
 import { memberships } from '../groups/groups.tables';
 import { isMembership, requireMember } from '../groups/roles.service';
+import { markReadByCollapseKey } from '../notifications/notifications.service';
 import { chatMessages, chatReads, chats } from './chat.tables';
 
 /** Badges stop at 99+, so counting need not walk the whole of a chat that was never opened. */
 const COUNTED_REVISIONS = 200;
 
+/** Holds for a row of `chatMessages`, given the reader's `memberships`, `chats` and `chatReads`. */
+const isUnread = and(
+  eq(chatMessages.groupId, memberships.groupId),
+  gt(
+    chatMessages.position,
+    sql`greatest(${chatReads.position}, ${chats.revision} - ${COUNTED_REVISIONS})`,
+  ),
+  gt(chatMessages.sentAt, memberships.joinedAt),
+  sql`${chatMessages.userId} is distinct from ${memberships.userId}`,
+  isNotNull(chatMessages.body),
+  isNotBlocked(memberships.userId, chatMessages.userId),
+);
+
 const unreadByGroup = prepared('unread_chats', (db) => {
   const unread = db
     .select({ count: count().as('count') })
     .from(chatMessages)
-    .where(
-      and(
-        eq(chatMessages.groupId, memberships.groupId),
-        gt(
-          chatMessages.position,
-          sql`greatest(${chatReads.position}, ${chats.revision} - ${COUNTED_REVISIONS})`,
-        ),
-        gt(chatMessages.sentAt, memberships.joinedAt),
-        sql`${chatMessages.userId} is distinct from ${memberships.userId}`,
-        isNotNull(chatMessages.body),
-        isNotBlocked(memberships.userId, chatMessages.userId),
-      ),
-    )
+    .where(isUnread)
     .as('unread');
   return db
     .select({ groupId: memberships.groupId, count: unread.count })
@@ -44,6 +46,26 @@ export function listUnreadChats(
   return unreadByGroup(db).execute({ userId });
 }
 
+export async function listMemberIdsWithUnreadMessages(
+  db: Database,
+  groupId: string,
+  afterPosition: number,
+): Promise<string[]> {
+  const members = await db
+    .selectDistinct({ userId: memberships.userId })
+    .from(memberships)
+    .innerJoin(chats, eq(chats.groupId, memberships.groupId))
+    .leftJoin(chatReads, isMembership(chatReads.groupId, chatReads.userId))
+    .innerJoin(chatMessages, isUnread)
+    .where(and(eq(memberships.groupId, groupId), gt(chatMessages.position, afterPosition)))
+    .orderBy(memberships.userId);
+  return members.map(({ userId }) => userId);
+}
+
+export function getChatCollapseKey(groupId: string): string {
+  return `chat:${groupId}`;
+}
+
 export async function markChatRead(
   db: Database,
   userId: string,
@@ -58,4 +80,5 @@ export async function markChatRead(
       target: [chatReads.groupId, chatReads.userId],
       set: { position: sql`greatest(${chatReads.position}, ${position})` },
     });
+  await markReadByCollapseKey(db, userId, getChatCollapseKey(groupId));
 }

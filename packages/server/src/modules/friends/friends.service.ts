@@ -48,7 +48,12 @@ export function sendFriendRequest(
       await tx.update(friendships).set({ status: 'accepted' }).where(isRequest(friendId, userId));
     } else if (!(await tx.$count(blocks, isBlock(friendId, userId)))) {
       const { displayName } = await getAccount(tx, userId);
-      await notify(tx, [friendId], { kind: 'friend_request', name: displayName }, userId);
+      await notify(
+        tx,
+        [friendId],
+        { kind: 'friend_request', name: displayName },
+        { senderId: userId },
+      );
     }
     const pair = firstRow(await tx.select().from(friendships).where(isBetween(userId, friendId)));
     return { status: pair.status === 'pending' ? 'sent' : 'accepted' };

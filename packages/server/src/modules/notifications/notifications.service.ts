@@ -4,7 +4,7 @@ import {
   type Notice,
   type NotificationSettings,
 } from '@hanekumi/shared';
-import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, lt, not, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { prepared } from '../../db/queries';
 import { mailLaterIfUncollected } from './noticeMail.service';
@@ -23,21 +23,37 @@ const insertNotifications = prepared('insert_notifications', (db) => {
     .insert(notifications)
     .select(
       sql`select gen_random_uuid() as id, recipient_id as user_id, ${sql.placeholder('notice')} as notice,
-        ${sql.placeholder('senderId')} as sender_id, now() as created_at, false as read, ${awaitsMail}
+        ${sql.placeholder('senderId')} as sender_id, now() as created_at, false as read, ${awaitsMail},
+        ${sql.placeholder('collapseKey')} as collapse_key
         from unnest(${sql.placeholder('userIds')}::uuid[]) recipient_id`,
     )
+    .onConflictDoUpdate({
+      target: [notifications.userId, notifications.collapseKey],
+      targetWhere: isNotNull(notifications.collapseKey),
+      set: {
+        notice: sql`excluded.notice`,
+        createdAt: sql`excluded.created_at`,
+        read: false,
+        // Once it has been collected or mailed, it is not mailed again until it has been read.
+        awaitsMail: sql`excluded.awaits_mail and (${notifications.awaitsMail} or ${notifications.read})`,
+      },
+    })
     .returning({ id: notifications.id, isMuted });
 });
 
-/**
- * Stores `notice` for each of `userIds`. Call it in the transaction of its cause, and pass
- * `senderId` if the notice contains a user's name.
- */
+interface NotifyOptions {
+  /** Required if `notice` contains this user's name. */
+  senderId?: string;
+  /** Replaces each recipient's earlier notification with the same key, and keeps its id. */
+  collapseKey?: string;
+}
+
+/** Stores `notice` for each of `userIds`. Call it in the transaction of its cause. */
 export async function notify(
   tx: Database,
   userIds: string[],
   notice: Notice,
-  senderId?: string,
+  { senderId, collapseKey }: NotifyOptions = {},
 ): Promise<void> {
   if (userIds.length === 0) return;
   const stored = await insertNotifications(tx).execute({
@@ -45,6 +61,7 @@ export async function notify(
     notice,
     kind: notice.kind,
     senderId: senderId ?? null,
+    collapseKey: collapseKey ?? null,
   });
   const alertIds = stored.filter(({ isMuted }) => !isMuted).map(({ id }) => id);
   await queuePushMessages(tx, alertIds);
@@ -69,6 +86,27 @@ export async function markRead(db: Database, userId: string, ids: string[]): Pro
     .update(notifications)
     .set({ read: true, awaitsMail: false })
     .where(and(eq(notifications.userId, userId), inArray(notifications.id, ids)));
+}
+
+const updateReadByCollapseKey = prepared('mark_read_by_collapse_key', (db) =>
+  db
+    .update(notifications)
+    .set({ read: true, awaitsMail: false })
+    .where(
+      and(
+        eq(notifications.userId, sql.placeholder('userId')),
+        eq(notifications.collapseKey, sql.placeholder('collapseKey')),
+        not(notifications.read),
+      ),
+    ),
+);
+
+export async function markReadByCollapseKey(
+  db: Database,
+  userId: string,
+  collapseKey: string,
+): Promise<void> {
+  await updateReadByCollapseKey(db).execute({ userId, collapseKey });
 }
 
 const settingsOfUser = prepared('notification_settings', (db) =>

@@ -1,6 +1,15 @@
 import type { Notice, NoticeKind } from '@hanekumi/shared';
 import { isNotNull } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, now } from '../../db/columns';
 import { sessions, users } from '../accounts/accounts.tables';
 
@@ -18,10 +27,13 @@ export const notifications = pgTable(
     read: boolean().notNull().default(false),
     /** Until a device collects it, the user reads it, or it is mailed. */
     awaitsMail: boolean().notNull(),
+    /** A user has at most one notification per key, which later ones replace. */
+    collapseKey: text(),
   },
   (table) => [
     index().on(table.userId, table.createdAt),
     index().on(table.senderId).where(isNotNull(table.senderId)),
+    uniqueIndex().on(table.userId, table.collapseKey).where(isNotNull(table.collapseKey)),
   ],
 );
 
