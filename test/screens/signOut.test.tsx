@@ -1,12 +1,17 @@
+import { shareFile } from '@hanekumi/mobile/services/files/shareFile';
 import { storeSessionDraft } from '@hanekumi/mobile/services/pairings/sessionDrafts';
 import { deleteRecords } from '@hanekumi/mobile/services/records/recordWrites';
 import { startTimer, useTimer } from '@hanekumi/mobile/store/timer';
 import { DEFAULT_TIMER_PLAN, planSegments } from '@hanekumi/shared';
+import { File } from 'expo-file-system';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
 import { aCost } from '../api/recordBuilders';
 import { renderApp, wait } from '../app/renderApp';
 import { pairingRequest } from '../pairing/sessions';
 import { pressButton } from './support/pairings';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function signOut() {
   await pressButton('Sign out');
@@ -36,4 +41,13 @@ test('signing out withdraws the offer to undo a deletion', async () => {
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   await signOut();
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('signing out deletes an exported file from the cache', async () => {
+  await renderApp('/more');
+  await shareFile({ name: 'attendance.csv', mimeType: 'text/csv', text: 'Aiko,yes' });
+  const file = new File(shareAsync.mock.lastCall[0]);
+  expect(file.exists).toBe(true);
+  await signOut();
+  expect(file.exists).toBe(false);
 });

@@ -15,7 +15,8 @@ export function createSignal<Args extends unknown[] = []>(): Signal<Args> {
       return () => void listeners.delete(listener);
     },
     async emit(...args) {
-      await Promise.all([...listeners].map((listener) => listener(...args)));
+      // `async` turns a synchronous throw into a rejection, so that later listeners still run.
+      await Promise.all([...listeners].map(async (listener) => await listener(...args)));
     },
   };
 }

@@ -2,9 +2,10 @@ import { useSession } from '../../store/session';
 import { api } from '../api/api';
 import { queryClient } from '../api/queries';
 import { inBackground } from '../background';
+import { deleteSharedFiles } from '../files/shareFile';
 import { currentLanguage, i18n } from '../i18n';
 import { onWriteSent } from '../outbox/outbox';
-import type { Startup } from '../session/startup';
+import { onSignOut, type Startup } from '../session/startup';
 import { onSyncMoment } from '../syncMoments';
 import { adoptAccount } from './profile';
 
@@ -24,6 +25,7 @@ export const accountStartup: Startup = () => {
   const stops = [
     () => i18n.off('languageChanged', sync),
     onSyncMoment(sync),
+    onSignOut(deleteSharedFiles),
     onWriteSent('saveProfile', async (account) => {
       await adoptAccount(account);
       // The name and level show in members, answers, chat and result matches.

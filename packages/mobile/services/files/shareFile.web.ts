@@ -8,3 +8,6 @@ export function shareFile({ name, mimeType, text }: TextFile): Promise<void> {
   URL.revokeObjectURL(link.href);
   return Promise.resolve();
 }
+
+/** Does nothing in a browser, where the app keeps no copy of a download. */
+export function deleteSharedFiles(): void {}
