@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@hanekumi/shared';
+import { findWebLinks, type ChatMessage } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MenuState } from '../../hooks/useMenuSubject';
@@ -8,9 +8,6 @@ import { openLink } from '../../services/openLink';
 import { useAccount } from '../../store/session';
 import { usePersonActions } from '../friends/usePersonActions';
 import { ActionSheet, type MenuAction } from '../ui';
-
-/** Printable ASCII only, since Japanese text follows a link with no space between. */
-const WEB_LINK = /https?:\/\/[!-~]*[\w/=]/g;
 
 interface MessageMenuProps extends MenuState {
   groupId: string;
@@ -31,7 +28,7 @@ export function MessageMenu({
   const moderation = useModeration(groupId);
   const { blocking } = usePersonActions();
 
-  const links = [...new Set(text.match(WEB_LINK))].map((url): MenuAction => ({
+  const links = findWebLinks(text).map((url): MenuAction => ({
     label: url,
     icon: 'open-in-new',
     onPress: () => openLink(url),

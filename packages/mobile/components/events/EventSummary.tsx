@@ -1,4 +1,4 @@
-import type { ClubEvent } from '@hanekumi/shared';
+import { findWebLinks, type ClubEvent } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { downloadCalendarFile } from '../../services/calendar/calendarFile';
 import { toastError } from '../../services/errorText';
 import { hasEnded } from '../../services/events/schedule';
-import { Button, Card, Divider, Stack, Text } from '../ui';
+import { openLink } from '../../services/openLink';
+import { Button, Card, Chip, Divider, Stack, Text } from '../ui';
 import { EventFact } from './EventFact';
 import { EventHeading } from './EventHeading';
 
@@ -36,7 +37,12 @@ export function EventSummary({ event, now }: { event: ClubEvent; now: Date }): R
       {event.notes !== '' && (
         <>
           <Divider />
-          <Text selectable>{event.notes}</Text>
+          <Stack gap="xs">
+            <Text selectable>{event.notes}</Text>
+            {findWebLinks(event.notes).map((url) => (
+              <Chip key={url} icon="open-in-new" label={url} onPress={() => openLink(url)} />
+            ))}
+          </Stack>
         </>
       )}
       {event.venueId !== null && (

@@ -1,2 +1,3 @@
 export * from './appLinks';
 export * from './joinLinks';
+export * from './webLinks';
