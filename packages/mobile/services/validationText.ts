@@ -2,6 +2,11 @@ import { isErrorCode } from '@hanekumi/shared';
 import type { z } from 'zod';
 import { i18n } from './i18n';
 
+/** A four-digit `limit` has no thousands separator, because it can be a year. */
+function formatLimit(limit: number | bigint): string {
+  return limit < 10_000 ? String(limit) : limit.toLocaleString('en-US');
+}
+
 /** Words a schema's complaint for the person who filled in the form. */
 export function issueText(issue: z.core.$ZodRawIssue): string {
   const t = i18n.getFixedT(null, 'system', 'validation');
@@ -9,11 +14,11 @@ export function issueText(issue: z.core.$ZodRawIssue): string {
   switch (issue.code) {
     case 'too_big':
       return t(issue.origin === 'string' ? 'tooLong' : 'tooBig', {
-        limit: issue.maximum.toLocaleString(),
+        limit: formatLimit(issue.maximum),
       });
     case 'too_small':
       return issue.origin === 'number'
-        ? t('tooSmall', { limit: issue.minimum.toLocaleString() })
+        ? t('tooSmall', { limit: formatLimit(issue.minimum) })
         : t('required');
     case 'invalid_type':
       if (issue.expected === 'int') return t('wholeNumber');
