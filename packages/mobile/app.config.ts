@@ -58,6 +58,7 @@ export const appConfig: ExpoConfig = {
   plugins: buildPlugins(settings),
   extra: {
     serverUrl: settings.SERVER_URL,
+    appUrl: settings.APP_URL,
     hasAndroidMapsKey: settings.ANDROID_MAPS_API_KEY !== undefined,
   },
 };

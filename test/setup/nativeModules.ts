@@ -17,7 +17,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-calendar', () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('@hanekumi/mobile/services/api/serverUrl', () => ({ serverUrl: 'http://localhost' }));
+jest.mock('@hanekumi/mobile/services/api/serverUrl', () => ({
+  serverUrl: 'http://localhost',
+  appUrl: 'https://club.example',
+}));
 
 // Reanimated's own mock leaves this hook out.
 jest.mock('react-native-reanimated/mock', () => ({
@@ -51,6 +54,7 @@ jest.mock('expo-audio', () => {
   return { useAudioPlayer: () => player, setAudioModeAsync: async () => {} };
 });
 
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },

@@ -1,10 +1,10 @@
-import type { ClubEvent } from '@hanekumi/shared';
+import { buildShareUrl, type ClubEvent } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useFormat } from '../../hooks/useFormat';
-import { serverUrl } from '../../services/api/serverUrl';
+import { appUrl } from '../../services/api/serverUrl';
 import { toastError } from '../../services/errorText';
 import { refreshEvents } from '../../services/events/eventCache';
 import { goBack } from '../../services/goBack';
@@ -49,7 +49,7 @@ export function EventActions({ event }: { event: ClubEvent }): ReactElement {
     event.title,
     format.range(event.start, event.end),
     event.venueName,
-    `${serverUrl}/events/${eventId}`,
+    buildShareUrl(`${appUrl}/events/${eventId}`),
   ];
   const share = {
     label: t('common:share'),

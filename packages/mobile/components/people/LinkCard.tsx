@@ -1,3 +1,4 @@
+import { buildShareUrl } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { copyText } from '../../services/copyText';
@@ -25,6 +26,7 @@ export function LinkCard({
   onHandedOut,
 }: LinkCardProps): ReactElement {
   const { t } = useTranslation(['invites', 'common']);
+  const shareUrl = buildShareUrl(url);
   return (
     <Card gap="lg">
       <Stack gap="xs">
@@ -35,7 +37,7 @@ export function LinkCard({
           {caption}
         </Text>
       </Stack>
-      <QrCard value={url} label={t('qrCode')} />
+      <QrCard value={shareUrl} label={t('qrCode')} />
       <Text variant="caption" tone="secondary" align="center" selectable>
         {url}
       </Text>
@@ -45,13 +47,13 @@ export function LinkCard({
           variant="outline"
           icon="content-copy"
           label={t('common:copy')}
-          onPress={() => copyText(url).then(onHandedOut, toastError)}
+          onPress={() => copyText(shareUrl).then(onHandedOut, toastError)}
         />
         <Button
           grow
           icon="share-variant-outline"
           label={t('common:share')}
-          onPress={() => shareText(`${greeting}\n${url}`).then(onHandedOut, toastError)}
+          onPress={() => shareText(`${greeting}\n${shareUrl}`).then(onHandedOut, toastError)}
         />
       </Row>
     </Card>

@@ -10,3 +10,11 @@ function readServerUrl(): string {
 }
 
 export const serverUrl = readServerUrl();
+
+function readAppUrl(): string {
+  if (Platform.OS === 'web') return globalThis.location.origin;
+  return (Constants.expoConfig?.extra?.appUrl as string | undefined) ?? serverUrl;
+}
+
+/** The origin of links that open the app. It differs from `serverUrl` if `APP_URL` is set. */
+export const appUrl = readAppUrl();

@@ -1,5 +1,5 @@
 import type { ClubEvent } from '@hanekumi/shared';
-import { serverUrl } from '../api/serverUrl';
+import { appUrl } from '../api/serverUrl';
 import { shareFile } from '../files/shareFile';
 
 export async function downloadCalendarFile(event: ClubEvent): Promise<void> {
@@ -14,7 +14,7 @@ export async function downloadCalendarFile(event: ClubEvent): Promise<void> {
     end: new Date(event.end),
     location: event.venueName || null,
     description: event.notes || null,
-    url: `${serverUrl}/events/${event.id}`,
+    url: `${appUrl}/events/${event.id}`,
   });
   await shareFile({
     name: `${event.title}.ics`,

@@ -2,7 +2,7 @@ import { raiseCalendarBanner } from '../../store/calendarBanner';
 import { queuedWrites } from '../../store/outbox';
 import { api } from '../api/api';
 import { setCached } from '../api/queries';
-import { serverUrl } from '../api/serverUrl';
+import { appUrl } from '../api/serverUrl';
 import { inBackground } from '../background';
 import { withMyQueuedAnswers } from '../events/queuedAnswers';
 import { parts } from '../parts';
@@ -23,7 +23,7 @@ export function syncCalendar(job: Pick<Reconciliation, 'events' | 'complete' | '
   const events = withMyQueuedAnswers(job.events, queuedWrites('answerEvent'));
   enqueueTask(async (calendar) => {
     if ((await calendar.permission()) !== 'granted') return;
-    await reconcileCalendar(calendar, { ...job, events, appUrl: serverUrl, now: new Date() });
+    await reconcileCalendar(calendar, { ...job, events, appUrl, now: new Date() });
   });
 }
 

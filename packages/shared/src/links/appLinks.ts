@@ -21,3 +21,11 @@ export const appIdentitySettings = {
 export function buildDeepLink(path: string): string {
   return `${APP_SCHEME}:/${path}`;
 }
+
+/**
+ * `url`, which has no query, as it is sent to other people. Without this parameter, LINE opens a
+ * link in its embedded browser, which has no session and does not pass it to the installed app.
+ */
+export function buildShareUrl(url: string): string {
+  return `${url}?openExternalBrowser=1`;
+}
