@@ -1,3 +1,4 @@
+import { announceSyncMoment } from '@hanekumi/mobile/services/syncMoments';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCameraPermissions } from 'expo-camera';
 import { dismissNotificationAsync } from 'expo-notifications';
@@ -106,29 +107,48 @@ describe("a chat's notification", () => {
   });
 });
 
-test('polling pauses in the background, and resumes in the foreground', async () => {
+describe('with the app in the background', () => {
   async function setAppState(state) {
     AppState.currentState = state;
-    const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-    await act(async () => listeners.forEach(([, listener]) => listener(state)));
+    const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+    await act(async () => listeners.forEach((listener) => listener(state)));
+    await wait(100);
   }
-  AppState.addEventListener.mockClear();
-  const { fake } = await renderApp(`${GROUP}?tab=chat`, { arrange });
-  await screen.findByText('No messages yet');
-  await setAppState('background');
-  await wait(100);
 
-  fake.calls = [];
-  await wait(31_000);
-  expect(fake.calls).toEqual([]);
+  async function openChatThenBackgroundApp() {
+    AppState.addEventListener.mockClear();
+    const { fake } = await renderApp(`${GROUP}?tab=chat`, { arrange });
+    await screen.findByText('No messages yet');
+    await setAppState('background');
+    fake.calls = [];
+    return fake;
+  }
 
-  await setAppState('active');
-  await wait(100);
-  fake.calls = [];
-  await wait(15_000);
-  expect(fake.calls.map(({ name }) => name)).toEqual(
-    expect.arrayContaining(['pollChat', 'listPushMessages']),
-  );
+  const listCallNames = (fake) => fake.calls.map(({ name }) => name);
+
+  afterEach(() => setAppState('active'));
+
+  test('polling pauses until the app returns', async () => {
+    const fake = await openChatThenBackgroundApp();
+    await wait(31_000);
+    expect(listCallNames(fake)).toEqual([]);
+
+    await setAppState('active');
+    fake.calls = [];
+    await wait(15_000);
+    expect(listCallNames(fake)).toEqual(expect.arrayContaining(['pollChat', 'listPushMessages']));
+  });
+
+  test('a message that a sync loads stays unread until the app returns', async () => {
+    const fake = await openChatThenBackgroundApp();
+    fake.world.say(GROUP_ID, fake.world.ben, 'Practice is off');
+    await act(async () => announceSyncMoment());
+    await screen.findByText('Practice is off');
+    expect(listCallNames(fake)).not.toContain('markChatRead');
+
+    await setAppState('active');
+    expect(listCallNames(fake)).toContain('markChatRead');
+  });
 });
 
 test('an invite for one person is shown again until it has been sent to someone', async () => {
@@ -141,7 +161,9 @@ test('an invite for one person is shown again until it has been sent to someone'
 
   await press('Share');
   await wait(0);
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(first) });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining(`${first}?openExternalBrowser=1`),
+  });
   await app.restart();
   expect(await shownLink()).not.toBe(first);
 });

@@ -6,6 +6,7 @@ import { api } from '../../services/api/api';
 import { apiQuery, refreshQueries } from '../../services/api/queries';
 import { inBackground } from '../../services/background';
 import { advanceThread, threadRequest } from '../../services/chat/thread';
+import { useIsForeground } from '../useIsForeground';
 
 const POLL_MS = 3000;
 
@@ -17,6 +18,7 @@ async function markRead(groupId: string, position: number): Promise<void> {
 /** A group's chat, polled and marked as read for as long as it is on screen. */
 export function useChatThread(groupId: string): UseQueryResult<ChatPage> {
   const focused = useIsFocused();
+  const isVisible = useIsForeground() && focused;
   const thread = useQuery({
     queryKey: apiQuery('listMessages', threadRequest(groupId)).queryKey,
     queryFn: () => advanceThread(groupId),
@@ -28,8 +30,8 @@ export function useChatThread(groupId: string): UseQueryResult<ChatPage> {
 
   const newest = thread.data?.messages[0]?.position;
   useEffect(() => {
-    if (focused && newest) inBackground(markRead(groupId, newest));
-  }, [focused, groupId, newest]);
+    if (isVisible && newest) inBackground(markRead(groupId, newest));
+  }, [isVisible, groupId, newest]);
 
   return thread;
 }
