@@ -105,3 +105,16 @@ test('the background task shows what it may, and a tap on the alert opens its sc
   await act(async () => tap({ notification: { request } }));
   expect(screen).toHavePathname('/friends');
 });
+
+test('the first profile is not saved without a level', async () => {
+  const { fake } = await renderApp('/welcome', {
+    arrange: ({ world }) => (world.me.displayName = ''),
+  });
+  await type('Display name', 'Aiko');
+  fireEvent.press(screen.getByRole('radio', { name: 'Woman' }));
+  await press('Get started');
+  await wait(100);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose one.');
+  expect(fake.world.me.displayName).toBe('');
+});
