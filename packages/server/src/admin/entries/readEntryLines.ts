@@ -1,29 +1,65 @@
-import { entryNamesSchema, type EntryNames, type PlayKind } from '@hanekumi/shared';
+import { isDeepStrictEqual } from 'node:util';
+import { entryNamesSchema, splitPlayers, type EntryNames, type PlayKind } from '@hanekumi/shared';
+import Papa from 'papaparse';
+import { findHeadings } from '../../modules/imports/findHeadings';
+import { normalizeCell } from '../../modules/imports/sheet';
+import { resultColumns, type ResultField } from '../../modules/results/resultColumns';
 
-interface LineProblem {
-  line: number;
-  problem: 'missingName' | 'tooManyColumns' | 'tooLong';
+type CellsProblem = 'missingName' | 'numericName' | 'tooManyColumns' | 'tooLong';
+
+const SINGLES_FIELDS: ResultField[] = ['players', 'club'];
+const PAIR_FIELDS: ResultField[] = ['players', 'partner', 'club'];
+
+/** Cells pasted from a spreadsheet are separated by tabs, and may contain commas. */
+function splitCells(line: string): string[] {
+  const delimiter = line.includes('\t') ? '\t' : ',';
+  const text = delimiter === ',' ? line.replace(/[，、;]/g, ',') : line;
+  return Papa.parse<string[]>(text, { delimiter }).data.flat().map(normalizeCell);
 }
 
-/** Reads typed lines, or rows pasted from a spreadsheet, whose cells may hold commas. */
+/** Gives each name a cell, if the first cell holds a pair such as 佐藤 健・鈴木 誠（青葉BC）. */
+function splitPairCell(cells: string[]): string[] {
+  const [player, partner, thirdPlayer] = splitPlayers(cells[0] ?? '');
+  if (!player || !partner || thirdPlayer) return cells;
+  const [club = player.club, ...extraCells] = cells.slice(1).filter(Boolean);
+  return [player.name, partner.name, club, ...extraCells];
+}
+
+/** Reads `row` in the order player, partner (unless `kind` is singles), club. */
+function readNames(row: string[], kind: PlayKind): EntryNames | CellsProblem {
+  const cells = kind === 'singles' ? row : splitPairCell(row);
+  const names = cells.slice(0, kind === 'singles' ? 1 : 2);
+  const [playerName, partnerName] = names;
+  const [club, ...extraCells] = cells.slice(names.length).filter(Boolean);
+
+  if (!playerName || (kind !== 'singles' && !partnerName)) return 'missingName';
+  if (names.some((name) => /^\p{N}+$/u.test(name))) return 'numericName';
+  if (extraCells.length > 0) return 'tooManyColumns';
+  return entryNamesSchema.safeParse({ playerName, partnerName, club }).data ?? 'tooLong';
+}
+
+/** Reads typed or pasted lines. A header line, if there is one, selects the columns. */
 export function readEntryLines(
   text: string,
   kind: PlayKind,
-): { line: number; names: EntryNames }[] | LineProblem {
-  const read = [];
-  for (const [index, row] of text.split('\n').entries()) {
-    const line = index + 1;
-    const cells = row.split(row.includes('\t') ? '\t' : /[,，、]/).map((cell) => cell.trim());
-    if (!row.trim()) continue;
+): { line: number; names: EntryNames }[] | { line: number; problem: CellsProblem } {
+  const rows = text.split('\n').map(splitCells);
+  const header = findHeadings<ResultField>(rows, {
+    columns: resultColumns,
+    required: [['players']],
+  });
+  const hasHeader = header.missing.length === 0;
+  const fields = kind === 'singles' ? SINGLES_FIELDS : PAIR_FIELDS;
+  const columnIndexes = fields.flatMap((field) => header.positions.get(field) ?? -1);
 
-    const [playerName, partnerName] = cells.splice(0, kind === 'singles' ? 1 : 2);
-    const [club, ...spare] = cells;
-    if (!playerName || (kind !== 'singles' && !partnerName))
-      return { line, problem: 'missingName' };
-    if (spare.some(Boolean)) return { line, problem: 'tooManyColumns' };
-    const { data: names } = entryNamesSchema.safeParse({ playerName, partnerName, club });
-    if (!names) return { line, problem: 'tooLong' };
-    read.push({ line, names });
+  const entries = [];
+  for (const [index, row] of rows.entries()) {
+    const isHeader = hasHeader && isDeepStrictEqual(row, rows[header.rowIndex]);
+    if (isHeader || !row.some(Boolean)) continue;
+    const cells = hasHeader ? columnIndexes.map((columnIndex) => row[columnIndex] ?? '') : row;
+    const names = readNames(cells, kind);
+    if (typeof names === 'string') return { line: index + 1, problem: names };
+    entries.push({ line: index + 1, names });
   }
-  return read;
+  return entries.length > 0 ? entries : { line: 1, problem: 'missingName' };
 }

@@ -12,6 +12,8 @@ export interface Headings<Field> {
   missing: Field[];
 }
 
+type HeaderFormat<Field extends string> = Omit<FileFormat<Field, unknown>, 'read'>;
+
 const PRONUNCIATION = /[カガ]ナ|[かが]な|[よ読]み|ローマ字|kana|romaji/;
 
 const headingKey = (heading: string): string => nameKey(heading).replace(/[_・,/.:*※-]/g, '');
@@ -29,7 +31,7 @@ function positionsOf({ ja, en }: Column, keys: string[]): number[] {
 function readHeadings<Field extends string>(
   rows: string[][],
   rowIndex: number,
-  { columns, required }: FileFormat<Field, unknown>,
+  { columns, required }: HeaderFormat<Field>,
 ): Headings<Field> {
   const keys = (rows[rowIndex] ?? []).map(headingKey);
   const positions = new Map<Field, number[]>();
@@ -49,7 +51,7 @@ function readHeadings<Field extends string>(
 /** The first row that has every required column or, failing that, the one that comes closest. */
 export function findHeadings<Field extends string>(
   rows: string[][],
-  format: FileFormat<Field, unknown>,
+  format: HeaderFormat<Field>,
 ): Headings<Field> {
   let closest = readHeadings(rows, 0, format);
   for (let index = 1; index < ROWS_SEARCHED && closest.missing.length > 0; index++) {
