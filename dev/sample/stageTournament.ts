@@ -7,7 +7,10 @@ import {
   type DivisionInput,
   type TournamentInput,
 } from '@hanekumi/server/src/modules/tournaments/organising.service';
-import { recordScores } from '@hanekumi/server/src/modules/tournaments/play.service';
+import {
+  getMatchReference,
+  recordScores,
+} from '@hanekumi/server/src/modules/tournaments/play.service';
 import { dayInJapan } from '@hanekumi/server/src/utils/japanTime';
 import { DEFAULT_SCORING_RULE, localDay, waitingMatches, type EntryNames } from '@hanekumi/shared';
 import { addDays } from 'date-fns/addDays';
@@ -87,10 +90,9 @@ export async function playMatches(
 ): Promise<void> {
   const scores = waitingMatches(await loadDraws(db, tournamentId))
     .slice(0, count)
-    .map(({ division, match }) => ({
-      divisionId: division.id,
-      match: match.number,
-      games: inventedScore(match.number),
+    .map((waiting) => ({
+      ...getMatchReference(waiting),
+      games: inventedScore(waiting.match.number),
     }));
   if (scores.length === 0) return;
   const problems = await recordScores(db, tournamentId, scores, { callNext: false });

@@ -145,11 +145,16 @@ test('a search narrows by prefecture and event type', async ({ server, openApp }
   await expect(page.getByText(/^Dune/)).toHaveText(['Dune Mixed']);
 });
 
-test('a bracket of 128 opens at the player’s own match', async ({ server, openApp }) => {
-  const user = await server.addUser();
+test('a bracket of 128 opens at the entry that the player confirms as theirs', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.addUser({ displayName: 'Second Seed' });
   const tournament = await stageTournament(server.db, { division: { kind: 'singles' } });
   const topSeed = await enterAs(await server.addUser(), tournament, { playerName: 'Top Seed' });
-  const secondSeed = await enterAs(user, tournament, { playerName: 'Second Seed' });
+  const secondSeed = await enterAs(await server.addUser(), tournament, {
+    playerName: 'Second Seed',
+  });
   const unseeded = Array.from({ length: 126 }, (_, index) => ({
     playerName: `Entrant ${index}`,
     partnerName: '',
@@ -160,6 +165,12 @@ test('a bracket of 128 opens at the player’s own match', async ({ server, open
   await makeDraw(server.db, tournament.divisionId, { type: 'knockout' }, seedIds);
 
   const page = await openApp(user, `/tournaments/${tournament.tournamentId}/live`);
+  const confirmButton = page.getByRole('button', { name: 'That’s me' });
+  await expect(confirmButton).toBeVisible();
+  await expect(page.getByTestId('next-match')).toBeHidden();
+  await confirmButton.click();
+  await expect(page.getByTestId('next-match')).toContainText('Match 64');
+
   await selectTab(page, 'Bracket');
   await expect(page.getByRole('button', { name: /^Match 64 .*Second Seed/ })).toBeInViewport();
 });

@@ -99,7 +99,12 @@ export const tournamentsSample: SampleLoader = async ({
     division: { name: '一般ダブルス' },
     pairs: 9,
   });
-  await makeDraw(db, finished.divisionId, { type: 'knockout' }, finished.seedIds);
+  await makeDraw(
+    db,
+    finished.divisionId,
+    { type: 'knockout', hasThirdPlaceMatch: true },
+    finished.seedIds,
+  );
   await playMatches(db, finished.tournamentId);
   await publishPlacings(db, finished.tournamentId);
 };

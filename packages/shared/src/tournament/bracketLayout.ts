@@ -1,4 +1,10 @@
-import { knockoutRounds, type Draw, type DrawRound, type DrawSide, type LiveMatch } from './draw';
+import {
+  listBracketRounds,
+  type Draw,
+  type DrawRound,
+  type DrawSide,
+  type LiveMatch,
+} from './draw';
 
 export interface BracketMetrics {
   boxWidth: number;
@@ -30,14 +36,15 @@ export interface BracketLayout {
 
 /**
  * Places a knockout's matches from left to right. Byes take no room: a match that no shown match
- * feeds gets a row of its own, and every other sits midway between its feeders.
+ * feeds gets a row of its own, and every other sits midway between its feeders. The third-place
+ * match is one row below the final.
  */
 export function layOutBracket(
   draw: Draw,
   { boxWidth, boxHeight, columnGap, rowGap }: BracketMetrics,
   { firstRound, lastMatch = draw.matches.at(-1) }: BracketPart = {},
 ): BracketLayout {
-  const allRounds = knockoutRounds(draw);
+  const allRounds = listBracketRounds(draw);
   const rounds = allRounds.slice(
     firstRound && allRounds.indexOf(firstRound),
     lastMatch && allRounds.indexOf(lastMatch.round) + 1,
@@ -45,10 +52,11 @@ export function layOutBracket(
   const columnX = (round: DrawRound): number => rounds.indexOf(round) * (boxWidth + columnGap);
   const boxes: BracketBox[] = [];
   const links: BracketLayout['links'] = [];
-  let rows = 0;
+  const rowHeight = boxHeight + rowGap;
+  let rowCount = 0;
 
   const placeFeeder = ({ from }: DrawSide): BracketBox[] => {
-    const feeder = from && 'match' in from ? draw.matches[from.match - 1] : undefined;
+    const feeder = from && 'winnerOf' in from ? draw.matches[from.winnerOf - 1] : undefined;
     return feeder && rounds.includes(feeder.round) ? [place(feeder)] : [];
   };
 
@@ -57,7 +65,7 @@ export function layOutBracket(
     const x = columnX(match.round);
     const y =
       feeders.length === 0
-        ? rows++ * (boxHeight + rowGap)
+        ? rowCount++ * rowHeight
         : feeders.reduce((sum, feeder) => sum + feeder.y, 0) / feeders.length;
     for (const feeder of feeders) {
       const [fromY, toY] = [feeder.y + boxHeight / 2, y + boxHeight / 2];
@@ -69,10 +77,14 @@ export function layOutBracket(
     return box;
   }
 
-  if (lastMatch) place(lastMatch);
+  const lastBox = lastMatch && place(lastMatch);
+  const thirdPlaceMatch = draw.matches.find(({ round }) => round === 'thirdPlace');
+  if (thirdPlaceMatch && lastBox?.match.round === 'final') {
+    boxes.push({ match: thirdPlaceMatch, x: lastBox.x, y: lastBox.y + rowHeight });
+  }
   return {
     width: rounds.length * (boxWidth + columnGap) - columnGap,
-    height: rows * (boxHeight + rowGap) - rowGap,
+    height: Math.max(...boxes.map(({ y }) => y)) + boxHeight,
     columns: rounds.map((round) => ({ round, x: columnX(round) })),
     boxes,
     links,
@@ -89,7 +101,7 @@ export function layOutBracketSections(
   firstRound: DrawRound,
   roundCount: number,
 ): BracketLayout[] {
-  const rounds = knockoutRounds(draw);
+  const rounds = listBracketRounds(draw);
   const firstIndex = rounds.indexOf(firstRound);
   const lastRound = rounds.slice(firstIndex, firstIndex + roundCount).at(-1);
   return draw.matches

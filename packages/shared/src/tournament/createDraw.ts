@@ -4,16 +4,18 @@ import {
   type Draw,
   type DrawEntrant,
   type DrawLeague,
+  type LiveMatch,
 } from './draw';
-import { knockoutMatches, type Contender } from './knockout';
+import { addThirdPlaceMatch, knockoutMatches, type Contender } from './knockout';
 import { dealLeagues, leagueMatches } from './leagues';
 
 export const MAX_LEAGUE_SIZE = 16;
 
-export type DrawFormat =
+export type DrawFormat = { hasThirdPlaceMatch?: boolean } & (
   | { type: 'knockout' }
   | { type: 'leagues'; leagues: number }
-  | { type: 'leaguesThenKnockout'; leagues: number; qualifiers: number };
+  | { type: 'leaguesThenKnockout'; leagues: number; qualifiers: number }
+);
 
 export type DrawFormatProblem =
   | 'tooFewEntrants'
@@ -70,15 +72,20 @@ export function createDraw(
   seeds: readonly DrawEntrant[],
   others: readonly DrawEntrant[],
 ): Draw {
+  function createKnockout(tiers: Contender[][], firstNumber: number): LiveMatch[] {
+    const knockout = knockoutMatches(tiers, firstNumber);
+    return format.hasThirdPlaceMatch ? addThirdPlaceMatch(knockout) : knockout;
+  }
+
   if (format.type === 'knockout') {
     const tiers = [...seeds.map((seed) => [asContender(seed)]), others.map(asContender)];
-    return { leagues: [], matches: knockoutMatches(tiers, 1) };
+    return { leagues: [], matches: createKnockout(tiers, 1) };
   }
 
   const leagues = dealLeagues([...seeds, ...largestClubsFirst(others)], format.leagues);
   const matches = leagueMatches(leagues);
   if (format.type === 'leagues') return { leagues, matches };
 
-  const knockout = knockoutMatches(qualifierTiers(leagues, format.qualifiers), matches.length + 1);
+  const knockout = createKnockout(qualifierTiers(leagues, format.qualifiers), matches.length + 1);
   return { leagues, matches: [...matches, ...knockout] };
 }

@@ -12,9 +12,10 @@ import {
   entrantsOfMatch,
   freeCourts,
   hasBothSides,
-  knockoutRounds,
   layOutBracket,
   layOutBracketSections,
+  listBracketRounds,
+  listLeaguesAwaitingLot,
   loserOfMatch,
   matchesOnCourt,
   winnerOfMatch,
@@ -38,12 +39,22 @@ function win(match: LiveMatch, firstSideWins: boolean): DrawChange {
   };
 }
 
+/** Applies `change`, then decides each tie that blocks the knockout in the league's own order. */
+function applyAndDrawLots(start: Draw, change: DrawChange) {
+  const draw = applyDrawChange(start, change);
+  return listLeaguesAwaitingLot(draw)
+    .flatMap(({ name, entrantIds }) =>
+      entrantIds.map((entrantId): DrawChange => ({ type: 'winLot', league: name, entrantId })),
+    )
+    .reduce(applyDrawChange, draw);
+}
+
 function playOut(start: Draw, firstSideWins: (match: LiveMatch) => boolean) {
   let draw = start;
   for (;;) {
     const next = draw.matches.find((match) => match.status !== 'finished' && hasBothSides(match));
     if (!next) return draw;
-    draw = applyDrawChange(draw, win(next, firstSideWins(next)));
+    draw = applyAndDrawLots(draw, win(next, firstSideWins(next)));
   }
 }
 
@@ -58,13 +69,14 @@ const anyDraw = (maxEntrants: number) =>
       seeds: fc.nat(16),
       leagueSize: fc.integer({ min: 2, max: 5 }),
       qualifiers: fc.nat(3),
+      hasThirdPlaceMatch: fc.boolean(),
     })
-    .map(({ count, seeds, leagueSize, qualifiers }) => {
+    .map(({ count, seeds, leagueSize, qualifiers, hasThirdPlaceMatch }) => {
       const leagues = Math.ceil(count / leagueSize);
       const format: DrawFormat =
         qualifiers === 0
-          ? { type: 'knockout' }
-          : { type: 'leaguesThenKnockout', leagues, qualifiers };
+          ? { type: 'knockout', hasThirdPlaceMatch }
+          : { type: 'leaguesThenKnockout', leagues, qualifiers, hasThirdPlaceMatch };
       return { format, seeds, entrants: entrantsUpTo(count) };
     })
     .filter(({ format, entrants }) => drawFormatProblem(format, entrants.length) === null)
@@ -95,12 +107,16 @@ test('in a knockout of any size, byes go to the top seeds and never stall a roun
 test('a bracket of any size has a box for each match, and no two overlap', () => {
   const metrics = { boxWidth: 10, boxHeight: 4, columnGap: 2, rowGap: 1 };
   for (const count of everySize) {
-    const draw = createDraw({ type: 'knockout' }, [], entrantsUpTo(count));
+    const draw = createDraw(
+      { type: 'knockout', hasThirdPlaceMatch: true },
+      [],
+      entrantsUpTo(count),
+    );
     const { boxes, links, width, height } = layOutBracket(draw, metrics);
     const overlapping = boxes.filter((box) =>
       boxes.some((other) => other !== box && other.x === box.x && Math.abs(other.y - box.y) < 4),
     );
-    expect([boxes.length, links.length, overlapping]).toEqual([count - 1, count - 2, []]);
+    expect([boxes.length, links.length, overlapping]).toEqual([draw.matches.length, count - 2, []]);
     expect(boxes.every(({ x, y }) => x + 10 <= width && y + 4 <= height)).toBe(true);
   }
 });
@@ -109,7 +125,7 @@ test('bracket sections of any size contain each match of their rounds once', () 
   const metrics = { boxWidth: 10, boxHeight: 4, columnGap: 2, rowGap: 1 };
   for (const count of everySize) {
     const draw = createDraw({ type: 'knockout' }, entrantsUpTo(count), []);
-    const rounds = knockoutRounds(draw).slice(0, 3);
+    const rounds = listBracketRounds(draw).slice(0, 3);
     const sectionMatches = layOutBracketSections(draw, metrics, rounds[0]!, 3).flatMap(
       ({ boxes }) => boxes.map(({ match }) => match.number),
     );
@@ -181,7 +197,7 @@ test('a correction alters exactly the matches that it announced, and play can go
 
       expect(altered).toEqual(announced);
       expect(altered.filter(({ score }) => score !== null)).toEqual([]);
-      expect(allFinished(playOut(after, luck).matches)).toBe(true);
+      expect(allFinished(playOut(applyAndDrawLots(before, change), luck).matches)).toBe(true);
     }),
   );
 });
@@ -214,7 +230,7 @@ test('nobody is on two courts, even when the same people are in two divisions', 
         const people = playing.flatMap(({ match }) => entrantsOfMatch(match));
         if (playing.length === 0 || new Set(people).size < people.length) return false;
         const { division, match } = playing[turn % playing.length]!;
-        division.draw = applyDrawChange(division.draw, win(match, luck(match)));
+        division.draw = applyAndDrawLots(division.draw, win(match, luck(match)));
       }
       return true;
     }),

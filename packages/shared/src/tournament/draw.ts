@@ -13,6 +13,7 @@ export const drawRoundSchema = z.enum([
   'round6',
   'quarterfinal',
   'semifinal',
+  'thirdPlace',
   'final',
 ]);
 export type DrawRound = z.infer<typeof drawRoundSchema>;
@@ -21,14 +22,19 @@ const drawSideSchema = z.object({
   /** Null until the match or league that feeds this side is decided. */
   entrantId: z.string().nullable(),
   from: z
-    .union([z.object({ match: z.int() }), z.object({ league: z.string(), place: z.int() })])
+    .union([
+      z.object({ winnerOf: z.int() }),
+      z.object({ loserOf: z.int() }),
+      z.object({ league: z.string(), place: z.int() }),
+    ])
     .optional(),
 });
 export type DrawSide = z.infer<typeof drawSideSchema>;
 
 const drawScoreSchema = z.object({
-  outcome: z.enum(['played', 'walkover', 'retired', 'cancelled']),
-  /** Null only for a cancelled league match. */
+  /** `withdrawn` is a walkover whose loser has left the league. */
+  outcome: z.enum(['played', 'walkover', 'retired', 'withdrawn', 'cancelled']),
+  /** Null only for a cancelled match. */
   winner: z.literal([0, 1]).nullable(),
   games: z.array(z.tuple([z.int(), z.int()]).readonly()),
 });
@@ -46,7 +52,12 @@ const liveMatchSchema = z.object({
 });
 export type LiveMatch = z.infer<typeof liveMatchSchema>;
 
-const drawLeagueSchema = z.object({ name: z.string(), entrantIds: z.array(z.string()) });
+const drawLeagueSchema = z.object({
+  name: z.string(),
+  entrantIds: z.array(z.string()),
+  /** The entrants who won a tie by lot, first winner first. */
+  lotWinnerIds: z.array(z.string()),
+});
 export type DrawLeague = z.infer<typeof drawLeagueSchema>;
 
 export const drawSchema = z.object({
@@ -69,6 +80,15 @@ export function winnerOfMatch({ score, sides }: LiveMatch): string | null {
 
 export function loserOfMatch({ score, sides }: LiveMatch): string | null {
   return score?.winner == null ? null : sides[score.winner === 0 ? 1 : 0].entrantId;
+}
+
+export function getWithdrawnEntrantId(match: LiveMatch): string | null {
+  return match.score?.outcome === 'withdrawn' ? loserOfMatch(match) : null;
+}
+
+/** Whether the draw can finish without a winner of this match. */
+export function canCancelMatch({ round }: LiveMatch): boolean {
+  return round === 'league' || round === 'thirdPlace';
 }
 
 export function entrantsOfMatch(match: LiveMatch): string[] {
@@ -95,6 +115,12 @@ export function allFinished(matches: readonly LiveMatch[]): boolean {
   return countFinished(matches) === matches.length;
 }
 
-export function knockoutRounds(draw: Draw): DrawRound[] {
+/** Returns the rounds after the leagues, in order of play. */
+export function listKnockoutRounds(draw: Draw): DrawRound[] {
   return [...new Set(draw.matches.map(({ round }) => round))].filter((round) => round !== 'league');
+}
+
+/** Returns the knockout rounds that lead to the title, which are the columns of a bracket. */
+export function listBracketRounds(draw: Draw): DrawRound[] {
+  return listKnockoutRounds(draw).filter((round) => round !== 'thirdPlace');
 }

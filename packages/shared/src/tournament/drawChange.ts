@@ -1,8 +1,12 @@
 import {
   allFinished,
+  canCancelMatch,
   entrantsOfDraw,
   entrantsOfMatch,
+  getWithdrawnEntrantId,
+  hasAnyEntrant,
   hasBothSides,
+  loserOfMatch,
   UNPLAYED_MATCH,
   winnerOfMatch,
   type Draw,
@@ -11,7 +15,7 @@ import {
   type DrawSide,
   type LiveMatch,
 } from './draw';
-import { leagueStandings, matchesOfLeague } from './standings';
+import { leagueStandings, matchesOfLeague, type LeagueStanding } from './standings';
 
 export type DrawChange =
   | { type: 'call'; match: number; court: number }
@@ -20,8 +24,9 @@ export type DrawChange =
   | { type: 'reopen'; match: number }
   /** Two entrants who have not played yet trade places. */
   | { type: 'swap'; entrantIds: [string, string] }
-  /** Puts an entrant ahead of those level with it on everything. */
-  | { type: 'winLot'; entrantId: string };
+  /** Puts an entrant ahead of those still tied with it. */
+  | { type: 'winLot'; league: string; entrantId: string }
+  | { type: 'clearLot'; league: string };
 
 export type DrawChangeProblem = 'notInDraw' | 'matchNotReady' | 'alreadyStarted' | 'needsWinner';
 
@@ -32,9 +37,15 @@ export function unstartedEntrants(draw: Draw): string[] {
   return entrantsOfDraw(draw).filter((id) => !started.has(id));
 }
 
+function findLeague(draw: Draw, leagueName: string | null): DrawLeague | undefined {
+  return draw.leagues.find(({ name }) => name === leagueName);
+}
+
 export function drawChangeProblem(draw: Draw, change: DrawChange): DrawChangeProblem | null {
+  if (change.type === 'clearLot') return findLeague(draw, change.league) ? null : 'notInDraw';
   if (change.type === 'winLot') {
-    return entrantsOfDraw(draw).includes(change.entrantId) ? null : 'notInDraw';
+    const isInLeague = findLeague(draw, change.league)?.entrantIds.includes(change.entrantId);
+    return isInLeague ? null : 'notInDraw';
   }
   if (change.type === 'swap') {
     const drawn = entrantsOfDraw(draw);
@@ -47,7 +58,7 @@ export function drawChangeProblem(draw: Draw, change: DrawChange): DrawChangePro
   if (!match) return 'notInDraw';
   if (!hasBothSides(match)) return 'matchNotReady';
   if (change.type === 'call' && match.status === 'finished') return 'alreadyStarted';
-  if (change.type === 'score' && change.score.winner === null && !match.league)
+  if (change.type === 'score' && change.score.winner === null && !canCancelMatch(match))
     return 'needsWinner';
   return null;
 }
@@ -67,6 +78,12 @@ function haveSameEntrants(a: LiveMatch, b: LiveMatch): boolean {
   return a.sides.every((side, index) => side.entrantId === b.sides[index]?.entrantId);
 }
 
+function haveSameRanks(a: LeagueStanding[], b: LeagueStanding[]): boolean {
+  return a.every(
+    ({ entrantId, rank }, index) => entrantId === b[index]?.entrantId && rank === b[index].rank,
+  );
+}
+
 /**
  * Fills each side from its source match or league. A match whose entrants change loses its court
  * and result. A change affects at most one league, so only `changedLeague` is ranked again.
@@ -78,12 +95,17 @@ function advanceEntrants(draw: Draw, changedLeague: DrawLeague | undefined): Dra
 
   function getEntrantId({ entrantId, from }: DrawSide): string | null {
     if (!from) return entrantId;
-    if ('match' in from) {
-      const sourceMatch = matches[from.match - 1];
+    if ('winnerOf' in from) {
+      const sourceMatch = matches[from.winnerOf - 1];
       return sourceMatch ? winnerOfMatch(sourceMatch) : null;
     }
+    if ('loserOf' in from) {
+      const sourceMatch = matches[from.loserOf - 1];
+      return sourceMatch ? loserOfMatch(sourceMatch) : null;
+    }
     if (from.league !== changedLeague?.name) return entrantId;
-    return finalStandings[from.place - 1]?.entrantId ?? null;
+    const standing = finalStandings[from.place - 1];
+    return standing && standing.decidedBy !== 'tied' ? standing.entrantId : null;
   }
 
   for (const match of draw.matches) {
@@ -100,9 +122,35 @@ function editMatch(draw: Draw, number: number, edit: Partial<LiveMatch>): Draw {
   return { ...draw, matches };
 }
 
+/** Gives each of the entrant's league matches that has no result to the opponent. */
+function withdrawEntrant(draw: Draw, entrantId: string): Draw {
+  const matches = draw.matches.map((match): LiveMatch => {
+    if (!match.league || match.score || !hasAnyEntrant(match, [entrantId])) return match;
+    const winner = match.sides[0].entrantId === entrantId ? 1 : 0;
+    return { ...match, status: 'finished', score: { outcome: 'withdrawn', winner, games: [] } };
+  });
+  return { ...draw, matches };
+}
+
+/** Reopens each match that the entrant lost by withdrawal. */
+function reinstateEntrant(draw: Draw, entrantId: string): Draw {
+  const matches = draw.matches.map((match) =>
+    getWithdrawnEntrantId(match) === entrantId ? { ...match, ...UNPLAYED_MATCH } : match,
+  );
+  return { ...draw, matches };
+}
+
+/** A withdrawal is recorded on one match and removed from one, and the entrant's others follow. */
 function editResult(draw: Draw, number: number, edit: Partial<LiveMatch>): Draw {
-  const league = draw.leagues.find(({ name }) => name === draw.matches[number - 1]?.league);
-  return advanceEntrants(editMatch(draw, number, edit), league);
+  const match = draw.matches[number - 1];
+  if (!match) return draw;
+  const reinstatedId = getWithdrawnEntrantId(match);
+  const withdrawnId = getWithdrawnEntrantId({ ...match, ...edit });
+
+  let edited = reinstatedId ? reinstateEntrant(draw, reinstatedId) : draw;
+  edited = editMatch(edited, number, edit);
+  if (withdrawnId) edited = withdrawEntrant(edited, withdrawnId);
+  return advanceEntrants(edited, findLeague(draw, match.league));
 }
 
 function swapEntrants(draw: Draw, [a, b]: [string, string]): Draw {
@@ -118,16 +166,12 @@ function swapEntrants(draw: Draw, [a, b]: [string, string]): Draw {
   };
 }
 
-function putFirstInLeague(draw: Draw, entrantId: string): Draw {
-  const leagues = draw.leagues.map(({ name, entrantIds }) => ({
-    name,
-    entrantIds: [
-      ...entrantIds.filter((id) => id === entrantId),
-      ...entrantIds.filter((id) => id !== entrantId),
-    ],
-  }));
-  const changedLeague = leagues.find(({ entrantIds }) => entrantIds.includes(entrantId));
-  return advanceEntrants({ ...draw, leagues }, changedLeague);
+function editLot(draw: Draw, leagueName: string, edit: (winnerIds: string[]) => string[]): Draw {
+  const leagues = draw.leagues.map((league) =>
+    league.name === leagueName ? { ...league, lotWinnerIds: edit(league.lotWinnerIds) } : league,
+  );
+  const edited = { ...draw, leagues };
+  return advanceEntrants(edited, findLeague(edited, leagueName));
 }
 
 /** The change must have passed `drawChangeProblem`. */
@@ -142,26 +186,25 @@ export function applyDrawChange(draw: Draw, change: DrawChange): Draw {
     case 'swap':
       return swapEntrants(draw, change.entrantIds);
     case 'winLot':
-      return putFirstInLeague(draw, change.entrantId);
+      return editLot(draw, change.league, (ids) => [...new Set([...ids, change.entrantId])]);
+    case 'clearLot':
+      return editLot(draw, change.league, () => []);
   }
 }
 
 export interface DrawEffects {
-  leagues: { name: string; before: string[]; after: string[] }[];
+  leagues: { name: string; before: LeagueStanding[]; after: LeagueStanding[] }[];
   matches: { before: LiveMatch; after: LiveMatch }[];
 }
 
 /** The leagues that a change would reorder, and the later matches that would get other entrants. */
 export function drawChangeEffects(draw: Draw, change: DrawChange): DrawEffects {
   const changed = applyDrawChange(draw, change);
-  const orders = (of: Draw): string[][] =>
-    of.leagues.map((league) => leagueStandings(of, league).map((row) => row.entrantId));
-  const [ordersBefore, ordersAfter] = [orders(draw), orders(changed)];
-
   return {
-    leagues: draw.leagues.flatMap(({ name }, index) => {
-      const [before = [], after = []] = [ordersBefore[index], ordersAfter[index]];
-      return before.join() === after.join() ? [] : { name, before, after };
+    leagues: draw.leagues.flatMap((league, index) => {
+      const before = leagueStandings(draw, league);
+      const after = leagueStandings(changed, changed.leagues[index] ?? league);
+      return haveSameRanks(before, after) ? [] : { name: league.name, before, after };
     }),
     matches: draw.matches.flatMap((before, index) => {
       const after = changed.matches[index] ?? before;

@@ -10,7 +10,7 @@ import type { DrawScore } from './draw';
 
 export type ScoreReport =
   | { outcome: 'played' | 'cancelled'; games: string }
-  | { outcome: 'walkover' | 'retired'; games: string; winner: ScoreSide };
+  | { outcome: 'walkover' | 'retired' | 'withdrawn'; games: string; winner: ScoreSide };
 
 export type ScoreReportProblem =
   | MatchScoreProblem
@@ -58,5 +58,6 @@ export function readScoreReport(
     return { score: { outcome, winner: report.winner, games } };
   }
   if (games.length > 0) return { problem: 'scoreWithoutPlay' };
-  return { score: { outcome, winner: outcome === 'walkover' ? report.winner : null, games } };
+  const isConceded = outcome === 'walkover' || outcome === 'withdrawn';
+  return { score: { outcome, winner: isConceded ? report.winner : null, games } };
 }

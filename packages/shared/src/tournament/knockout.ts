@@ -64,7 +64,7 @@ export function knockoutMatches(tiers: readonly Contender[][], firstNumber: numb
       if (upper && lower) {
         const number = firstNumber + matches.length;
         matches.push({ number, round, league: null, sides: [upper, lower], ...UNPLAYED_MATCH });
-        nextLines.push({ entrantId: null, from: { match: number } });
+        nextLines.push({ entrantId: null, from: { winnerOf: number } });
       } else {
         nextLines.push(upper ?? lower ?? null);
       }
@@ -72,4 +72,21 @@ export function knockoutMatches(tiers: readonly Contender[][], firstNumber: numb
     lines = nextLines;
   }
   return matches;
+}
+
+/** Inserts the match before the final. A knockout with fewer than two semi-finals gets none. */
+export function addThirdPlaceMatch(knockout: LiveMatch[]): LiveMatch[] {
+  const [upper, lower] = knockout.filter(({ round }) => round === 'semifinal');
+  const final = knockout.at(-1);
+  if (!upper || !lower || !final) return knockout;
+
+  const thirdPlaceMatch: LiveMatch = {
+    ...final,
+    round: 'thirdPlace',
+    sides: [
+      { entrantId: null, from: { loserOf: upper.number } },
+      { entrantId: null, from: { loserOf: lower.number } },
+    ],
+  };
+  return [...knockout.slice(0, -1), thirdPlaceMatch, { ...final, number: final.number + 1 }];
 }

@@ -26,6 +26,7 @@ export function dealLeagues(entrants: readonly DrawEntrant[], count: number): Dr
   return leagues.map((members, index) => ({
     name: leagueName(index),
     entrantIds: members.map(({ id }) => id),
+    lotWinnerIds: [],
   }));
 }
 

@@ -1,23 +1,44 @@
 import type { ScoreSide } from '../scoring';
-import { loserOfMatch, winnerOfMatch, type Draw, type DrawLeague, type LiveMatch } from './draw';
+import {
+  allFinished,
+  getWithdrawnEntrantId,
+  hasAnyEntrant,
+  loserOfMatch,
+  winnerOfMatch,
+  type Draw,
+  type DrawLeague,
+  type LiveMatch,
+} from './draw';
 
-export type StandingReason = 'wins' | 'headToHead' | 'games' | 'points' | 'lot';
+export type StandingReason =
+  'wins' | 'headToHead' | 'games' | 'points' | 'lot' | 'tied' | 'withdrawn';
 
 interface Tally {
   won: number;
   lost: number;
 }
 
-export interface LeagueStanding {
+interface EntrantRecord {
   entrantId: string;
   matches: Tally;
   games: Tally;
   points: Tally;
-  /** The test that parted this entrant from the last of those level with it. */
+}
+
+export interface LeagueStanding extends EntrantRecord {
+  /** From 1. Tied entrants share a rank. */
+  rank: number;
+  /** The criterion that separated this entrant from the last of those level with it. */
   decidedBy: StandingReason;
 }
 
-const TESTS: { reason: StandingReason; measure: (row: LeagueStanding) => number }[] = [
+/** The entrants of one rank. */
+interface RankGroup {
+  records: readonly EntrantRecord[];
+  decidedBy: StandingReason;
+}
+
+const CRITERIA: { reason: StandingReason; measure: (record: EntrantRecord) => number }[] = [
   { reason: 'wins', measure: ({ matches }) => matches.won },
   { reason: 'games', measure: ({ games }) => games.won - games.lost },
   { reason: 'points', measure: ({ points }) => points.won - points.lost },
@@ -33,7 +54,7 @@ export function gamesFromSide(match: LiveMatch, side: ScoreSide): [number, numbe
 }
 
 /** Only play counts: a walkover adds no games, and the game cut short by a retirement is nobody's. */
-function tallyEntrant(entrantId: string, leagueMatches: readonly LiveMatch[]): LeagueStanding {
+function tallyEntrant(entrantId: string, leagueMatches: readonly LiveMatch[]): EntrantRecord {
   const matches = { won: 0, lost: 0 };
   const games = { won: 0, lost: 0 };
   const points = { won: 0, lost: 0 };
@@ -51,48 +72,81 @@ function tallyEntrant(entrantId: string, leagueMatches: readonly LiveMatch[]): L
       points.lost += other;
     }
   }
-  return { entrantId, matches, games, points, decidedBy: 'lot' };
+  return { entrantId, matches, games, points };
 }
 
-function byHeadToHead(
-  [first, second, third]: readonly LeagueStanding[],
+/** Returns null unless `records` has exactly two entrants, and their match has a winner. */
+function rankByHeadToHead(
+  records: readonly EntrantRecord[],
   matches: readonly LiveMatch[],
-): LeagueStanding[] | null {
-  if (!first || !second || third) return null;
-  const beat = (winner: LeagueStanding, loser: LeagueStanding): boolean =>
-    matches.some(
-      (match) =>
-        winnerOfMatch(match) === winner.entrantId && loserOfMatch(match) === loser.entrantId,
-    );
-  if (beat(first, second)) return [first, second];
-  return beat(second, first) ? [second, first] : null;
+): RankGroup[] | null {
+  if (records.length !== 2) return null;
+  const mutualMatch = matches.find((match) =>
+    records.every(({ entrantId }) => hasAnyEntrant(match, [entrantId])),
+  );
+  const winnerId = mutualMatch && winnerOfMatch(mutualMatch);
+  if (!winnerId) return null;
+
+  const winnerFirst = records[0]?.entrantId === winnerId ? records : [...records].reverse();
+  return winnerFirst.map((record) => ({ records: [record], decidedBy: 'headToHead' }));
 }
 
-function rank(
-  rows: readonly LeagueStanding[],
-  matches: readonly LiveMatch[],
-  [test, ...laterTests]: typeof TESTS,
-): LeagueStanding[] {
-  if (!test) return [...rows];
+function rankByLot(records: readonly EntrantRecord[], { lotWinnerIds }: DrawLeague): RankGroup[] {
+  const winners = lotWinnerIds.map((id) => records.filter(({ entrantId }) => entrantId === id));
+  const others = records.filter(({ entrantId }) => !lotWinnerIds.includes(entrantId));
+  return [...winners, others].map((group) => ({
+    records: group,
+    decidedBy: group.length === 1 ? 'lot' : 'tied',
+  }));
+}
 
-  return [...new Set(rows.map(test.measure))]
+function rankByCriteria(
+  records: readonly EntrantRecord[],
+  matches: readonly LiveMatch[],
+  [criterion, ...laterCriteria]: typeof CRITERIA,
+): RankGroup[] {
+  if (!criterion) return [{ records, decidedBy: 'tied' }];
+
+  return [...new Set(records.map(criterion.measure))]
     .sort((a, b) => b - a)
-    .flatMap((value): LeagueStanding[] => {
-      const level = rows.filter((row) => test.measure(row) === value);
-      if (level.length === 1) return level.map((row) => ({ ...row, decidedBy: test.reason }));
-      return (
-        byHeadToHead(level, matches)?.map((row) => ({ ...row, decidedBy: 'headToHead' })) ??
-        rank(level, matches, laterTests)
-      );
+    .flatMap((value): RankGroup[] => {
+      const level = records.filter((record) => criterion.measure(record) === value);
+      if (level.length === 1) return [{ records: level, decidedBy: criterion.reason }];
+      return rankByHeadToHead(level, matches) ?? rankByCriteria(level, matches, laterCriteria);
     });
 }
 
 /**
- * Best first: by wins, then game difference, then point difference. Whenever exactly two are left
- * level, their own match decides. Those level on everything keep the league's order.
+ * Best first: by wins, game difference, point difference, then lot. Whenever exactly two are left
+ * level, their own match decides. A withdrawn entrant is last, and its matches count for nobody.
  */
 export function leagueStandings(draw: Draw, league: DrawLeague): LeagueStanding[] {
-  const matches = matchesOfLeague(draw, league);
-  const rows = league.entrantIds.map((entrantId) => tallyEntrant(entrantId, matches));
-  return rank(rows, matches, TESTS);
+  const allMatches = matchesOfLeague(draw, league);
+  const withdrawnIds = allMatches.flatMap((match) => getWithdrawnEntrantId(match) ?? []);
+  const matches = allMatches.filter((match) => !hasAnyEntrant(match, withdrawnIds));
+  const records = league.entrantIds.map((entrantId) => tallyEntrant(entrantId, matches));
+  const withdrawn = records.filter(({ entrantId }) => withdrawnIds.includes(entrantId));
+  const active = records.filter((record) => !withdrawn.includes(record));
+
+  const groups = rankByCriteria(active, matches, CRITERIA)
+    .flatMap((group) => (group.decidedBy === 'tied' ? rankByLot(group.records, league) : group))
+    .concat({ records: withdrawn, decidedBy: 'withdrawn' });
+
+  const standings: LeagueStanding[] = [];
+  for (const { records, decidedBy } of groups) {
+    const rank = standings.length + 1;
+    standings.push(...records.map((record) => ({ ...record, rank, decidedBy })));
+  }
+  return standings;
+}
+
+/** Returns the finished leagues in which a tie leaves a side of the knockout undecided. */
+export function listLeaguesAwaitingLot(draw: Draw): DrawLeague[] {
+  const undecidedLeagueNames = draw.matches
+    .flatMap(({ sides }) => sides)
+    .flatMap(({ entrantId, from }) => (!entrantId && from && 'league' in from ? from.league : []));
+  return draw.leagues.filter(
+    (league) =>
+      undecidedLeagueNames.includes(league.name) && allFinished(matchesOfLeague(draw, league)),
+  );
 }

@@ -1,4 +1,4 @@
-import { outcomeLabel } from '@hanekumi/shared';
+import { getBracketBoxLabel, outcomeLabel } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { space } from '../../../constants/tokens';
@@ -31,7 +31,7 @@ export function BracketBox({ frame, onPress, ...props }: BracketBoxProps): React
         style={styles.header}
       >
         <Text variant="caption" tone="secondary">
-          {words.match(match.number)}
+          {getBracketBoxLabel(match, language)}
         </Text>
         <Text variant="tag" tone={isPlaying ? 'caution' : 'secondary'}>
           {isPlaying ? words.court(match.court) : outcomeLabel(match, language)}

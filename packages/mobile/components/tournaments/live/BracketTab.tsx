@@ -1,4 +1,4 @@
-import { knockoutRounds } from '@hanekumi/shared';
+import { listBracketRounds } from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Sheet, Stack } from '../../ui';
@@ -10,8 +10,10 @@ import { RoundButtons } from './RoundButtons';
 export function BracketTab(props: LiveDivisionProps): ReactElement {
   const { name, draw } = props.division;
   const { t } = useTranslation('tournaments');
-  const rounds = knockoutRounds(draw);
-  const firstUnfinishedMatch = draw.matches.find(({ league, score }) => !league && !score);
+  const rounds = listBracketRounds(draw);
+  const firstUnfinishedMatch = draw.matches.find(
+    ({ round, score }) => rounds.includes(round) && !score,
+  );
   const [selectedRound, setSelectedRound] = useState(firstUnfinishedMatch?.round);
   const [openMatchNumber, setOpenMatchNumber] = useState<number | null>(null);
   const firstRound = rounds.find((round) => round === selectedRound) ?? rounds[0];

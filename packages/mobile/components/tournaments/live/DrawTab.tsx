@@ -1,7 +1,7 @@
 import {
   allFinished,
   hasAnyEntrant,
-  knockoutRounds,
+  listKnockoutRounds,
   matchesOfLeague,
   searchEntrantIds,
   type LiveMatch,
@@ -30,7 +30,7 @@ function useMatchGroups({ division: { draw }, ownEntrantIds }: LiveDivisionProps
     label: words.league(league.name),
     matches: matchesOfLeague(draw, league),
   }));
-  const rounds = knockoutRounds(draw).map((round) => ({
+  const rounds = listKnockoutRounds(draw).map((round) => ({
     value: round,
     label: words.rounds[round],
     matches: draw.matches.filter((match) => match.round === round),

@@ -33,8 +33,8 @@ function StandingRow(props: StandingRowProps): ReactElement {
   const hasQualified = division.draw.matches.some(
     (match) => match.league === null && hasAnyEntrant(match, [entrantId]),
   );
-  // During play only a tie-break needs explaining, and no lot has been drawn yet.
-  const showsReason = isLeagueFinished || (decidedBy !== 'wins' && decidedBy !== 'lot');
+  // During play only a tie-break needs explaining.
+  const showsReason = isLeagueFinished || (decidedBy !== 'wins' && decidedBy !== 'tied');
 
   return (
     <Row
@@ -87,12 +87,12 @@ export function LeagueCard({
           {t('live.finished', { done: finishedCount, all: matches.length })}
         </Text>
       </Row>
-      {leagueStandings(draw, league).map((standing, index) => (
+      {leagueStandings(draw, league).map((standing) => (
         <StandingRow
           key={standing.entrantId}
           {...props}
           standing={standing}
-          rank={finishedCount > 0 ? index + 1 : null}
+          rank={finishedCount > 0 ? standing.rank : null}
           isLeagueFinished={allFinished(matches)}
         />
       ))}

@@ -16,6 +16,7 @@ import {
 import { drawTexts } from './drawTexts';
 import { KnockoutSheets } from './KnockoutSheets';
 import { getLeagueAnchor, LeagueTable } from './LeagueTable';
+import { LotNotices } from './LotNotices';
 
 function SwapForm({ tournament, division }: DrawProps): ReactNode {
   const { language } = useViewer();
@@ -67,6 +68,7 @@ export function DrawSheets(page: DrawProps): ReactElement {
   const leaguesAreOver = matches.every(({ league, score }) => league === null || score);
   return (
     <>
+      <LotNotices {...page} />
       {leaguesAreOver && <KnockoutSheets {...page} />}
       <LeagueIndex {...page} />
       {leagues.map((league) => (

@@ -1,7 +1,8 @@
 import {
   drawWords,
-  knockoutRounds,
+  getBracketBoxLabel,
   layOutBracket,
+  listBracketRounds,
   outcomeLabel,
   sideLabel,
   type BracketPart,
@@ -23,7 +24,7 @@ function MatchBox({ match, ...page }: DrawProps & { match: LiveMatch }): ReactEl
   return (
     <a className={`match-box ${match.status}`} href={matchPath(page, match)}>
       <small>
-        <span>{words.match(match.number)}</span>
+        <span>{getBracketBoxLabel(match, language)}</span>
         {match.status === 'playing' ? words.court(match.court) : outcomeLabel(match, language)}
       </small>
       {match.sides.map((side, index) => (
@@ -84,7 +85,7 @@ function Sheet({
 export function KnockoutSheets(page: DrawProps): ReactNode {
   const t = useTexts(drawTexts);
   const { draw } = page.division;
-  const rounds = knockoutRounds(draw);
+  const rounds = listBracketRounds(draw);
   if (rounds.length === 0) return null;
   if (rounds.length <= ROUNDS_ON_ONE_SHEET) return <Sheet {...page} title={t.knockout} />;
 

@@ -15,7 +15,7 @@ import {
   type LeagueStanding,
   type LiveMatch,
 } from '@hanekumi/shared';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { matchPath, tournamentPath, type DrawProps } from '../tournaments/requested';
 import { ActionButton, Card, LinkButton, Tag, useTexts, useViewer } from '../ui';
 import { drawTexts } from './drawTexts';
@@ -58,6 +58,7 @@ export function LeagueTable({ league, ...page }: DrawProps & { league: DrawLeagu
   const matches = matchesOfLeague(division.draw, league);
   const isOver = allFinished(matches);
   const standings = leagueStandings(division.draw, league);
+  const changePath = tournamentPath(tournament, 'draws', division.id, 'change');
   const rows = league.entrantIds.flatMap((id) =>
     standings.filter(({ entrantId }) => entrantId === id),
   );
@@ -74,14 +75,14 @@ export function LeagueTable({ league, ...page }: DrawProps & { league: DrawLeagu
           signedDifference(row.games),
           signedDifference(row.points),
         ];
-  const rank = (row: LeagueStanding): ReactElement => (
+  const renderRank = (row: LeagueStanding): ReactElement => (
     <>
-      <strong>{standings.indexOf(row) + 1}</strong>
+      <strong>{row.rank}</strong>
       <small>{words.reasons[row.decidedBy]}</small>
-      {row.decidedBy === 'lot' && (
+      {row.decidedBy === 'tied' && (
         <ActionButton
-          action={tournamentPath(tournament, 'draws', division.id, 'change')}
-          values={{ type: 'winLot', entrantId: row.entrantId }}
+          action={changePath}
+          values={{ type: 'winLot', league: league.name, entrantId: row.entrantId }}
           variant="quiet"
         >
           {t.winLot}
@@ -90,18 +91,25 @@ export function LeagueTable({ league, ...page }: DrawProps & { league: DrawLeagu
     </>
   );
 
+  function renderAction(): ReactNode {
+    if (!isOver) {
+      return (
+        <LinkButton variant="quiet" href={tournamentPath(tournament, `courts?q=${league.name}`)}>
+          {t.enterScores}
+        </LinkButton>
+      );
+    }
+    if (!standings.some(({ decidedBy }) => decidedBy === 'lot')) return null;
+    const values = { type: 'clearLot', league: league.name };
+    return (
+      <ActionButton action={changePath} values={values} variant="quiet">
+        {t.clearLot}
+      </ActionButton>
+    );
+  }
+
   return (
-    <Card
-      id={getLeagueAnchor(league.name)}
-      title={title}
-      actions={
-        !isOver && (
-          <LinkButton variant="quiet" href={tournamentPath(tournament, `courts?q=${league.name}`)}>
-            {t.enterScores}
-          </LinkButton>
-        )
-      }
-    >
+    <Card id={getLeagueAnchor(league.name)} title={title} actions={renderAction()}>
       <div className="league" role="region" aria-label={title} tabIndex={0}>
         <table>
           <thead>
@@ -138,7 +146,7 @@ export function LeagueTable({ league, ...page }: DrawProps & { league: DrawLeagu
                 {totals(row).map((total, column) => (
                   <td key={column}>{total}</td>
                 ))}
-                <td className="rank">{isOver && rank(row)}</td>
+                <td className="rank">{isOver && renderRank(row)}</td>
               </tr>
             ))}
           </tbody>

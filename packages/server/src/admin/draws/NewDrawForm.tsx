@@ -8,6 +8,7 @@ import {
   BareInput,
   Button,
   Card,
+  Checkbox,
   Columns,
   Empty,
   Form,
@@ -77,6 +78,7 @@ export function NewDrawForm({
           <TextField name="leagues" inputMode="numeric" label={t.leagues} required={false} />
           <TextField name="qualifiers" inputMode="numeric" label={t.qualifiers} required={false} />
         </Columns>
+        <Checkbox name="hasThirdPlaceMatch" label={t.hasThirdPlaceMatch} />
       </Card>
       <Card title={t.seeds}>
         <Muted>{t.seedsHint}</Muted>

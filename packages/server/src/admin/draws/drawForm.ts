@@ -1,14 +1,19 @@
 import { MAX_DRAW_ENTRANTS, MAX_LEAGUE_SIZE, parseTypedNumber } from '@hanekumi/shared';
 import { z } from 'zod';
-import { typedNumber, type FormValues } from '../readForm';
+import { ticked, typedNumber, type FormValues } from '../readForm';
 
 const leagues = typedNumber(z.int().min(1).max(MAX_DRAW_ENTRANTS));
 const qualifiers = typedNumber(z.int().min(1).max(MAX_LEAGUE_SIZE));
 
 export const drawFormatSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('knockout') }),
+  z.object({ type: z.literal('knockout'), hasThirdPlaceMatch: ticked }),
   z.object({ type: z.literal('leagues'), leagues }),
-  z.object({ type: z.literal('leaguesThenKnockout'), leagues, qualifiers }),
+  z.object({
+    type: z.literal('leaguesThenKnockout'),
+    leagues,
+    qualifiers,
+    hasThirdPlaceMatch: ticked,
+  }),
 ]);
 
 /** Each entry's seed is posted under its id. Gives the seeds best first, or null if any is unsound. */

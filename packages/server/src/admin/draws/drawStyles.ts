@@ -12,7 +12,8 @@ export const drawStyles = /* CSS */ `
 .chips a[aria-current] { background: var(--brand); border-color: var(--brand); color: var(--on-brand); }
 
 .columns:has([value='knockout']:checked) .field:has([name='leagues'], [name='qualifiers']),
-.columns:has([value='leagues']:checked) .field:has([name='qualifiers']) { display: none; }
+.columns:has([value='leagues']:checked) .field:has([name='qualifiers']),
+.columns:has([value='leagues']:checked) + .check { display: none; }
 .seeds { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(280px, 100%), 1fr)); gap: 12px; }
 .seeds > div { display: grid; grid-template-columns: 56px minmax(0, 1fr); align-items: center; gap: 12px; line-height: 1.3; }
 .seeds input { padding-inline: 4px; text-align: center; }

@@ -15,6 +15,7 @@ export const drawTexts = defineTexts({
     },
     leagues: 'Number of leagues',
     qualifiers: 'Through from each league',
+    hasThirdPlaceMatch: 'Play a third-place match',
     seeds: 'Seeds',
     seedsHint:
       'Number the seeds from 1. The rest are drawn by lot, keeping clubs apart where possible. Byes go to the top seeds.',
@@ -38,6 +39,11 @@ export const drawTexts = defineTexts({
     rank: 'Rank',
     enterScores: 'Enter scores',
     winLot: 'Won the lot',
+    clearLot: 'Undo the lot',
+    lotNeeded: (league: string) =>
+      `${league} ended in a tie. Draw lots to decide who goes through.`,
+    recordLot: 'Record the lot',
+    lotRecorded: 'The lot was recorded.',
     problems: {
       alreadyDrawn: 'This division already has a draw.',
       hasResults: 'Matches have results. Remove those before discarding the draw.',
@@ -62,6 +68,7 @@ export const drawTexts = defineTexts({
     },
     leagues: 'リーグ数',
     qualifiers: '各リーグからの進出数',
+    hasThirdPlaceMatch: '3位決定戦を行う',
     seeds: 'シード',
     seedsHint:
       'シード順を1から入力します。残りは、同じ所属をなるべく離して抽選します。1回戦の免除は上位シードが優先です。',
@@ -85,6 +92,10 @@ export const drawTexts = defineTexts({
     rank: '順位',
     enterScores: 'スコアを入力',
     winLot: '抽選で上位にする',
+    clearLot: '抽選を取り消す',
+    lotNeeded: (league) => `${league}が同率で並びました。抽選で進出順位を決めてください。`,
+    recordLot: '抽選結果を入力',
+    lotRecorded: '抽選結果を記録しました。',
     problems: {
       alreadyDrawn: 'この部門の組み合わせは作成済みです。',
       hasResults: '結果が入力された試合があります。先に結果を取り消してください。',

@@ -25,7 +25,8 @@ import { NewDrawForm } from './NewDrawForm';
 
 const rearrangementSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('swap'), entrantIds: z.tuple([idSchema, idSchema]) }),
-  z.object({ type: z.literal('winLot'), entrantId: idSchema }),
+  z.object({ type: z.literal('winLot'), league: z.string(), entrantId: idSchema }),
+  z.object({ type: z.literal('clearLot'), league: z.string() }),
 ]);
 
 async function drawPage(
@@ -98,11 +99,14 @@ export const drawsSection: ConsoleSection = {
       const { data: change } = readForm(rearrangementSchema, request);
       if (!change) return drawPage(request, { refusal: problems.notInDraw });
 
-      const answer = await changeDraw(context.db, page.division, change, body.approval);
+      const answer = await changeDraw(context.db, page.division, change, {
+        approval: body.approval,
+      });
       if (answer && 'problem' in answer)
         return drawPage(request, { refusal: problems[answer.problem] });
       if (answer) return <CorrectionPage {...page} {...answer} change={change} posted={body} />;
-      const notice = change.type === 'swap' ? drawTexts[language].swapped : corrected;
+      const { swapped, lotRecorded } = drawTexts[language];
+      const notice = { swap: swapped, winLot: lotRecorded, clearLot: corrected }[change.type];
       return redirect(tournamentPath(page.tournament, 'draws', page.division.id), notice);
     },
   },

@@ -7,12 +7,12 @@ import {
   winnerOfMatch,
   type DrawChange,
   type DrawEffects,
+  type LeagueStanding,
   type LiveDivision,
   type LiveMatch,
 } from '@hanekumi/shared';
 import type { ReactElement, ReactNode } from 'react';
 import type { Correction } from '../../modules/tournaments/play.service';
-import { drawTexts } from '../draws/drawTexts';
 import type { FormValues } from '../readForm';
 import { commonTexts } from '../texts';
 import { tournamentPath, type DrawProps } from '../tournaments/requested';
@@ -57,8 +57,8 @@ function Effects({
   if (effects.leagues.length + effects.matches.length === 0)
     return <Notice>{t.noOtherEffect}</Notice>;
 
-  const names = (entrantId: string | null = null): string =>
-    sideLabel(division, { entrantId }, language);
+  const formatStanding = (standing?: LeagueStanding): ReactNode =>
+    standing && `${standing.rank}. ${sideLabel(division, standing, language)}`;
   const consequence = ({ before }: DrawEffects['matches'][number]): ReactNode =>
     before.status !== 'scheduled' && (
       <>
@@ -74,9 +74,8 @@ function Effects({
             label={drawWords[language].league(name)}
             items={[...before.keys()]}
             columns={[
-              { heading: drawTexts[language].rank, cell: (index) => index + 1 },
-              { heading: t.before, cell: (index) => names(before[index]) },
-              { heading: t.after, cell: (index) => names(after[index]) },
+              { heading: t.before, cell: (index) => formatStanding(before[index]) },
+              { heading: t.after, cell: (index) => formatStanding(after[index]) },
             ]}
           />
         </Card>

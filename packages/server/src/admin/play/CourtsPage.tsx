@@ -7,6 +7,7 @@ import {
   type LiveMatch,
 } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
+import { LotNotices } from '../draws/LotNotices';
 import type { FormState } from '../readForm';
 import { matchPath, tournamentPath, type PlayProps } from '../tournaments/requested';
 import { TournamentFrame } from '../tournaments/TournamentFrame';
@@ -18,6 +19,7 @@ import {
   Form,
   LinkButton,
   Muted,
+  Notice,
   Row,
   Tag,
   useTexts,
@@ -100,8 +102,11 @@ function Desk({ courtsForm, waitingForm, ...page }: CourtsPageProps): ReactEleme
   const matches = page.divisions.flatMap(({ draw }) => draw.matches);
   if (matches.length === 0) return <NoDraws {...page} />;
   if (allFinished(matches)) {
+    // Another operator may have scored the last match first.
+    const formError = (courtsForm ?? waitingForm)?.errors?.[''];
     return (
       <Card>
+        {formError && <Notice tone="failure">{formError}</Notice>}
         <Empty title={t.allPlayed} hint={t.allPlayedHint}>
           <LinkButton variant="filled" href={tournamentPath(page.tournament, 'placings')}>
             {t.checkPlacings}
@@ -118,6 +123,9 @@ function Desk({ courtsForm, waitingForm, ...page }: CourtsPageProps): ReactEleme
   const waitingList = <WaitingList {...page} form={waitingForm} />;
   return (
     <>
+      {page.divisions.map((division) => (
+        <LotNotices key={division.id} tournament={page.tournament} division={division} />
+      ))}
       {isSearching && waitingList}
       <CourtGrid {...page} form={courtsForm} />
       <Figures items={[figure('finished'), figure('playing'), figure('scheduled')]} />

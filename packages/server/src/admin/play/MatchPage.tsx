@@ -1,4 +1,5 @@
 import {
+  canCancelMatch,
   drawWords,
   formatDrawGames,
   freeCourts,
@@ -7,6 +8,7 @@ import {
   sideLabel,
 } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
+import { getSidesKey } from '../../modules/tournaments/play.service';
 import type { FormState } from '../readForm';
 import { matchPath, tournamentPath, type MatchProps } from '../tournaments/requested';
 import { tournamentTexts } from '../tournaments/tournamentTexts';
@@ -25,7 +27,7 @@ import {
   TextField,
   useViewer,
 } from '../ui';
-import { endingOf } from './matchForm';
+import { getEndingKey } from './matchForm';
 import { Sides } from './parts';
 import { playTexts } from './playTexts';
 
@@ -43,10 +45,16 @@ function ResultCard({ form, ...page }: MatchProps & { form?: FormState }): React
     { value: 'walkover0', label: t.absent(lower) },
     { value: 'retired1', label: t.retired(upper) },
     { value: 'retired0', label: t.retired(lower) },
-    ...(league ? [{ value: 'cancelled', label: t.cancelled }] : []),
   ];
+  if (league) {
+    endings.push(
+      { value: 'withdrawn1', label: t.withdrawn(upper) },
+      { value: 'withdrawn0', label: t.withdrawn(lower) },
+    );
+  }
+  if (canCancelMatch(page.match)) endings.push({ value: 'cancelled', label: t.cancelled });
   const values = score
-    ? { ending: endingOf(score), games: formatDrawGames(score.games) }
+    ? { ending: getEndingKey(score), games: formatDrawGames(score.games) }
     : { ending: 'played' };
 
   return (
@@ -61,7 +69,7 @@ function ResultCard({ form, ...page }: MatchProps & { form?: FormState }): React
       }
     >
       <Form action={action} state={form ?? { values }}>
-        <Hidden values={{ type: 'score' }} />
+        <Hidden values={{ type: 'score', sidesKey: getSidesKey(page.match) }} />
         <TextField
           name="games"
           label={t.score}
@@ -69,7 +77,12 @@ function ResultCard({ form, ...page }: MatchProps & { form?: FormState }): React
           required={false}
           autoComplete="off"
         />
-        <SelectField name="ending" label={t.ending} options={endings} />
+        <SelectField
+          name="ending"
+          label={t.ending}
+          hint={league ? t.withdrawalHint : undefined}
+          options={endings}
+        />
         <Row>
           <Button>{score ? t.reviewCorrection : t.saveResult}</Button>
         </Row>

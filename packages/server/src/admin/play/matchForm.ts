@@ -1,33 +1,26 @@
-import {
-  readScoreReport,
-  type DrawChange,
-  type DrawScore,
-  type ScoreReport,
-} from '@hanekumi/shared';
+import { readScoreReport, type DrawChange, type DrawScore } from '@hanekumi/shared';
 import { z } from 'zod';
 import { readForm, typedNumber, type FormState } from '../readForm';
 import type { ConsoleRequest } from '../section';
 import type { MatchProps } from '../tournaments/requested';
 import { playTexts } from './playTexts';
 
-/** An outcome, followed by the winning side where the games cannot tell it. */
-const endingSchema = z.enum([
-  'played',
-  'cancelled',
-  'walkover0',
-  'walkover1',
-  'retired0',
-  'retired1',
-]);
+/** A key is an outcome, followed by the winning side where the games cannot tell it. */
+const ENDINGS = {
+  played: { outcome: 'played' },
+  cancelled: { outcome: 'cancelled' },
+  walkover0: { outcome: 'walkover', winner: 0 },
+  walkover1: { outcome: 'walkover', winner: 1 },
+  retired0: { outcome: 'retired', winner: 0 },
+  retired1: { outcome: 'retired', winner: 1 },
+  withdrawn0: { outcome: 'withdrawn', winner: 0 },
+  withdrawn1: { outcome: 'withdrawn', winner: 1 },
+} as const;
 
-export function endingOf({ outcome, winner }: DrawScore): string {
-  return outcome === 'walkover' || outcome === 'retired' ? `${outcome}${winner}` : outcome;
-}
+const endingSchema = z.enum(Object.keys(ENDINGS) as (keyof typeof ENDINGS)[]);
 
-function scoreReport(ending: z.infer<typeof endingSchema>, games: string): ScoreReport {
-  if (ending === 'played' || ending === 'cancelled') return { outcome: ending, games };
-  const outcome = ending.startsWith('walkover') ? 'walkover' : 'retired';
-  return { outcome, games, winner: ending.endsWith('0') ? 0 : 1 };
+export function getEndingKey({ outcome, winner }: DrawScore): string {
+  return outcome in ENDINGS ? outcome : `${outcome}${winner}`;
 }
 
 export function readMatchForm(
@@ -50,7 +43,7 @@ export function readMatchForm(
   if (form) return { form };
   if (data.type !== 'score') return { change: { ...data, match: match.number } };
 
-  const read = readScoreReport(scoreReport(data.ending, data.games), division.rule);
+  const read = readScoreReport({ ...ENDINGS[data.ending], games: data.games }, division.rule);
   if ('score' in read) return { change: { type: 'score', match: match.number, score: read.score } };
   const games = playTexts[request.language].problems[read.problem];
   return { form: { values: request.body, errors: { games } } };

@@ -9,6 +9,7 @@ import {
 import { publishPlacings } from '../../modules/tournaments/placings.service';
 import {
   changeDraw,
+  getMatchReference,
   recordScores,
   type PlayProblem,
   type TypedScore,
@@ -63,7 +64,7 @@ function scoreErrors(
 function findNewlyCalledCourts(divisions: LiveDivision[], body: FormValues): number[] {
   if (body.afterwards !== 'call') return [];
   return matchesOnCourt(divisions).flatMap(({ division, match }) => {
-    const fieldName = scoreFieldName({ divisionId: division.id, match: match.number });
+    const fieldName = scoreFieldName(getMatchReference({ division, match }));
     return fieldName in body ? [] : (match.court ?? []);
   });
 }
@@ -109,7 +110,8 @@ export const playSection: ConsoleSection = {
       const read = readMatchForm(request, page);
       if ('form' in read) return <MatchPage {...page} form={read.form} />;
 
-      const answer = await changeDraw(context.db, page.division, read.change, body.approval);
+      const expected = { sidesKey: body.sidesKey, approval: body.approval };
+      const answer = await changeDraw(context.db, page.division, read.change, expected);
       if (answer && 'problem' in answer)
         return <MatchPage {...page} refusal={t.problems[answer.problem]} />;
       if (answer)

@@ -7,7 +7,7 @@ export const playTexts = defineTexts({
     statuses: { scheduled: 'Not started', playing: 'On court', finished: 'Finished' },
     free: 'Free',
     scoreHint:
-      "Type the upper side's points first, then press Enter. For a walkover or a retirement, open the court.",
+      "Type the upper side's points first, then press Enter. For a walkover, a retirement or a withdrawal, open the court.",
     scoreExample: 'e.g. 21-15 21-18',
     justCalled: 'Call now',
     scoreOf: (match: string) => `Score: ${match}`,
@@ -33,6 +33,9 @@ export const playTexts = defineTexts({
     playedOut: 'Played to the end',
     absent: (side: string) => `Walkover: ${side} did not play`,
     retired: (side: string) => `Retirement: ${side} stopped`,
+    withdrawn: (side: string) => `Withdrawal: ${side} left the league`,
+    withdrawalHint:
+      'A withdrawal ends all of that side’s remaining matches. They rank last, and none of their matches count in the standings.',
     cancelled: 'Not played: counts for neither',
     gamesHint: "The upper side's points first. For a retirement, the score when play stopped.",
     saveResult: 'Save the result',
@@ -68,6 +71,7 @@ export const playTexts = defineTexts({
     notFinished: 'Placings can be published once every match is finished.',
     problems: {
       notInDraw: 'The draw has changed. Check it and try again.',
+      sidesChanged: 'This match now has other players. Check them and enter the score again.',
       matchNotReady: 'Both sides must be decided first.',
       alreadyStarted: 'That is not possible once a match has started.',
       alreadyScored: 'This match already has a result. Open it to make a correction.',
@@ -89,7 +93,7 @@ export const playTexts = defineTexts({
     statuses: { scheduled: '開始前', playing: '試合中', finished: '終了' },
     free: '空き',
     scoreHint:
-      '上段の選手の得点を先に入力し、Enterキーを押します。棄権は、コート名を押して入力します。',
+      '上段の選手の得点を先に入力し、Enterキーを押します。棄権・欠場は、コート名を押して入力します。',
     scoreExample: '例 21-15 21-18',
     justCalled: '呼び出し',
     scoreOf: (match) => `スコア：${match}`,
@@ -115,6 +119,9 @@ export const playTexts = defineTexts({
     playedOut: '最後まで実施',
     absent: (side) => `棄権：${side}`,
     retired: (side) => `途中棄権：${side}`,
+    withdrawn: (side) => `欠場（残り全試合）：${side}`,
+    withdrawalHint:
+      '「欠場」を選ぶと、残りの試合もまとめて終了します。その選手は最下位となり、対戦成績は順位の計算から除かれます。',
     cancelled: '中止（どちらの成績にも含めない）',
     gamesHint: '上段の選手の得点が先です。途中棄権の場合は、中断時のスコアを入力します。',
     saveResult: '結果を保存',
@@ -149,6 +156,7 @@ export const playTexts = defineTexts({
     notFinished: 'すべての試合が終了すると、成績を公開できます。',
     problems: {
       notInDraw: '組み合わせが変更されています。確認してやり直してください。',
+      sidesChanged: 'この試合の対戦者が変更されています。確認して、もう一度入力してください。',
       matchNotReady: '対戦相手がまだ決まっていません。',
       alreadyStarted: 'すでに始まった試合があるため、変更できません。',
       alreadyScored: 'すでに結果が入力されています。訂正は試合のページから行ってください。',

@@ -1,19 +1,23 @@
 import { liveMatchLabel, type DivisionMatch, type LiveDivision } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
-import type { TypedScore } from '../../modules/tournaments/play.service';
+import {
+  getMatchReference,
+  type MatchReference,
+  type TypedScore,
+} from '../../modules/tournaments/play.service';
 import type { FormValues } from '../readForm';
 import { BareInput, useViewer } from '../ui';
 import { playTexts } from './playTexts';
 
-export function scoreFieldName({ divisionId, match }: Omit<TypedScore, 'games'>): string {
-  return `score:${divisionId}:${match}`;
+export function scoreFieldName({ divisionId, match, sidesKey }: MatchReference): string {
+  return `score:${divisionId}:${match}:${sidesKey}`;
 }
 
 export function typedScores(body: FormValues): TypedScore[] {
   return Object.entries(body).flatMap(([name, games]) => {
-    const [, divisionId, match] = /^score:([\w-]+):(\d+)$/.exec(name) ?? [];
+    const [, divisionId, match, sidesKey = ''] = /^score:([\w-]+):(\d+):(.*)$/.exec(name) ?? [];
     const isFilled = divisionId && typeof games === 'string' && games.trim();
-    return isFilled ? { divisionId, match: Number(match), games } : [];
+    return isFilled ? { divisionId, match: Number(match), sidesKey, games } : [];
   });
 }
 
@@ -22,7 +26,7 @@ export function ScoreField({ division, match }: DivisionMatch<LiveDivision>): Re
   const t = playTexts[language];
   return (
     <BareInput
-      name={scoreFieldName({ divisionId: division.id, match: match.number })}
+      name={scoreFieldName(getMatchReference({ division, match }))}
       aria-label={t.scoreOf(`${division.name} ${liveMatchLabel(match, language)}`)}
       placeholder={t.scoreExample}
       autoComplete="off"

@@ -5,6 +5,8 @@ import { enterAs } from '@hanekumi/test/api/enterTournament';
 import { useTestServer } from '@hanekumi/test/api/testServer';
 import { loadDraws } from '../../modules/tournaments/draws.service';
 import { listEntries } from '../../modules/tournaments/entryList.service';
+import { getMatchReference, getSidesKey } from '../../modules/tournaments/play.service';
+import { scoreFieldName } from '../play/scoreFields';
 
 const server = useTestServer();
 let browser;
@@ -15,13 +17,25 @@ async function organise(staging, format?) {
   const { tournamentId, divisionId } = staged;
   const address = (page) => `/admin/tournaments/${tournamentId}/${page.replace('*', divisionId)}`;
   const post = async (page, fields?) => (await browser.post(address(page), fields)).text;
+  const loadDivision = async () => (await loadDraws(server.db, tournamentId))[0];
+  const loadMatches = async () => (await loadDivision()).draw.matches;
   if (format) await post('draws/*', format);
   return {
     ...staged,
     post,
     get: async (page) => (await browser.get(address(page))).text,
-    onMatch: (number, fields) => post(`draws/*/match?number=${number}`, fields),
-    matches: async () => (await loadDraws(server.db, tournamentId))[0].draw.matches,
+    async onMatch(number, fields) {
+      const sidesKey = getSidesKey((await loadMatches())[number - 1]);
+      return post(`draws/*/match?number=${number}`, { sidesKey, ...fields });
+    },
+    /** Returns the court form's fields for one score a match, from match 1. */
+    async buildScoreFields(...scores) {
+      const division = await loadDivision();
+      const getName = (index) =>
+        scoreFieldName(getMatchReference({ division, match: division.draw.matches[index] }));
+      return Object.fromEntries(scores.map((games, index) => [getName(index), games]));
+    },
+    matches: loadMatches,
     entries: () => listEntries(server.db, tournamentId),
   };
 }
@@ -99,13 +113,7 @@ test('seeds get the byes, and a draw can be rearranged or discarded only before 
 test('the desk refuses a busy court, a busy player and scores that the rule does not allow', async () => {
   const rule = { points: 15, cap: 21, bestOf: 1 };
   const cup = await organise({ pairs: 4, division: { rule } }, { type: 'leagues', leagues: 1 });
-  const score = (...typed) =>
-    cup.post(
-      'courts',
-      Object.fromEntries(
-        typed.map((games, index) => [`score:${cup.divisionId}:${index + 1}`, games]),
-      ),
-    );
+  const score = async (...typed) => cup.post('courts', await cup.buildScoreFields(...typed));
 
   await cup.onMatch(1, { type: 'call', court: 1 });
   expect(await cup.onMatch(2, { type: 'call', court: 1 })).toContain(
@@ -152,14 +160,53 @@ test('a league level on everything goes to whoever wins the lot', async () => {
     { type: 'leaguesThenKnockout', leagues: 2, qualifiers: 1 },
   );
   await cup.onMatch(1, { type: 'score', ending: 'cancelled' });
-  expect(await cup.get('draws/*')).toContain('By lot');
+  const getFinalists = async () => entrantsOfMatch((await cup.matches())[2]);
+  expect(await cup.get('courts')).toContain('League A ended in a tie');
+  expect(await getFinalists()).toEqual([]);
 
-  const lot = { type: 'winLot', entrantId: entrantsOfMatch((await cup.matches())[0])[1] };
-  await cup.post('draws/*/change', {
-    ...lot,
-    approval: approvalIn(await cup.post('draws/*/change', lot)),
-  });
-  expect(entrantsOfMatch((await cup.matches())[2])).toEqual([lot.entrantId]);
+  const entrantId = entrantsOfMatch((await cup.matches())[0])[1];
+  await cup.post('draws/*/change', { type: 'winLot', league: 'A', entrantId });
+  expect(await getFinalists()).toEqual([entrantId]);
+
+  const undo = { type: 'clearLot', league: 'A' };
+  const approval = approvalIn(await cup.post('draws/*/change', undo));
+  await cup.post('draws/*/change', { ...undo, approval });
+  expect(await getFinalists()).toEqual([]);
+});
+
+test('a score typed before another operator changed the sides is refused', async () => {
+  const cup = await organise({ pairs: 4 }, { type: 'knockout' });
+  const [first, second] = await cup.matches();
+  const staleCourtForm = await cup.buildScoreFields('21-9 21-9');
+  const staleMatchForm = { type: 'score', ending: 'walkover0', sidesKey: getSidesKey(first) };
+  const entrantIds = [first, second].map(({ sides }) => sides[0].entrantId);
+  await cup.post('draws/*/change', { type: 'swap', entrantIds });
+
+  expect(await cup.post('courts', staleCourtForm)).toContain('now has other players');
+  expect(await cup.onMatch(1, staleMatchForm)).toContain('now has other players');
+});
+
+test('a second operator’s score for the last match is refused only if it differs', async () => {
+  const cup = await organise({ pairs: 2 }, { type: 'knockout' });
+  const postScore = async (games) => cup.post('courts', await cup.buildScoreFields(games));
+  await postScore('21-9 21-9');
+
+  expect(await postScore('21-9 21-9')).toContain('Match 1: won by');
+  expect(await postScore('9-21 9-21')).toContain('already has a result');
+});
+
+test('a division with a result cannot be deleted', async () => {
+  const cup = await organise({ pairs: 2 }, { type: 'knockout' });
+  await playMatches(server.db, cup.tournamentId);
+
+  expect(await cup.post('divisions/*/delete')).toContain('Matches in this division have results');
+});
+
+test('a third-place match gives a fourth place', async () => {
+  const cup = await organise({ pairs: 4 }, { type: 'knockout', hasThirdPlaceMatch: 'on' });
+  await playMatches(server.db, cup.tournamentId);
+
+  expect(await cup.post('placings')).toMatch(/are published.*Winner.*Runner-up.*3rd.*4th place/);
 });
 
 test('only the court that received a new match is marked to be called', async () => {
@@ -167,8 +214,7 @@ test('only the court that received a new match is marked to be called', async ()
   await cup.post('courts', { afterwards: 'call' });
   const page = await cup.post('courts', {
     afterwards: 'call',
-    [`score:${cup.divisionId}:1`]: '',
-    [`score:${cup.divisionId}:2`]: '21-10 21-12',
+    ...(await cup.buildScoreFields('', '21-10 21-12')),
   });
 
   const markedCourts = Array.from(page.matchAll(/(Court \d)<\/h2><span[^>]*>Call now/g));

@@ -39,7 +39,9 @@ export const tournamentTexts = defineTexts({
     onTheDay: 'On the day',
     courts: 'Number of courts',
     live: 'Show draws and scores in the app',
-    confirmDelete: 'Delete this tournament with its entries, draws and results?',
+    confirmDelete:
+      'Delete this tournament with its entries, draws and results? The results also leave players’ histories and the ranking.',
+    hasResults: 'Matches in this division have results. Remove those before deleting it.',
     hasAppEntries: 'Players have entered through the app. Cancel their entries first.',
     addDivision: 'Add a division',
     noDivisions: 'No divisions yet',
@@ -99,7 +101,9 @@ export const tournamentTexts = defineTexts({
     onTheDay: '当日の運営',
     courts: 'コート数',
     live: '組み合わせと速報をアプリに表示する',
-    confirmDelete: 'この大会を、エントリー・組み合わせ・成績ごと削除しますか？',
+    confirmDelete:
+      'この大会を、エントリー・組み合わせ・成績ごと削除しますか？ 成績は、選手の履歴やランキングからも消えます。',
+    hasResults: 'この部門には結果が入力された試合があります。先に結果を取り消してください。',
     hasAppEntries: 'アプリからの申し込みがあります。先にエントリーを取り消してください。',
     addDivision: '部門を追加',
     noDivisions: '部門がまだありません',

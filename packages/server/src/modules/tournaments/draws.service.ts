@@ -120,13 +120,16 @@ export function makeDraw(
   });
 }
 
+export async function hasMatchResults(db: Database, divisionId: string): Promise<boolean> {
+  const isResult = and(eq(liveMatches.divisionId, divisionId), isNotNull(liveMatches.score));
+  return (await db.$count(liveMatches, isResult)) > 0;
+}
+
 /** Refused once a match has a result, so that one click cannot lose a day's play. */
 export function discardDraw(db: Database, divisionId: string): Promise<'hasResults' | null> {
   return withDivision(db, divisionId, async (tx, _division, tournament) => {
-    const inDivision = eq(liveMatches.divisionId, divisionId);
-    const results = await tx.$count(liveMatches, and(inDivision, isNotNull(liveMatches.score)));
-    if (results > 0) return 'hasResults';
-    await tx.delete(liveMatches).where(inDivision);
+    if (await hasMatchResults(tx, divisionId)) return 'hasResults';
+    await tx.delete(liveMatches).where(eq(liveMatches.divisionId, divisionId));
     await tx.update(divisions).set({ leagues: null }).where(eq(divisions.id, divisionId));
     await announceChange(tx, tournament, [divisionId]);
     return null;

@@ -3,6 +3,7 @@ import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { readPage, type Paged } from '../../db/paging';
 import { firstRow } from '../../db/queries';
+import { hasMatchResults } from './draws.service';
 import {
   announceChange,
   divisionColumns,
@@ -132,8 +133,12 @@ export function updateDivision(
   });
 }
 
-export function deleteDivision(db: Database, divisionId: string): Promise<'hasAppEntries' | null> {
+export function deleteDivision(
+  db: Database,
+  divisionId: string,
+): Promise<'hasResults' | 'hasAppEntries' | null> {
   return withDivision(db, divisionId, async (tx, _division, tournament) => {
+    if (await hasMatchResults(tx, divisionId)) return 'hasResults';
     if (await hasAppEntries(tx, eq(divisions.id, divisionId))) return 'hasAppEntries';
     await tx.delete(divisions).where(eq(divisions.id, divisionId));
     await announceChange(tx, tournament, [divisionId]);

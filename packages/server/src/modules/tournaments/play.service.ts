@@ -1,15 +1,19 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   applyDrawChange,
   callableMatches,
   courtCallProblem,
   drawChangeEffects,
   drawChangeProblem,
+  entrantsOfMatch,
   freeCourts,
   readScoreReport,
   type CourtCallProblem,
+  type DivisionMatch,
   type DrawChange,
   type DrawChangeProblem,
   type DrawEffects,
+  type LiveMatch,
   type ScoreReportProblem,
 } from '@hanekumi/shared';
 import type { Database } from '../../db/connection';
@@ -19,11 +23,16 @@ import { loadDraws, storeDraw, type DrawnDivision } from './draws.service';
 import { announceChange, withTournament } from './tournamentQueries';
 
 export type PlayProblem =
-  DrawChangeProblem | CourtCallProblem | ScoreReportProblem | 'alreadyScored';
+  DrawChangeProblem | CourtCallProblem | ScoreReportProblem | 'alreadyScored' | 'sidesChanged';
 
-export interface TypedScore {
+/** A match as a page showed it. A correction or a swap can give the same number other entrants. */
+export interface MatchReference {
   divisionId: string;
   match: number;
+  sidesKey: string;
+}
+
+export interface TypedScore extends MatchReference {
   games: string;
 }
 
@@ -31,6 +40,17 @@ export interface TypedScore {
 export interface Correction {
   effects: DrawEffects;
   approval: string;
+}
+
+export function getSidesKey(match: LiveMatch): string {
+  return entrantsOfMatch(match).join(':');
+}
+
+export function getMatchReference({
+  division,
+  match,
+}: DivisionMatch<{ id: string }>): MatchReference {
+  return { divisionId: division.id, match: match.number, sidesKey: getSidesKey(match) };
 }
 
 /** `edit` replaces the draws that it changes. They are stored unless it answers with a refusal. */
@@ -56,17 +76,17 @@ function editDraws<Refusal>(
   });
 }
 
-function recordScore(
-  divisions: DrawnDivision[],
-  { divisionId, match, games }: TypedScore,
-): PlayProblem | null {
-  const division = divisions.find(({ id }) => id === divisionId);
-  if (!division) return 'notInDraw';
-  if (division.draw.matches[match - 1]?.score) return 'alreadyScored';
-  const read = readScoreReport({ outcome: 'played', games }, division.rule);
+function recordScore(divisions: DrawnDivision[], typed: TypedScore): PlayProblem | null {
+  const division = divisions.find(({ id }) => id === typed.divisionId);
+  const match = division?.draw.matches[typed.match - 1];
+  if (!division || !match) return 'notInDraw';
+  if (getSidesKey(match) !== typed.sidesKey) return 'sidesChanged';
+  const read = readScoreReport({ outcome: 'played', games: typed.games }, division.rule);
   if ('problem' in read) return read.problem;
+  // Two operators may enter the same score sheet.
+  if (match.score) return isDeepStrictEqual(match.score, read.score) ? null : 'alreadyScored';
 
-  const change = { type: 'score', match, score: read.score } as const;
+  const change = { type: 'score', match: match.number, score: read.score } as const;
   const problem = drawChangeProblem(division.draw, change);
   if (!problem) division.draw = applyDrawChange(division.draw, change);
   return problem;
@@ -98,12 +118,15 @@ export function recordScores(
   });
 }
 
-/** Null means done. A change that rewrites a result is first answered with what it would affect. */
+/**
+ * Null means done. A score needs the match's `expected.sidesKey`. A change that rewrites a result is
+ * answered with what it would affect, until `expected.approval` matches.
+ */
 export function changeDraw(
   db: Database,
   { id: divisionId, tournamentId }: { id: string; tournamentId: string },
   change: DrawChange,
-  approved?: unknown,
+  expected: { sidesKey?: unknown; approval?: unknown },
 ): Promise<{ problem: PlayProblem } | Correction | null> {
   return editDraws(db, tournamentId, (divisions) => {
     const division = firstRow(divisions.filter(({ id }) => id === divisionId));
@@ -114,11 +137,14 @@ export function changeDraw(
         ? courtCallProblem(divisions, { division, match }, change.court)
         : null);
     if (problem) return { problem };
+    if (match && change.type === 'score' && getSidesKey(match) !== expected.sidesKey) {
+      return { problem: 'sidesChanged' };
+    }
 
-    if (match?.score || change.type === 'winLot') {
+    if (match?.score || change.type === 'clearLot') {
       const effects = drawChangeEffects(division.draw, change);
       const approval = hashToken(JSON.stringify([match, change, effects]));
-      if (approval !== approved) return { effects, approval };
+      if (approval !== expected.approval) return { effects, approval };
     }
     division.draw = applyDrawChange(division.draw, change);
     return null;
