@@ -12,12 +12,15 @@ async function renderWithEvent() {
   return { world: fake.world, event };
 }
 
-test('a session links to the one that another admin saved later for the same event', async () => {
+test('an admin is told of a second session of the event, and can switch members to it', async () => {
   const { world, event } = await renderWithEvent();
   const ownSession = world.savePairing(pairingRequest(event));
   const laterSession = world.savePairing({ ...pairingRequest(event), userId: world.addUser().id });
   act(() => router.push(`/pairings/${ownSession.id}`));
-  await pressButton('Open the other set');
+  await pressButton('Compare and choose');
+  await pressButton('Switch to B');
+  await screen.findByText('Members see these pairings.');
+  expect(world.pairings.get(laterSession.id).isActive).toBe(true);
   expect(screen).toHavePathname(`/pairings/${laterSession.id}`);
 });
 

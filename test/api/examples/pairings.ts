@@ -18,5 +18,6 @@ export const pairingExamples = {
     params: { eventId: (await addEvent(owner, group)).id },
   }),
   savePairingSession: firstSave,
+  activatePairingSession: savedSession,
   deletePairingSession: savedSession,
 };

@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEventSessionId } from '../../hooks/pairings/useEventSessionId';
 import { usePairingSession } from '../../hooks/pairings/usePairingSession';
+import type { LoadedSession } from '../../services/pairings/localSessions';
 import { formatAssignment, formatPair } from '../../services/pairings/planText';
 import { useAccount } from '../../store/session';
 import { QueryView } from '../data/QueryView';
 import { Card, Icon, Row, Stack, Text } from '../ui';
+import { OtherSessionNotice } from './OtherSessionNotice';
 
 function CurrentAssignment({ session }: { session: PairingSession }): ReactElement {
   const { t } = useTranslation('pairings');
@@ -40,28 +42,32 @@ function CurrentAssignment({ session }: { session: PairingSession }): ReactEleme
   );
 }
 
-function SessionCard({ sessionId }: { sessionId: string }): ReactElement {
+function SessionCard({ loaded }: { loaded: LoadedSession }): ReactElement {
   const { t } = useTranslation('pairings');
+  const { id, session, syncState } = loaded;
   return (
-    <QueryView query={usePairingSession(sessionId)} compact>
-      {({ session, syncState }) => (
-        <Card
-          tone="brand"
-          testID="event-pairings"
-          onPress={() => router.push(`/pairings/${sessionId}`)}
-        >
-          <Row>
-            <Stack gap="xs" grow>
-              <Text variant="label" tone="brand">
-                {syncState === 'synced'
-                  ? t('title')
-                  : `${t('title')} · ${t(`syncState.${syncState}`)}`}
-              </Text>
-              <CurrentAssignment session={session} />
-            </Stack>
-            <Icon name="chevron-right" tone="brand" />
-          </Row>
-        </Card>
+    <Card tone="brand" testID="event-pairings" onPress={() => router.push(`/pairings/${id}`)}>
+      <Row>
+        <Stack gap="xs" grow>
+          <Text variant="label" tone="brand">
+            {syncState === 'synced' ? t('title') : `${t('title')} · ${t(`syncState.${syncState}`)}`}
+          </Text>
+          <CurrentAssignment session={session} />
+        </Stack>
+        <Icon name="chevron-right" tone="brand" />
+      </Row>
+    </Card>
+  );
+}
+
+function SessionSummary(props: { sessionId: string; eventId: string }): ReactElement {
+  return (
+    <QueryView query={usePairingSession(props.sessionId)} compact>
+      {(loaded) => (
+        <>
+          <SessionCard loaded={loaded} />
+          <OtherSessionNotice loaded={loaded} eventId={props.eventId} />
+        </>
       )}
     </QueryView>
   );
@@ -70,5 +76,5 @@ function SessionCard({ sessionId }: { sessionId: string }): ReactElement {
 /** The user's court in the current and the next round. Renders nothing until pairings exist. */
 export function EventPairingsCard({ eventId }: { eventId: string }): ReactElement | null {
   const sessionId = useEventSessionId(eventId);
-  return sessionId ? <SessionCard sessionId={sessionId} /> : null;
+  return sessionId ? <SessionSummary sessionId={sessionId} eventId={eventId} /> : null;
 }

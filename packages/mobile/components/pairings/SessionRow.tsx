@@ -20,6 +20,11 @@ export function SessionRow({ item }: { item: SessionListItem }): ReactElement {
       <Text variant="small" tone="secondary">
         {t('playerCount', { count: item.players })} · {t('courtCount', { count: item.courts })}
       </Text>
+      {!item.isActive && (
+        <Text variant="small" tone="caution">
+          {t('otherSession.inactive')}
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -17,7 +17,9 @@ export function useRecentSessions(
 ): PairingSession[] {
   const { byId } = useLocalSessions();
   const { data: items = [] } = useSessionList();
-  const saved = items.filter(({ id, syncState }) => id !== excludedId && syncState !== 'unsaved');
+  const saved = items.filter(
+    ({ id, syncState, isActive }) => id !== excludedId && syncState !== 'unsaved' && isActive,
+  );
   const inGroup = saved.filter(
     ({ groupId, heldAt }) => event && groupId === event.groupId && heldAt < event.start,
   );

@@ -23,7 +23,7 @@ export const pairingSetup = {
   copyLast: 'Copy from last time',
   copied: 'Copied the last setup',
   unsavedExists: 'You have unsaved pairings. Generating new ones replaces them.',
-  sessionExists: 'This event already has pairings. Members see whichever were saved last.',
+  sessionExists: 'This event already has pairings. Members keep seeing them until you switch.',
   privateSession: 'Only admins share pairings with the group. These are saved for you alone.',
   todayEvent: { title: 'Use today’s attendees', subtitle: '{{title}} · {{total}} attending' },
   player: {

@@ -63,9 +63,19 @@ export const pairings = {
     title: 'These pairings are not available',
     message: 'They were deleted, or you are not in their group.',
   },
-  superseded: {
-    message: 'This event has another set of pairings. Members see whichever was saved last.',
-    open: 'Open the other set',
+  otherSession: {
+    pendingNotice: 'Another set of pairings was saved for this event. Members still see this one.',
+    inactiveNotice: 'Members see a different set of pairings for this event.',
+    inactive: 'Not shown to members',
+    open: 'Open that set',
+    choose: 'Compare and choose',
+    explanation: 'Choose the set that members see. The other stays in your saved pairings.',
+    activeTitle: 'A: members see this now',
+    candidateTitle: 'B: not shown to members',
+    keepActive: 'Keep A',
+    useCandidate: 'Switch to B',
+    isActive: 'Members see these pairings.',
+    noChoice: 'There is nothing to choose',
   },
   unmet: {
     mixed:

@@ -29,7 +29,7 @@ export const pairingSetup: typeof english = {
   copied: '前回の設定をコピーしました',
   unsavedExists: '未保存の組み合わせがあります。新しく作ると置き換わります。',
   sessionExists:
-    'この予定の組み合わせは作成済みです。メンバーには最後に保存された方が表示されます。',
+    'この予定の組み合わせは作成済みです。切り替えるまで、メンバーにはそちらを表示します。',
   privateSession: 'グループに共有できるのは管理者だけです。この組み合わせは自分用に保存されます。',
   todayEvent: { title: '今日の参加者で作る', subtitle: '{{title}}・参加{{total}}人' },
   player: {

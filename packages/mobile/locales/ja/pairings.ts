@@ -65,9 +65,20 @@ export const pairings: typeof english.pairings = {
     title: 'この組み合わせは表示できません',
     message: '削除されたか、参加していないグループのものです。',
   },
-  superseded: {
-    message: 'この予定には別の組み合わせもあります。メンバーには最後に保存された方が表示されます。',
-    open: 'もう一方を開く',
+  otherSession: {
+    pendingNotice: 'この予定に別の組み合わせが保存されました。メンバーにはこちらを表示しています。',
+    inactiveNotice: 'メンバーには、この予定の別の組み合わせを表示しています。',
+    inactive: 'メンバーには非表示',
+    open: '表示中の方を開く',
+    choose: '見比べて選ぶ',
+    explanation:
+      'メンバーに表示する方を選んでください。もう一方も「保存した組み合わせ」に残ります。',
+    activeTitle: 'A：メンバーに表示中',
+    candidateTitle: 'B：メンバーには非表示',
+    keepActive: 'Aのままにする',
+    useCandidate: 'Bに切り替える',
+    isActive: 'メンバーにはこの組み合わせを表示します。',
+    noChoice: '選ぶ必要のある組み合わせはありません',
   },
   unmet: {
     mixed: '{{rounds}}に、男女ペアでないチームがあります。全員ミックスには男女同数が必要です。',

@@ -29,6 +29,7 @@ export interface SessionListItem extends PairingHeadline {
   id: string;
   syncState: SyncState;
   canEdit: boolean;
+  isActive: boolean;
 }
 
 function getSyncState({ refusal }: QueuedWrite<'savePairingSession'>): SyncState {
@@ -70,6 +71,7 @@ export function mergeSessionList(
     id,
     syncState,
     canEdit,
+    isActive: summaries.find((summary) => summary.id === id)?.isActive ?? true,
   }));
   const syncedItems = summaries
     .filter(({ id }) => !byId.has(id) && !deletedIds.has(id))

@@ -1,4 +1,9 @@
-import { pairingHeadline, type PairingSummary, type SavedPairing } from '@hanekumi/shared';
+import {
+  pairingHeadline,
+  type EventPairings,
+  type PairingSummary,
+  type SavedPairing,
+} from '@hanekumi/shared';
 import { isToday } from 'date-fns/isToday';
 import { apiQuery, queryClient, refreshQueries, setCached } from '../api/queries';
 
@@ -14,25 +19,33 @@ async function cancelPendingQueries(): Promise<void> {
 }
 
 export async function cacheSavedSession(saved: SavedPairing): Promise<void> {
-  const { id, session, canEdit, savedAt } = saved;
+  const { id, session, canEdit, isActive, savedAt } = saved;
   await cancelPendingQueries();
   setCached('getPairingSession', { params: { sessionId: id } }, saved);
   setCached('listPairingSessions', undefined, (summaries = []) => [
-    { ...pairingHeadline(session), id, canEdit, savedAt },
+    { ...pairingHeadline(session), id, canEdit, isActive, savedAt },
     ...summaries.filter((summary) => summary.id !== id),
   ]);
-  if (session.event) {
-    setCached('findEventPairings', { params: { eventId: session.event.id } }, { sessionId: id });
+  if (session.event && isActive) {
+    setCached('findEventPairings', { params: { eventId: session.event.id } }, (cached) => ({
+      sessionId: id,
+      pendingIds: cached?.pendingIds.filter((pendingId) => pendingId !== id) ?? [],
+    }));
   }
-  void refreshQueries('listPairingSessions');
+  void refreshQueries('listPairingSessions', 'findEventPairings');
+}
+
+export async function cacheActiveSession(eventId: string, sessionId: string): Promise<void> {
+  await cancelPendingQueries();
+  setCached('findEventPairings', { params: { eventId } }, { sessionId, pendingIds: [] });
+  void refreshQueries(...PAIRING_QUERIES);
 }
 
 export async function evictDeletedSession(sessionId: string): Promise<void> {
   await cancelPendingQueries();
   queryClient.removeQueries(apiQuery('getPairingSession', { params: { sessionId } }));
-  queryClient.setQueriesData<{ sessionId: string | null }>(
-    { queryKey: ['findEventPairings'] },
-    (found) => (found?.sessionId === sessionId ? { sessionId: null } : undefined),
+  queryClient.setQueriesData<EventPairings>({ queryKey: ['findEventPairings'] }, (found) =>
+    found?.sessionId === sessionId ? { ...found, sessionId: null } : undefined,
   );
   setCached('listPairingSessions', undefined, (summaries) =>
     summaries?.filter(({ id }) => id !== sessionId),
@@ -52,7 +65,8 @@ export async function prefetchSessions(): Promise<void> {
   const listQuery = apiQuery('listPairingSessions');
   await queryClient.prefetchQuery(listQuery);
   const summaries = queryClient.getQueryData<PairingSummary[]>(listQuery.queryKey) ?? [];
-  const needed = summaries.filter((summary) => isNeededOffline(summary, summaries));
+  const active = summaries.filter(({ isActive }) => isActive);
+  const needed = active.filter((summary) => isNeededOffline(summary, active));
   for (const { id, savedAt } of needed.slice(0, MAX_PREFETCHED_SESSIONS)) {
     const query = apiQuery('getPairingSession', { params: { sessionId: id } });
     const cached = queryClient.getQueryData<SavedPairing>(query.queryKey);

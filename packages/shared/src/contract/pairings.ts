@@ -46,6 +46,8 @@ const savedPairingSchema = z.object({
   // It was checked on its way in, and checking it again would be most of the cost of a poll.
   session: z.custom<PairingSession>(),
   canEdit: z.boolean(),
+  /** False while the members of its event see another session. */
+  isActive: z.boolean(),
   savedAt: z.string(),
   savedBy: z.string().nullable(),
 });
@@ -66,16 +68,23 @@ const pairingSummarySchema = z.object({
   heldAt: z.string(),
   players: z.int(),
   courts: z.int(),
-  canEdit: z.boolean(),
-  savedAt: z.string(),
+  ...savedPairingSchema.pick({ canEdit: true, isActive: true, savedAt: true }).shape,
 });
 export type PairingSummary = z.infer<typeof pairingSummarySchema>;
+
+const eventPairingsSchema = z.object({
+  /** The active session: the first one saved, until an admin activates another. */
+  sessionId: z.string().nullable(),
+  /** The sessions that await an admin's choice. Empty for a member. */
+  pendingIds: z.array(z.string()),
+});
+export type EventPairings = z.infer<typeof eventPairingsSchema>;
 
 const params = z.strictObject({ sessionId: idSchema });
 const writeLimit = { calls: 6000, seconds: 3600 };
 
 export const pairingEndpoints = {
-  /** The latest 100 of the caller's own and their groups'. */
+  /** The latest 100 of the caller's own and their groups'. Only admins get inactive ones. */
   listPairingSessions: endpoint({
     method: 'GET',
     path: '/pairing-sessions',
@@ -91,13 +100,12 @@ export const pairingEndpoints = {
     response: savedPairingSchema,
     keptOffline: true,
   }),
-  /** Of an event's sessions, the one that was saved last is the one being played. */
   findEventPairings: endpoint({
     method: 'GET',
     path: '/events/:eventId/pairing-session',
     access: 'member',
     params: z.strictObject({ eventId: idSchema }),
-    response: z.object({ sessionId: z.string().nullable() }),
+    response: eventPairingsSchema,
     keptOffline: true,
   }),
   savePairingSession: endpoint({
@@ -109,6 +117,14 @@ export const pairingEndpoints = {
     response: savedPairingSchema,
     limit: writeLimit,
     queued: true,
+  }),
+  /** Shows the session to its event's members. The event's other sessions become inactive. */
+  activatePairingSession: endpoint({
+    method: 'PUT',
+    path: '/pairing-sessions/:sessionId/active',
+    access: 'admin',
+    params,
+    limit: writeLimit,
   }),
   deletePairingSession: endpoint({
     method: 'DELETE',

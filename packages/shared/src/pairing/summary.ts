@@ -1,6 +1,6 @@
 import type { PairingSession, PairingSummary } from '../contract';
 
-export type PairingHeadline = Omit<PairingSummary, 'id' | 'canEdit' | 'savedAt'>;
+export type PairingHeadline = Omit<PairingSummary, 'id' | 'canEdit' | 'isActive' | 'savedAt'>;
 
 /** What a list says about a session. */
 export function pairingHeadline({

@@ -100,7 +100,10 @@ export function ConflictResolver(props: { loaded: LoadedSession }): ReactElement
       {session.event && event && event.updatedAt !== session.event.updatedAt && (
         <EventChanges before={session.event} after={event} />
       )}
-      <VersionComparison local={session} saved={saved} />
+      <VersionComparison
+        first={{ session, title: t('conflict.localVersion'), testID: 'local-version' }}
+        second={saved && { ...saved, title: t('conflict.serverVersion'), testID: 'server-version' }}
+      />
     </Screen>
   );
 }

@@ -1,17 +1,23 @@
 import { getRoundView, isSameLineup, type PairingNight } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
 import { formatGame, formatNames } from '../../../services/pairings/planText';
 import { Card, Stack, Text } from '../../ui';
 
-interface VersionCardProps {
+export interface Version {
   title: string;
-  subtitle?: string;
-  night: PairingNight;
+  session: PairingNight;
+  savedAt?: string;
+  savedBy?: string | null;
+  testID: string;
+}
+
+interface VersionCardProps {
+  version: Version;
   /** Courts that differ from this version are highlighted. */
   otherNight?: PairingNight;
   roundIndex: number;
-  testID: string;
 }
 
 function VersionLine(props: { label: string; text: string; isChanged?: boolean }): ReactElement {
@@ -28,8 +34,11 @@ function VersionLine(props: { label: string; text: string; isChanged?: boolean }
 }
 
 export function VersionCard(props: VersionCardProps): ReactElement {
-  const { title, subtitle, night, otherNight = night, roundIndex, testID } = props;
+  const { title, session: night, savedAt, savedBy, testID } = props.version;
+  const { otherNight = night, roundIndex } = props;
   const { t } = useTranslation('pairings');
+  const format = useFormat();
+  const subtitle = savedAt && [savedBy, format.dayTime(savedAt)].filter(Boolean).join(' · ');
   const { courts, resting } = getRoundView(night, roundIndex);
   const hasRound = roundIndex < night.rounds;
   const summary = [

@@ -1,21 +1,20 @@
-import { findChangedRounds, type PairingSession, type SavedPairing } from '@hanekumi/shared';
+import { findChangedRounds } from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/useFormat';
 import { ChipGroup, Grid, Notice, Section } from '../../ui';
-import { VersionCard } from './VersionCard';
+import { VersionCard, type Version } from './VersionCard';
 
 interface VersionComparisonProps {
-  local: PairingSession;
-  /** Null when the session has never been uploaded. */
-  saved: SavedPairing | null;
+  first: Version;
+  /** Null when `first` has never been uploaded. */
+  second: Version | null;
 }
 
-export function VersionComparison({ local, saved }: VersionComparisonProps): ReactElement {
+export function VersionComparison({ first, second }: VersionComparisonProps): ReactElement {
   const { t } = useTranslation('pairings');
-  const format = useFormat();
-  const changedIndexes = saved ? findChangedRounds(local, saved.session) : [];
-  const roundIndexes = changedIndexes.length > 0 ? changedIndexes : [...local.result.keys()];
+  const changedIndexes = second ? findChangedRounds(first.session, second.session) : [];
+  const roundIndexes =
+    changedIndexes.length > 0 ? changedIndexes : [...first.session.result.keys()];
   const [roundIndex, setRoundIndex] = useState(roundIndexes[0] ?? 0);
 
   return (
@@ -28,22 +27,9 @@ export function VersionComparison({ local, saved }: VersionComparisonProps): Rea
         onChange={setRoundIndex}
       />
       <Grid columns={2} minItemWidth={300}>
-        <VersionCard
-          testID="local-version"
-          title={t('conflict.localVersion')}
-          night={local}
-          otherNight={saved?.session}
-          roundIndex={roundIndex}
-        />
-        {saved ? (
-          <VersionCard
-            testID="server-version"
-            title={t('conflict.serverVersion')}
-            subtitle={[saved.savedBy, format.dayTime(saved.savedAt)].filter(Boolean).join(' · ')}
-            night={saved.session}
-            otherNight={local}
-            roundIndex={roundIndex}
-          />
+        <VersionCard version={first} otherNight={second?.session} roundIndex={roundIndex} />
+        {second ? (
+          <VersionCard version={second} otherNight={first.session} roundIndex={roundIndex} />
         ) : (
           <Notice title={t('conflict.serverVersion')} message={t('conflict.noServerVersion')} />
         )}

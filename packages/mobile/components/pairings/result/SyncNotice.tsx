@@ -1,23 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerSessionId } from '../../../hooks/pairings/useEventSessionId';
 import type { LoadedSession } from '../../../services/pairings/localSessions';
 import { Notice } from '../../ui';
-
-/** Two organisers can each create a session for one event. Members see the one saved last. */
-function SupersededNotice(props: { sessionId: string; eventId: string }): ReactElement | null {
-  const { t } = useTranslation('pairings');
-  const currentId = useServerSessionId(props.eventId);
-  if (!currentId || currentId === props.sessionId) return null;
-  return (
-    <Notice
-      tone="caution"
-      message={t('superseded.message')}
-      action={{ label: t('superseded.open'), onPress: () => router.push(`/pairings/${currentId}`) }}
-    />
-  );
-}
+import { OtherSessionNotice } from '../OtherSessionNotice';
 
 /** Explains why members do not see this version of the session, if they do not. */
 export function SyncNotice({ loaded }: { loaded: LoadedSession }): ReactElement | null {
@@ -44,5 +30,5 @@ export function SyncNotice({ loaded }: { loaded: LoadedSession }): ReactElement 
       />
     );
   }
-  return session.event && <SupersededNotice sessionId={id} eventId={session.event.id} />;
+  return session.event && <OtherSessionNotice loaded={loaded} eventId={session.event.id} />;
 }

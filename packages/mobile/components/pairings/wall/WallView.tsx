@@ -12,6 +12,7 @@ import { toastError } from '../../../services/errorText';
 import type { LoadedSession } from '../../../services/pairings/localSessions';
 import { applyRoundPlayed } from '../../../services/pairings/undoHistory';
 import { Button, EmptyState, Screen, Stack } from '../../ui';
+import { OtherSessionNotice } from '../OtherSessionNotice';
 import { WallRound } from './WallRound';
 
 /** The current and the next round: side by side in landscape, stacked in portrait. */
@@ -37,6 +38,7 @@ export function WallView({ loaded }: { loaded: LoadedSession }): ReactElement {
       width="full"
       title={session.event?.title ?? t('title')}
       subtitle={format.time(now)}
+      top={session.event && <OtherSessionNotice loaded={loaded} eventId={session.event.id} />}
       actions={
         hasMarkButton && (
           <Button

@@ -1,4 +1,4 @@
-import type { PairingSummary, SavedPairing } from '@hanekumi/shared';
+import type { EventPairings, PairingSummary, SavedPairing } from '@hanekumi/shared';
 import { and, desc, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { firstRow, prepared } from '../../db/queries';
@@ -6,20 +6,28 @@ import { users } from '../accounts/accounts.tables';
 import { events } from '../events/events.tables';
 import { groups, memberships } from '../groups/groups.tables';
 import { isMembership } from '../groups/roles.service';
-import { pairingSessions } from './pairings.tables';
+import { pairingSessions, type SessionStatus } from './pairings.tables';
 
 const LISTED = 100;
 
 const viewer = sql.placeholder('userId');
-const { id, eventId, groupId, ownerId, heldAt, savedAt } = pairingSessions;
+const { id, eventId, groupId, ownerId, heldAt, savedAt, status } = pairingSessions;
 
 const isSharedWithViewer = and(isNotNull(eventId), isMembership(groupId, viewer));
 const isViewersOwn = and(isNull(eventId), eq(ownerId, viewer));
 const canEdit = sql<boolean>`${eventId} is null or ${memberships.role} = 'admin'`;
+const isActive = sql<boolean>`${eventId} is null or ${status} = 'active'`;
 
 const sessionById = prepared('pairing_session_by_id', (db) =>
   db
-    .select({ id, session: pairingSessions.session, canEdit, savedAt, savedBy: users.displayName })
+    .select({
+      id,
+      session: pairingSessions.session,
+      canEdit,
+      isActive,
+      savedAt,
+      savedBy: users.displayName,
+    })
     .from(pairingSessions)
     .leftJoin(memberships, isSharedWithViewer)
     .leftJoin(users, eq(users.id, pairingSessions.savedById))
@@ -44,7 +52,8 @@ const latestSessions = prepared('latest_pairing_sessions', (db) => {
     select id from (
       select shared.* from memberships m, lateral (
         select id, held_at from pairing_sessions
-        where group_id = m.group_id and event_id is not null ${newest}
+        where group_id = m.group_id and event_id is not null
+          and (status = 'active' or m.role = 'admin') ${newest}
       ) shared where m.user_id = ${viewer}
       union all
       (select id, held_at from pairing_sessions
@@ -61,6 +70,7 @@ const latestSessions = prepared('latest_pairing_sessions', (db) => {
       players,
       courts,
       canEdit,
+      isActive,
       savedAt,
     })
     .from(pairingSessions)
@@ -74,21 +84,27 @@ export function listPairingSessions(db: Database, userId: string): Promise<Pairi
   return latestSessions(db).execute({ userId });
 }
 
-const sessionOfEvent = prepared('pairing_session_of_event', (db) =>
+const sessionsOfEvent = prepared('pairing_sessions_of_event', (db) =>
   db
-    .select({ sessionId: id })
+    .select({ role: memberships.role, session: { id, status } })
     .from(events)
     .innerJoin(memberships, isMembership(events.groupId, viewer))
     .leftJoin(pairingSessions, eq(eventId, events.id))
     .where(eq(events.id, sql.placeholder('eventId')))
-    .orderBy(desc(savedAt))
-    .limit(1),
+    .orderBy(desc(savedAt)),
 );
 
 export async function findEventPairings(
   db: Database,
   eventId: string,
   userId: string,
-): Promise<{ sessionId: string | null }> {
-  return firstRow(await sessionOfEvent(db).execute({ eventId, userId }));
+): Promise<EventPairings> {
+  const rows = await sessionsOfEvent(db).execute({ eventId, userId });
+  const { role } = firstRow(rows);
+  const listIds = (expected: SessionStatus): string[] =>
+    rows.flatMap(({ session }) => (session?.status === expected ? session.id : []));
+  return {
+    sessionId: listIds('active')[0] ?? null,
+    pendingIds: role === 'admin' ? listIds('pending') : [],
+  };
 }

@@ -1,4 +1,5 @@
 import { and, arrayContains, eq, isNull, or } from 'drizzle-orm';
+import { users } from '../accounts/accounts.tables';
 import { hasMembership } from '../groups/roles.service';
 import type { PersonalData } from '../privacy/personalData';
 import { anonymizeParticipants } from './anonymizeParticipants';
@@ -18,6 +19,8 @@ export const pairingPrivacy: PersonalData = {
       .where(and(eq(ownerId, userId), or(isNull(eventId), hasMembership(groupId, userId))))
       .orderBy(heldAt),
   beforeDeletion: async (tx, userId) => {
+    // Waits for saves that are adding this user to a session, and blocks later ones.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
     await tx.delete(pairingSessions).where(and(isNull(eventId), eq(ownerId, userId)));
     const playedIn = await tx
       .select({ id, session })

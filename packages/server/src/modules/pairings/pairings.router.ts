@@ -1,6 +1,10 @@
 import type { pairingEndpoints } from '@hanekumi/shared';
 import type { Router } from '../../http/router';
-import { deletePairingSession, savePairingSession } from './pairings.service';
+import {
+  activatePairingSession,
+  deletePairingSession,
+  savePairingSession,
+} from './pairings.service';
 import { findEventPairings, getPairingSession, listPairingSessions } from './pairingViews.service';
 
 export const pairingRouter: Router<typeof pairingEndpoints> = {
@@ -10,6 +14,8 @@ export const pairingRouter: Router<typeof pairingEndpoints> = {
   findEventPairings: ({ db }, { userId, params }) => findEventPairings(db, params.eventId, userId),
   savePairingSession: ({ db }, { userId, params, body }) =>
     savePairingSession(db, params.sessionId, userId, body),
+  activatePairingSession: ({ db }, { userId, params }) =>
+    activatePairingSession(db, params.sessionId, userId),
   deletePairingSession: ({ db }, { userId, params }) =>
     deletePairingSession(db, params.sessionId, userId),
 };

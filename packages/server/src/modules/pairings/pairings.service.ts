@@ -14,7 +14,8 @@ import { acquireAdvisoryLock } from '../../db/advisoryLock';
 import { now } from '../../db/columns';
 import type { Database } from '../../db/connection';
 import { lockEvent } from '../events/events.service';
-import { anonymizeParticipants, listAnonymizedIds } from './anonymizeParticipants';
+import { ensureActiveSession, getInitialStatus, setActiveSession } from './activeSession.service';
+import { anonymizeDeletedMembers } from './anonymizeParticipants';
 import { pairingSessions } from './pairings.tables';
 import { getPairingSession } from './pairingViews.service';
 
@@ -63,15 +64,14 @@ export function savePairingSession(
     }
 
     if (!stored) await requireRoom(tx, userId);
-    // The device's copy can still hold the names of accounts that have since been deleted.
-    const deletedUserIds = saved ? listAnonymizedIds(saved.session) : [];
-    const session = anonymizeParticipants({ ...sent, event }, deletedUserIds);
+    const status = !stored && eventId ? await getInitialStatus(tx, eventId) : undefined;
+    const session = await anonymizeDeletedMembers(tx, id, { ...sent, event });
     const { groupName: _, ...headline } = pairingHeadline(session);
     const memberIds = session.participants.flatMap((player) => (player.guest ? [] : player.id));
     const columns = { session, ...headline, memberIds, savedAt: now, savedById: userId };
     await tx
       .insert(pairingSessions)
-      .values({ id, ownerId: userId, eventId, ...columns })
+      .values({ id, ownerId: userId, eventId, status, ...columns })
       .onConflictDoUpdate({ target: pairingSessions.id, set: columns });
     return getPairingSession(tx, id, userId);
   });
@@ -82,14 +82,30 @@ async function requireRoom(tx: Database, userId: string): Promise<void> {
   if (owned >= MAX_PAIRING_SESSIONS_PER_USER) throw new ApiError('too_many_pairings');
 }
 
+export async function activatePairingSession(
+  db: Database,
+  id: string,
+  userId: string,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    const stored = await lockToEdit(tx, id, userId);
+    if (!stored?.eventId) throw new ApiError('not_found');
+    await lockEvent(tx, stored.eventId, userId);
+    await setActiveSession(tx, stored.eventId, id);
+  });
+}
+
 export async function deletePairingSession(
   db: Database,
   id: string,
   userId: string,
 ): Promise<void> {
   await db.transaction(async (tx) => {
-    if (await lockToEdit(tx, id, userId))
-      await tx.delete(pairingSessions).where(eq(pairingSessions.id, id));
+    const stored = await lockToEdit(tx, id, userId);
+    if (!stored) return;
+    if (stored.eventId) await lockEvent(tx, stored.eventId, userId);
+    await tx.delete(pairingSessions).where(eq(pairingSessions.id, id));
+    if (stored.eventId) await ensureActiveSession(tx, stored.eventId);
   });
 }
 
