@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCameraPermissions } from 'expo-camera';
 import { dismissNotificationAsync } from 'expo-notifications';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, Linking, Share } from 'react-native';
+import { AppState, Linking, RefreshControl, Share } from 'react-native';
 import { renderApp, wait } from '../app/renderApp';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
@@ -36,6 +36,32 @@ test('members show offline without having been opened, until the user is out of 
   await app.restart('/groups');
   await wait(100);
   expect((await AsyncStorage.getAllKeys()).join()).not.toContain(GROUP_ID);
+});
+
+describe('pull-to-refresh', () => {
+  const getRefreshControl = () => screen.UNSAFE_getByType(RefreshControl);
+
+  test('spins until the list has been reloaded', async () => {
+    const { fake } = await renderApp('/groups');
+    await wait(100);
+    fake.world.addGroup({ name: 'Tuesday Club' });
+    fake.delayMs = 1000;
+    fireEvent(getRefreshControl(), 'refresh');
+    await wait(500);
+    expect(getRefreshControl().props.refreshing).toBe(true);
+
+    await wait(5000);
+    expect(screen.getByText('Tuesday Club')).toBeOnTheScreen();
+    expect(getRefreshControl().props.refreshing).toBe(false);
+  });
+
+  test('shows a toast while offline', async () => {
+    const app = await renderApp('/groups');
+    await wait(100);
+    await app.setOffline(true);
+    fireEvent(getRefreshControl(), 'refresh');
+    expect(screen.getByText('You are offline')).toBeOnTheScreen();
+  });
 });
 
 test('a group cannot be created offline, and its name waits as a draft', async () => {

@@ -24,7 +24,7 @@ export default function InboxScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title={t('title')} actions={actions}>
+    <Screen refreshable title={t('title')} actions={actions}>
       <AlertPermissionNotice />
       <QueryView query={query}>
         {(items) =>

@@ -33,6 +33,7 @@ export function GroupTabs({ group, tab: asked, onTabChange }: GroupTabsProps): R
 
   return (
     <Screen
+      refreshable
       title={group.name}
       subtitle={t('memberCount', { count: group.members.length })}
       actions={

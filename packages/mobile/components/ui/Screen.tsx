@@ -5,6 +5,7 @@ import { contentWidth, space, type ContentWidth } from '../../constants/tokens';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Divider, Stack } from './Layout';
+import { refreshControl } from './refreshControl';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
@@ -14,6 +15,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   footer?: ReactNode;
   /** The content fills the screen with no padding, and does its own scrolling. */
   fill?: boolean;
+  /** Adds pull-to-refresh. With `fill` it has no effect; a `VirtualList` has its own. */
+  refreshable?: boolean;
   width?: ContentWidth;
   children?: ReactNode;
 }
@@ -23,7 +26,7 @@ const KEYBOARD_CLEARANCE_RATIO = 0.18;
 
 /** The frame of every screen, and the one place that minds the system bars and the keyboard. */
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, top, footer, fill, width = 'reading', children, ...header } = props;
+  const { title, top, footer, fill, refreshable, width = 'reading', children, ...header } = props;
   const insets = useSafeAreaInsets();
   const footerSize = useMeasuredSize();
   const { height } = useWindowDimensions();
@@ -84,6 +87,7 @@ export function Screen(props: ScreenProps): ReactElement {
           <KeyboardAwareScrollView
             bottomOffset={keyboardClearance}
             keyboardShouldPersistTaps="handled"
+            refreshControl={refreshable ? refreshControl : undefined}
             tabIndex={0}
             contentContainerStyle={[column, { flexGrow: 1, paddingBottom: contentInset }]}
           >

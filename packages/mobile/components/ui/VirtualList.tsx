@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../constants/tokens';
 import { Stack } from './Layout';
+import { refreshControl } from './refreshControl';
 import { useColorStyles } from './tokenStyles';
 
 interface VirtualListProps<Item> {
@@ -82,6 +83,7 @@ export function VirtualList<Item>({
       // Otherwise a row added at the top would be put out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
       tabIndex={0}
     />
   );

@@ -35,6 +35,7 @@ export default function CalendarScreen(): ReactElement {
 
   return (
     <Screen
+      refreshable
       tab
       width="board"
       title={t('tabs.calendar')}

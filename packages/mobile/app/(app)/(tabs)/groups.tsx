@@ -20,7 +20,7 @@ export default function GroupsScreen(): ReactElement {
     onPress: () => router.push('/scan'),
   };
   return (
-    <Screen tab title={t('common:tabs.groups')}>
+    <Screen refreshable tab title={t('common:tabs.groups')}>
       <QueryView query={query}>
         {(groups) =>
           groups.length === 0 ? (

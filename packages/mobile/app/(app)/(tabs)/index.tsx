@@ -21,6 +21,7 @@ export default function HomeScreen(): ReactElement {
   const { displayName } = useAccount();
   return (
     <Screen
+      refreshable
       tab
       width="board"
       title={t('greeting', { name: displayName })}

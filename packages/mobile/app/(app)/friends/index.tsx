@@ -14,7 +14,7 @@ export default function FriendsScreen(): ReactElement {
   const { t } = useTranslation(['friends', 'invites']);
   const query = useApiQuery('listFriends', undefined, { refetchInterval: POLL_MS });
   return (
-    <Screen title={t('title')}>
+    <Screen refreshable title={t('title')}>
       <List>
         <ListRow
           icon="qrcode"

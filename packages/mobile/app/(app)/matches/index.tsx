@@ -25,7 +25,7 @@ export default function MatchesScreen(): ReactElement {
 
   if (all.length === 0) {
     return (
-      <Screen title={t('title')}>
+      <Screen refreshable title={t('title')}>
         <NoRecords
           icon="clipboard-text-outline"
           title={t('empty')}

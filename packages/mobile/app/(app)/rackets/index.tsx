@@ -10,7 +10,7 @@ export default function RacketsScreen(): ReactElement {
   const rackets = useRackets();
   const add = <Button label={t('add')} icon="plus" onPress={() => router.push('/rackets/new')} />;
   return (
-    <Screen title={t('title')} footer={rackets.length > 0 && add}>
+    <Screen refreshable title={t('title')} footer={rackets.length > 0 && add}>
       <RacketList rackets={rackets} />
     </Screen>
   );

@@ -31,6 +31,7 @@ export default function EventScreen(): ReactElement {
   }
   return (
     <Screen
+      refreshable
       title={t('event')}
       subtitle={event?.groupName ?? undefined}
       actions={event && <EventActions event={event} />}

@@ -12,7 +12,7 @@ export default function ReportsScreen(): ReactElement {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const query = useApiQuery('listReportedMessages', { params: { groupId } });
   return (
-    <Screen title={t('reports.title')}>
+    <Screen refreshable title={t('reports.title')}>
       <OnlineOnly>
         <QueryView query={query}>
           {(messages) =>
