@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useModeration } from '../../hooks/chat/useModeration';
-import { Button, Card, Row, Stack, Text } from '../ui';
+import { Button, Card, ResponsiveRow, Stack, Text } from '../ui';
 
 interface ReportedMessageProps {
   groupId: string;
@@ -23,7 +23,7 @@ export function ReportedMessage({ groupId, message }: ReportedMessageProps): Rea
         </Text>
       </Stack>
       <Text selectable>{message.body}</Text>
-      <Row>
+      <ResponsiveRow>
         <Button
           grow
           compact
@@ -38,7 +38,7 @@ export function ReportedMessage({ groupId, message }: ReportedMessageProps): Rea
           label={t('common:delete')}
           onPress={() => moderation.delete(message.id)}
         />
-      </Row>
+      </ResponsiveRow>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../../constants/tokens';
 import { useTheme } from '../../hooks/useTheme';
-import { Icon, Row, Text, Touchable } from '../ui';
+import { Icon, ResponsiveRow, Text, Touchable } from '../ui';
 import { statusLooks } from './statusLooks';
 
 const CHOICES = [
@@ -36,7 +36,7 @@ export function AnswerButtons(props: AnswerButtonsProps): ReactElement {
   const { t } = useTranslation('attendance');
   const { colors } = useTheme();
   return (
-    <Row role="radiogroup" aria-label={label} align="stretch">
+    <ResponsiveRow role="radiogroup" aria-label={label} align="stretch">
       {CHOICES.map(({ answer, status }) => {
         const isSelected = answer === value;
         const isWaiting = waiting && answer === 'yes';
@@ -64,6 +64,6 @@ export function AnswerButtons(props: AnswerButtonsProps): ReactElement {
           </Touchable>
         );
       })}
-    </Row>
+    </ResponsiveRow>
   );
 }

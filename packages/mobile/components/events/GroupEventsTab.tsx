@@ -6,7 +6,7 @@ import { useEventList } from '../../hooks/events/useEventList';
 import { useNow } from '../../hooks/useNow';
 import { hasEnded } from '../../services/events/schedule';
 import { QueryView } from '../data/QueryView';
-import { Button, EmptyState, Row, Section, Stack } from '../ui';
+import { Button, EmptyState, ResponsiveRow, Section, Stack } from '../ui';
 import { EventRow } from './EventRow';
 import { ShortenedList } from '../data/ShortenedList';
 
@@ -26,7 +26,7 @@ export function GroupEventsTab({ groupId, isAdmin }: GroupEventsTabProps): React
   return (
     <Stack gap="xl">
       {isAdmin && (
-        <Row align="stretch">
+        <ResponsiveRow align="stretch">
           <Button
             grow
             icon="plus"
@@ -40,7 +40,7 @@ export function GroupEventsTab({ groupId, isAdmin }: GroupEventsTabProps): React
             label={t('attendance:month.title')}
             onPress={() => router.push(`/groups/${groupId}/attendance`)}
           />
-        </Row>
+        </ResponsiveRow>
       )}
       <QueryView query={upcoming}>
         {(all) => {

@@ -1,7 +1,7 @@
 import { monthAttendanceRows, type MonthAttendance } from '@hanekumi/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, Row, StatTile, Tag, Text, VirtualList } from '../ui';
+import { EmptyState, ListRow, ResponsiveRow, StatTile, Tag, Text, VirtualList } from '../ui';
 import { AttendanceDays } from './AttendanceDays';
 
 export function MonthAttendanceList({ month }: { month: MonthAttendance }): ReactElement {
@@ -20,11 +20,11 @@ export function MonthAttendanceList({ month }: { month: MonthAttendance }): Reac
       items={rows}
       keyOf={({ person }) => person.id}
       header={
-        <Row>
+        <ResponsiveRow>
           <StatTile label={t('month.events')} value={events} />
           <StatTile label={t('month.total')} value={total} />
           <StatTile label={t('month.average')} value={(total / events).toFixed(1)} />
-        </Row>
+        </ResponsiveRow>
       }
       footer={
         <Text variant="small" tone="secondary">

@@ -2,6 +2,7 @@ import type { Friend } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFriendActions } from '../../hooks/friends/useFriendActions';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useMenuSubject } from '../../hooks/useMenuSubject';
 import { PeopleList } from '../people/PeopleList';
 import {
@@ -24,6 +25,14 @@ export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
   const { subject, show, menu } = useMenuSubject<Friend>();
   const { accept, remove } = useFriendActions();
   const { friendship, blocking } = usePersonActions();
+  const isLargeText = useIsLargeText();
+
+  function renderAcceptButton(friend: Friend): ReactElement {
+    const action = { label: t('accept'), onPress: () => accept(friend) };
+    // A large label would leave no room for the name.
+    if (isLargeText) return <IconButton {...action} icon="check" variant="tinted" tone="brand" />;
+    return <Button {...action} compact variant="tinted" />;
+  }
 
   const renderRow = (friend: Friend): ReactElement => (
     <ListRow
@@ -35,7 +44,7 @@ export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
       actions={
         friend.status === 'received' && (
           <>
-            <Button compact variant="tinted" label={t('accept')} onPress={() => accept(friend)} />
+            {renderAcceptButton(friend)}
             <IconButton icon="close" label={t('decline')} onPress={() => remove(friend)} />
           </>
         )

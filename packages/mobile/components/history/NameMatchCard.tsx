@@ -2,7 +2,7 @@ import { affiliationLabel, type MyResult } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { Button, Card, Row, Stack, Text } from '../ui';
+import { Button, Card, ResponsiveRow, Row, Stack, Text } from '../ui';
 import { PlacementTag } from './PlacementTag';
 
 interface NameMatchCardProps {
@@ -44,7 +44,7 @@ export function NameMatchCard({ result, disabled, onAnswer }: NameMatchCardProps
           </Text>
         )}
       </Stack>
-      <Row>
+      <ResponsiveRow>
         {result.confirmed === null && (
           <Button
             label={t('reject')}
@@ -60,7 +60,7 @@ export function NameMatchCard({ result, disabled, onAnswer }: NameMatchCardProps
           disabled={disabled}
           onPress={() => onAnswer(result, true)}
         />
-      </Row>
+      </ResponsiveRow>
     </Card>
   );
 }

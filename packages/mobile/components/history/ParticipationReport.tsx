@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
-import { BarChart, Card, IconButton, Row, Section, StatTile, Text } from '../ui';
+import { BarChart, Card, IconButton, ResponsiveRow, Row, Section, StatTile, Text } from '../ui';
 
 export function ParticipationReport({ results }: { results: MyResult[] }): ReactElement {
   const { t } = useTranslation('history');
@@ -37,11 +37,11 @@ export function ParticipationReport({ results }: { results: MyResult[] }): React
         </Row>
         <BarChart label={t('report')} bars={bars} height={88} />
       </Card>
-      <Row>
+      <ResponsiveRow>
         <StatTile label={t('tournaments')} value={report.tournaments} />
         <StatTile label={t('podiums')} value={report.topFours} />
         <StatTile label={t('titles')} value={report.titles} />
-      </Row>
+      </ResponsiveRow>
     </Section>
   );
 }

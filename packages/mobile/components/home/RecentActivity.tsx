@@ -8,7 +8,7 @@ import { CostRow } from '../costs/CostRow';
 import { MatchRow } from '../matches/MatchRow';
 import { NoRecords } from '../records/NoRecords';
 import { PullFailure } from '../records/PullFailure';
-import { Button, List, Row, Section } from '../ui';
+import { Button, List, ResponsiveRow, Section } from '../ui';
 
 const ROW_COUNT = 10;
 
@@ -42,7 +42,7 @@ export function RecentActivity(): ReactElement {
               <CostRow key={record.id} cost={record} />
             ),
           )}
-          <Row padding="xs">
+          <ResponsiveRow padding="xs">
             <Button
               label={t('allMatches')}
               variant="text"
@@ -57,7 +57,7 @@ export function RecentActivity(): ReactElement {
               grow
               onPress={() => router.push('/costs')}
             />
-          </Row>
+          </ResponsiveRow>
         </List>
       )}
     </Section>

@@ -5,7 +5,7 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { openLink } from '../../services/openLink';
 import { directionsUrl } from '../../services/venues/directionsUrl';
 import { QueryView } from '../data/QueryView';
-import { Button, List, ListRow, Row, Sheet, Tag, Text, type Action } from '../ui';
+import { Button, List, ListRow, ResponsiveRow, Row, Sheet, Tag, Text, type Action } from '../ui';
 import { venueKindLooks } from './venueKindLooks';
 
 function VenueFacts({ address, phone, url, note }: Venue): ReactElement {
@@ -73,7 +73,7 @@ export function VenueSheet({ venue, onClose, onPick, onShowOnMap }: VenueSheetPr
             <Tag {...venueKindLooks[venue.kind]} label={t(`kinds.${venue.kind}`)} />
           </Row>
           {/* The buttons come first, because a long note would push them off the screen. */}
-          <Row align="stretch">
+          <ResponsiveRow align="stretch">
             <Button {...getMainAction(venue)} compact grow />
             {onShowOnMap && (
               <Button
@@ -84,7 +84,7 @@ export function VenueSheet({ venue, onClose, onPick, onShowOnMap }: VenueSheetPr
                 onPress={() => onShowOnMap(venue)}
               />
             )}
-          </Row>
+          </ResponsiveRow>
           <VenueDetails venueId={venue.id} />
         </>
       )}

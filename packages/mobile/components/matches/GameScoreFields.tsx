@@ -4,6 +4,7 @@ import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET } from '../../constants/tokens';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import {
   BLANK_GAME,
   filledScores,
@@ -31,6 +32,7 @@ export function GameScoreFields({
   const { t } = useTranslation('matches');
   const { fields, append, remove } = useFieldArray({ control, name: 'games' });
   const outcome = matchOutcome(filledScores(useWatch({ control, name: 'games' })));
+  const isLargeText = useIsLargeText();
   const canRemoveGame = fields.length > 1;
 
   return (
@@ -53,7 +55,7 @@ export function GameScoreFields({
       {fields.map(({ id }, index) => (
         <Row key={id} align="flex-start">
           <Text variant="label" tone="secondary" digits style={styles.game}>
-            {t('game', { number: index + 1 })}
+            {isLargeText ? index + 1 : t('game', { number: index + 1 })}
           </Text>
           {SIDES.map((side) => (
             <FormNumberField

@@ -31,7 +31,7 @@ export function MatchRow({ match }: { match: RecordOf<'match'> }): ReactElement 
     >
       {match.tournamentId !== null && <LinkedTournament tournamentId={match.tournamentId} />}
       {outcome && (
-        <Row style={{ marginTop: space.xs }}>
+        <Row wrap style={{ marginTop: space.xs }}>
           <Tag label={t(`outcomes.${outcome}`)} tone={outcomeTones[outcome]} />
           <Text variant="label" digits>
             {scores.map((game) => game.join('–')).join(', ')}

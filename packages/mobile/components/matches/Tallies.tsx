@@ -2,7 +2,7 @@ import type { MatchTally, PersonTally } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { Avatar, ListRow, Row, StatTile, Text } from '../ui';
+import { Avatar, ListRow, ResponsiveRow, StatTile, Text } from '../ui';
 
 /** Of the matches that had a winner. */
 function winRate({ won, lost }: MatchTally): string {
@@ -13,11 +13,11 @@ export function TallyTiles({ tally }: { tally: MatchTally }): ReactElement {
   const { t } = useTranslation('matches');
   const { number } = useFormat();
   return (
-    <Row gap="md" testID="match-tally">
+    <ResponsiveRow gap="md" testID="match-tally">
       <StatTile label={t('wins')} value={number(tally.won)} tone="good" />
       <StatTile label={t('losses')} value={number(tally.lost)} />
       <StatTile label={t('winRate')} value={winRate(tally)} />
-    </Row>
+    </ResponsiveRow>
   );
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { copyText } from '../../services/copyText';
 import { toastError } from '../../services/errorText';
 import { shareText } from '../../services/shareText';
-import { Button, Card, QrCard, Row, Stack, Text } from '../ui';
+import { Button, Card, QrCard, ResponsiveRow, Stack, Text } from '../ui';
 
 export const LINK_CARD_HEIGHT = 480;
 
@@ -41,7 +41,7 @@ export function LinkCard({
       <Text variant="caption" tone="secondary" align="center" selectable>
         {url}
       </Text>
-      <Row>
+      <ResponsiveRow>
         <Button
           grow
           variant="outline"
@@ -55,7 +55,7 @@ export function LinkCard({
           label={t('common:share')}
           onPress={() => shareText(`${greeting}\n${shareUrl}`).then(onHandedOut, toastError)}
         />
-      </Row>
+      </ResponsiveRow>
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { openLink } from '../../services/openLink';
 import { VenueSheet } from '../map/VenueSheet';
-import { Button, Card, IconTile, Row, Sheet, Stack, Text } from '../ui';
+import { Button, Card, IconTile, ResponsiveRow, Row, Sheet, Stack, Text } from '../ui';
 
 export function FinalsCard({ name, date, venue, guidelines, url }: SeniorFinals): ReactElement {
   const { t } = useTranslation('ranking');
@@ -36,7 +36,7 @@ export function FinalsCard({ name, date, venue, guidelines, url }: SeniorFinals)
         </Text>
       </Stack>
       {(venue !== null || hasGuidelines) && (
-        <Row>
+        <ResponsiveRow>
           {venue && (
             <Button
               label={t('venue')}
@@ -57,7 +57,7 @@ export function FinalsCard({ name, date, venue, guidelines, url }: SeniorFinals)
               onPress={() => setSheet('guidelines')}
             />
           )}
-        </Row>
+        </ResponsiveRow>
       )}
       <VenueSheet venue={sheet === 'venue' ? venue : null} onClose={() => setSheet(null)} />
       <Sheet

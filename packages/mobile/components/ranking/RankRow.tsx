@@ -2,6 +2,7 @@ import { affiliationLabel, type SeniorRank } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import { ListRow, Stack, Tag, Text } from '../ui';
 
@@ -18,6 +19,12 @@ export function RankRow({
   const format = useFormat();
   const { rank } = player;
   const isPodium = rank <= 3;
+  const isLargeText = useIsLargeText();
+  const points = (
+    <Text variant="strong" digits>
+      {t('points', { points: format.number(player.points) })}
+    </Text>
+  );
   return (
     <ListRow
       leading={
@@ -39,11 +46,9 @@ export function RankRow({
       title={player.playerName}
       badges={isMyName && <Tag label={t('yourName')} tone="brand" solid />}
       subtitle={affiliationLabel(player, format.language)}
-      trailing={
-        <Text variant="strong" digits>
-          {t('points', { points: format.number(player.points) })}
-        </Text>
-      }
-    />
+      trailing={!isLargeText && points}
+    >
+      {isLargeText && points}
+    </ListRow>
   );
 }

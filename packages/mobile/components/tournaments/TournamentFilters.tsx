@@ -10,7 +10,7 @@ import { useDrawWords } from '../../hooks/tournaments/useDrawWords';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { listSearchMonths, type SearchFilters } from '../../services/tournaments/searchFilters';
-import { ChipGroup, Row, SearchField, Select, Stack } from '../ui';
+import { ChipGroup, ResponsiveRow, SearchField, Select, Stack } from '../ui';
 
 export interface TournamentFiltersProps {
   filters: SearchFilters;
@@ -43,7 +43,7 @@ export function TournamentFilters({ filters, onChange }: TournamentFiltersProps)
         value={filters.name}
         onChange={(name) => onChange({ ...filters, name })}
       />
-      <Row gap="md" align="flex-start">
+      <ResponsiveRow gap="md" align="flex-start">
         <Select
           grow
           label={t('search.region')}
@@ -58,7 +58,7 @@ export function TournamentFilters({ filters, onChange }: TournamentFiltersProps)
           value={filters.month}
           onChange={(month) => onChange({ ...filters, month })}
         />
-      </Row>
+      </ResponsiveRow>
       <ChipGroup
         label={t('search.kind')}
         options={kindOptions}

@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import type { ColorName } from '../../constants/palettes';
 import { space, type radius, type Space } from '../../constants/tokens';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import {
   alignStyles,
@@ -67,6 +68,17 @@ export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): 
       {...rest}
       style={[wrap ? styles.wrappingRow : styles.row, style]}
     />
+  );
+}
+
+/** A `Row` of children that share its width. At large text sizes, each takes a line of its own. */
+export function ResponsiveRow({ children, ...rest }: StackProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  if (!isLargeText) return <Row {...rest}>{children}</Row>;
+  return (
+    <Stack gap="sm" {...rest} align="stretch">
+      {Children.map(children, (child) => (child ? <Row>{child}</Row> : null))}
+    </Stack>
   );
 }
 

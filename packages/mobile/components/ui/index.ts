@@ -17,7 +17,7 @@ export { ErrorState } from './ErrorState';
 export { Field } from './Field';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
-export { Divider, Grid, Row, Stack } from './Layout';
+export { Divider, Grid, ResponsiveRow, Row, Stack } from './Layout';
 export { List } from './List';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';

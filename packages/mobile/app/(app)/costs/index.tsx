@@ -8,7 +8,14 @@ import { CostRow } from '../../../components/costs/CostRow';
 import { NoRecords } from '../../../components/records/NoRecords';
 import { PeriodPicker } from '../../../components/records/PeriodPicker';
 import { PullFailure } from '../../../components/records/PullFailure';
-import { Button, Row, Screen, Stack, StatTile, VirtualList } from '../../../components/ui';
+import {
+  Button,
+  ResponsiveRow,
+  Screen,
+  Stack,
+  StatTile,
+  VirtualList,
+} from '../../../components/ui';
 import { useCosts } from '../../../hooks/records/useCosts';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
@@ -32,7 +39,7 @@ export default function CostsScreen(): ReactElement {
 
   if (costs.length === 0) {
     return (
-      <Screen title={t('title')}>
+      <Screen refreshable title={t('title')}>
         <NoRecords
           icon="currency-jpy"
           title={t('empty')}
@@ -46,7 +53,7 @@ export default function CostsScreen(): ReactElement {
   const overview = (
     <Stack>
       {shown.length > 0 && <PullFailure />}
-      <Row gap="md">
+      <ResponsiveRow gap="md">
         <StatTile
           testID="month-total"
           label={t('thisMonth')}
@@ -54,7 +61,7 @@ export default function CostsScreen(): ReactElement {
           tone="brand"
         />
         <StatTile testID="all-time-total" label={t('allTime')} value={yen(summary.allTime.total)} />
-      </Row>
+      </ResponsiveRow>
       <CostChart summary={summary} month={month ?? thisMonth} />
       <PeriodPicker month={month} onChange={setMonth} />
       {totals.total > 0 && <CategoryTotals totals={totals} />}

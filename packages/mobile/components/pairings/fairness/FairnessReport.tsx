@@ -2,7 +2,15 @@ import { getPlayerName, nightFairness, type PairingSession } from '@hanekumi/sha
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPair, formatSessionTitle } from '../../../services/pairings/planText';
-import { EmptyState, ListRow, Row, Screen, SectionTabs, StatTile, VirtualList } from '../../ui';
+import {
+  EmptyState,
+  ListRow,
+  ResponsiveRow,
+  Screen,
+  SectionTabs,
+  StatTile,
+  VirtualList,
+} from '../../ui';
 import { formatRange } from './formatRange';
 import { PlayerTallyRow, TallyLegend } from './PlayerTallyRow';
 import { UnmetWishNotices } from './UnmetWishNotices';
@@ -25,11 +33,11 @@ export function FairnessReport({ session }: { session: PairingSession }): ReactE
   );
   const summary = (
     <>
-      <Row>
+      <ResponsiveRow>
         <StatTile label={t('games')} value={formatRange(tallies.map(({ games }) => games))} />
         <StatTile label={t('rests')} value={formatRange(tallies.map(({ rests }) => rests))} />
         <StatTile label={t('levelGap')} value={meanLevelGap.toFixed(1)} />
-      </Row>
+      </ResponsiveRow>
       <UnmetWishNotices night={session} />
       <TallyLegend />
     </>

@@ -13,7 +13,7 @@ import {
 } from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, Field, List, ListRow, Row, TextField } from '../../ui';
+import { Button, Chip, Field, List, ListRow, ResponsiveRow, Row, TextField } from '../../ui';
 import { GenderField, LevelField } from '../../people/PlayerAttributeFields';
 import { PlayerChecklist } from './PlayerChecklist';
 import type { SetupProps } from './setupProps';
@@ -126,7 +126,7 @@ export function PlayerEditor(props: PlayerEditorProps): ReactElement {
         />
       </List>
       <RestRoundsField {...props} />
-      <Row align="stretch">
+      <ResponsiveRow align="stretch">
         <Button
           grow
           variant="dangerText"
@@ -137,7 +137,7 @@ export function PlayerEditor(props: PlayerEditorProps): ReactElement {
           }}
         />
         <Button grow label={t('common:done')} onPress={onDone} />
-      </Row>
+      </ResponsiveRow>
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SaveNameMatchAnswer } from '../../../hooks/tournaments/useNameMatchAnswers';
 import { useFormat } from '../../../hooks/useFormat';
-import { Button, Row, Stack, Text, toast } from '../../ui';
+import { Button, ResponsiveRow, Stack, Text, toast } from '../../ui';
 import { BANNER_MARGINS, BANNER_MAX_FONT_SCALE } from './bannerLayout';
 
 interface NameMatchPromptProps extends EntrantNameMatch {
@@ -42,7 +42,7 @@ export function NameMatchPrompt({
           {details.join(' · ')}
         </Text>
       </Stack>
-      <Row>
+      <ResponsiveRow>
         <Button
           compact
           grow
@@ -51,7 +51,7 @@ export function NameMatchPrompt({
           onPress={() => submitAnswer(false)}
         />
         <Button compact grow label={t('history:confirm')} onPress={() => submitAnswer(true)} />
-      </Row>
+      </ResponsiveRow>
     </Stack>
   );
 }
