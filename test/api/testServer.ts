@@ -75,14 +75,14 @@ export async function startTestServer({ settings = {}, adapters = {} } = {}) {
       return group;
     },
 
-    /** Runs the queued jobs that would be due `minutes` from now. */
-    async runJobs({ minutes = 0 } = {}) {
+    /** Runs the queued jobs that would be due `minutes` from now. `options` go to the runner. */
+    async runJobs({ minutes = 0, ...options } = {}) {
       await db.$client.query(
         `select graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
          from graphile_worker.jobs where run_at <= now() + $1 * interval '1 minute'`,
         [minutes],
       );
-      await runOnce({ ...runnerOptions(dependencies), preset: AWAIT_JOB_OUTCOMES });
+      await runOnce({ ...runnerOptions(dependencies), preset: AWAIT_JOB_OUTCOMES, ...options });
     },
 
     async stop() {

@@ -3,6 +3,7 @@ import type { Dependencies } from '../dependencies';
 import { loggable } from '../logger';
 import { allJobs } from './allJobs';
 import type { JobHandler } from './job';
+import { startJobRecovery } from './recovery';
 
 function toTask(job: JobHandler, dependencies: Dependencies): Task {
   return (payload, helpers) =>
@@ -45,5 +46,9 @@ export async function startWorker(dependencies: Dependencies): Promise<() => Pro
       gracefulShutdownAbortTimeout: 0,
     }),
   ];
-  return () => Promise.all(runners.map((runner) => runner.stop()));
+  const stopJobRecovery = startJobRecovery(dependencies);
+  return () => {
+    stopJobRecovery();
+    return Promise.all(runners.map((runner) => runner.stop()));
+  };
 }

@@ -90,7 +90,7 @@ export async function removeFiles({ db, mediaStore }: Dependencies, id: string):
   if (!inUse) await mediaStore.remove(id);
 }
 
-/** Picks up after killed workers, whose jobs the queue would hold for four hours, and after time. */
+/** Requeues the runs whose heartbeat has stopped, and ends the jobs that have expired. */
 export async function sweepJobs(db: Database): Promise<void> {
   const silent = lt(videoJobs.heardAt, sql`now() - interval '30 seconds'`);
   const expired = lt(videoJobs.expiresAt, now);
