@@ -52,7 +52,9 @@ export const eventsSample: SampleLoader = async ({ group, organiser, members }) 
     for (const [index, member] of members.entries()) {
       const answer = ANSWERS[(index + week * 2) % ANSWERS.length];
       const note = answer === 'yes' && index === 3 ? '30分遅れます' : '';
-      if (answer) await member.api.answerEvent({ params: { eventId }, body: { answer, note } });
+      // Only an admin can answer for a practice that has ended.
+      const params = { eventId, personId: member.id };
+      if (answer) await api.answerEventFor({ params, body: { answer, note } });
     }
   }
   for (const member of members.slice(1, 11)) {

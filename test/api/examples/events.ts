@@ -35,7 +35,10 @@ export const eventExamples = {
   setEventCancelled: async (world) => ({ params: await ofEvent(world), body: { cancelled: true } }),
   deleteEvent: async (world) => ({ params: await ofEvent(world) }),
 
-  answerEvent: async (world) => ({ params: await ofEvent(world), body: given }),
+  answerEvent: async (world) => ({
+    params: await ofEvent(world),
+    body: { ...given, queuedAt: hoursFromNow(-1) },
+  }),
   answerEventFor: async (world) => ({
     params: { ...(await ofEvent(world)), ...(await ofPupil(world)) },
     body: given,

@@ -48,6 +48,7 @@ export const eventsErrorTexts = {
   event_edit_conflict: 'Not saved: the event changed while you were editing. Your draft is kept.',
   too_many_events: 'There can be 400 upcoming events at most. Delete some first.',
   event_cancelled: 'This event was cancelled.',
+  event_ended: 'This event has ended. Ask an admin to change your answer.',
   answers_closed: 'The deadline has passed. Ask an admin to change your answer.',
   roster_full: 'A roster holds 300 people at most.',
 };

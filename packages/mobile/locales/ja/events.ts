@@ -50,6 +50,7 @@ export const eventsErrorTexts: typeof english.eventsErrorTexts = {
   event_edit_conflict: '編集中に予定が変更されたため、保存していません。入力内容は残っています。',
   too_many_events: '今後の予定は400件までです。不要な予定を削除してください。',
   event_cancelled: 'この予定は中止になりました。',
+  event_ended: 'この予定は終了しています。変更は管理者に依頼してください。',
   answers_closed: '回答期限を過ぎています。変更は管理者に依頼してください。',
   roster_full: '名簿に登録できるのは300人までです。',
 };

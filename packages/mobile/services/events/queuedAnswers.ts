@@ -22,7 +22,8 @@ function subjectOf(event: ClubEvent, person: Person): WriteSubject {
   };
 }
 
-export function queueMyAnswer(event: ClubEvent, me: Person, body: GivenAnswer): Promise<void> {
+export function queueMyAnswer(event: ClubEvent, me: Person, given: GivenAnswer): Promise<void> {
+  const body = { ...given, queuedAt: new Date().toISOString() };
   return queueWrite('answerEvent', { params: { eventId: event.id }, body }, subjectOf(event, me));
 }
 
@@ -31,7 +32,10 @@ export function queueAnswerFor(event: ClubEvent, person: Person, body: GivenAnsw
   return queueWrite('answerEventFor', { params, body }, subjectOf(event, person));
 }
 
-const givenIn = ({ request: { body } }: QueuedAnswer): GivenAnswer => ({ note: '', ...body });
+const givenIn = ({ request: { body } }: QueuedAnswer): GivenAnswer => ({
+  answer: body.answer,
+  note: body.note ?? '',
+});
 
 const awaitsSending = (eventId: string) => (write: QueuedAnswer) =>
   write.request.params.eventId === eventId && !write.refusal;

@@ -15,17 +15,29 @@ export function attendanceStatus(stored: StoredAnswer | null | undefined): Atten
   return stored.answer === 'no' ? 'absent' : 'undecided';
 }
 
+/** The server cannot verify `queuedAt`, so it trusts it for only this long after an event's end. */
+const OFFLINE_GRACE_PERIOD_MS = 7 * 86_400_000;
+
+function isAnsweredAfterEnd(end: string, now: string, queuedAt: string): boolean {
+  const msSinceEnd = Date.parse(now) - Date.parse(end);
+  return msSinceEnd >= (queuedAt < end ? OFFLINE_GRACE_PERIOD_MS : 0);
+}
+
 /**
  * Why an answer cannot be given, if it cannot. After the deadline a member may still drop out or
- * change their note, since an organiser would always rather know; admins have no deadline.
+ * change their note, since an organiser would always rather know. Admins have no deadline, and can
+ * correct an event that has ended.
  */
 export function answerObstacle(
-  event: Pick<ClubEvent, 'cancelled' | 'answerBy' | 'canEdit' | 'myAnswer'>,
+  event: Pick<ClubEvent, 'cancelled' | 'end' | 'answerBy' | 'canEdit' | 'myAnswer'>,
   answer: AttendanceAnswer,
   now: string,
-): 'event_cancelled' | 'answers_closed' | null {
+  queuedAt = now,
+): 'event_cancelled' | 'event_ended' | 'answers_closed' | null {
   if (event.cancelled) return 'event_cancelled';
-  const isLate = event.answerBy !== null && event.answerBy < now && !event.canEdit;
+  if (event.canEdit) return null;
+  if (isAnsweredAfterEnd(event.end, now, queuedAt)) return 'event_ended';
+  const isLate = event.answerBy !== null && event.answerBy < now;
   return isLate && answer !== 'no' && answer !== event.myAnswer?.answer ? 'answers_closed' : null;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint';
-import { idSchema, languageSchema, monthSchema, textSchema } from '../api/fields';
+import { idSchema, instantSchema, languageSchema, monthSchema, textSchema } from '../api/fields';
 import { personSchema } from './accounts';
 import { groupParamsSchema } from './groups';
 
@@ -14,6 +14,12 @@ const givenAnswerSchema = z.strictObject({
   note: textSchema(ANSWER_NOTE_LENGTH).default(''),
 });
 export type GivenAnswer = z.infer<typeof givenAnswerSchema>;
+
+const ownAnswerSchema = givenAnswerSchema.extend({
+  /** When the member answered, by their device's clock. The default is the time of arrival. */
+  queuedAt: instantSchema.optional(),
+});
+export type OwnAnswer = z.infer<typeof ownAnswerSchema>;
 
 export const storedAnswerSchema = z.object({
   answer: answerSchema,
@@ -57,7 +63,7 @@ export const attendanceEndpoints = {
     path: '/events/:eventId/attendance',
     access: 'member',
     params: z.strictObject({ eventId: idSchema }),
-    body: givenAnswerSchema,
+    body: ownAnswerSchema,
     response: personAnswerSchema,
     queued: true,
   }),
@@ -98,5 +104,6 @@ export const attendanceEndpoints = {
 
 export const attendanceErrors = {
   event_cancelled: { status: 409, message: 'The event is cancelled' },
+  event_ended: { status: 409, message: 'The event has ended; only an admin can change answers' },
   answers_closed: { status: 409, message: 'The deadline for answers has passed' },
 };

@@ -55,6 +55,8 @@ const newEventsSchema = eventDetailsSchema.extend({
     .array(eventTimesSchema.safeExtend({ id: idSchema }))
     .min(1)
     .max(EVENT_LIMITS.series),
+  /** From an `event_edit_conflict`. Without it, an event that already exists is never changed. */
+  expectedUpdatedAt: instantSchema.optional(),
 });
 export type NewEvents = z.infer<typeof newEventsSchema>;
 

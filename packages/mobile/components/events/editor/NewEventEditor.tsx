@@ -13,6 +13,7 @@ import {
   seriesDates,
   type EventFormValues,
 } from '../../../services/events/eventForm';
+import { saveWithOverwritePrompt } from '../../../services/events/saveWithOverwritePrompt';
 import { goBack } from '../../../services/goBack';
 import { toast } from '../../ui';
 import { EventEditor } from './EventEditor';
@@ -42,7 +43,12 @@ export function NewEventEditor({
 
   async function save(values: EventFormValues): Promise<void> {
     const dates = seriesDates(values);
-    await api.createEvents({ body: { groupId, ...detailsOf(values), dates } });
+    const body = { groupId, ...detailsOf(values), dates };
+    // A save that timed out may have created the events, with other values than these.
+    await saveWithOverwritePrompt(
+      (expectedUpdatedAt) => api.createEvents({ body: { ...body, expectedUpdatedAt } }),
+      format.language,
+    );
     refreshEvents();
     toast.success(t('created', { count: dates.length }));
     goBack();

@@ -5,6 +5,7 @@ import {
   placeAnswer,
   type ClubEvent,
   type GivenAnswer,
+  type OwnAnswer,
   type PersonAnswer,
   type StoredAnswer,
 } from '@hanekumi/shared';
@@ -35,6 +36,7 @@ const replacingEarlierAnswer = {
  * Stores an answer to an open event in one statement. It returns no row if the event is closed or
  * the answer could promote someone from the waiting list. It locks the membership and then the
  * event, in the same order as `endMembership`, so a concurrent removal leaves no answer behind.
+ * It repeats `placeAnswer` in SQL to save two queries; a property test checks that the two agree.
  */
 const answerOpenEvent = prepared('answer_open_event', (db) => {
   const eventId = sql.placeholder('eventId');
@@ -42,7 +44,7 @@ const answerOpenEvent = prepared('answer_open_event', (db) => {
   const answer = sql.placeholder('answer');
   const isMember = sql`exists (
     select from memberships m where m.group_id = events.group_id and m.user_id = ${userId} for key share)`;
-  const isOpen = sql`not cancelled and (answer_by is null or answer_by > now())`;
+  const isOpen = sql`not cancelled and coalesce(answer_by, ends_at) > now()`;
   // Subqueries see the data from before any wait for the lock, while the row itself is read again.
   const isCountCurrent = sql`lock_count = (select e.lock_count from events e where e.id = ${eventId})`;
   const isFull = sql`(capacity is not null and ${attendingCount} >= capacity)`;
@@ -109,9 +111,9 @@ async function answerLockedEvent(
   tx: Database,
   event: ClubEvent,
   { personId, hasAccount, previousAnswer }: Answerer,
-  given: GivenAnswer,
+  { queuedAt, ...given }: OwnAnswer,
 ): Promise<PersonAnswer> {
-  const obstacle = answerObstacle(event, given.answer, new Date().toISOString());
+  const obstacle = answerObstacle(event, given.answer, new Date().toISOString(), queuedAt);
   if (obstacle) throw new ApiError(obstacle);
 
   const stored = await storeAnswer(tx).execute({
@@ -131,7 +133,7 @@ export async function answerEvent(
   db: Database,
   eventId: string,
   userId: string,
-  given: GivenAnswer,
+  given: OwnAnswer,
 ): Promise<PersonAnswer> {
   const [stored] = await answerOpenEvent(db).execute({ eventId, userId, ...given });
   if (stored) return stored;

@@ -1,4 +1,4 @@
-import { attendanceSheet } from '@hanekumi/shared';
+import { attendanceSheet, placeAnswer } from '@hanekumi/shared';
 import {
   addEvent,
   addRosterPerson,
@@ -10,6 +10,8 @@ import {
 import { useTestServer } from '@hanekumi/test/api/testServer';
 import { twoClubs } from '@hanekumi/test/api/twoClubs';
 import { waitForBlockedQuery } from '@hanekumi/test/api/waitForBlockedQuery';
+import fc from 'fast-check';
+import { getEvent } from '../events/eventViews.service';
 import { removeMember } from '../groups/members.service';
 import { answerEvent } from './answers.service';
 import { sendDueReminders } from './reminders.service';
@@ -129,6 +131,68 @@ test('after the deadline a member can only drop out or change their note', async
   expect(await answer(member, event, 'no')).toMatchObject({ answer: 'no' });
 });
 
+test('the server stores each answer as `placeAnswer` predicts on the device', async () => {
+  const { owner, members, group } = await clubOf([...'OABCD']);
+  const capacities = fc.constantFrom(1, 2, null);
+  const givenAnswers = fc.array(
+    fc.record({
+      userId: fc.constantFrom(...members.map(({ id }) => id)),
+      answer: fc.constantFrom('yes', 'yes', 'yes', 'no', 'undecided'),
+      note: fc.constantFrom('', 'Late'),
+    }),
+    { minLength: 6, maxLength: 12 },
+  );
+
+  const property = fc.asyncProperty(capacities, givenAnswers, async (capacity, steps) => {
+    const { id: eventId } = await addEvent(owner, group, { capacity });
+    for (const { userId, ...given } of steps) {
+      const event = await getEvent(server.db, eventId, userId);
+      const expected = placeAnswer(event, event.myAnswer, given);
+      expect(await answerEvent(server.db, eventId, userId, given)).toMatchObject(expected);
+    }
+  });
+  await fc.assert(property, { numRuns: 25 });
+});
+
+describe('after an event has ended', () => {
+  async function arrangeEndedEvent(hoursSinceEnd) {
+    const world = await twoClubs(server);
+    const times = { start: hoursFromNow(-hoursSinceEnd - 2), end: hoursFromNow(-hoursSinceEnd) };
+    const event = await addEvent(world.admin, world.group, times);
+    const sendAnswer = (queuedAt) =>
+      world.member.api.answerEvent({
+        params: { eventId: event.id },
+        body: { answer: 'yes', queuedAt },
+      });
+    return { ...world, event, sendAnswer };
+  }
+
+  test.each(['yes', 'no'])('a member cannot answer "%s"', async (given) => {
+    const { member, event } = await arrangeEndedEvent(1);
+    await expect(answer(member, event, given)).rejects.toMatchObject({ code: 'event_ended' });
+  });
+
+  test("an admin can correct a member's answer", async () => {
+    const { admin, member, event } = await arrangeEndedEvent(30 * 24);
+    expect(await answerFor(admin, event, member, 'yes')).toMatchObject({ answer: 'yes' });
+  });
+
+  test('an answer that was queued before the end is stored', async () => {
+    const { event, sendAnswer } = await arrangeEndedEvent(6 * 24);
+    expect(await sendAnswer(event.start)).toMatchObject({ answer: 'yes' });
+  });
+
+  test('an answer that was queued at the end is refused', async () => {
+    const { event, sendAnswer } = await arrangeEndedEvent(1);
+    await expect(sendAnswer(event.end)).rejects.toMatchObject({ code: 'event_ended' });
+  });
+
+  test('an answer that arrives more than a week late is refused', async () => {
+    const { event, sendAnswer } = await arrangeEndedEvent(8 * 24);
+    await expect(sendAnswer(event.start)).rejects.toMatchObject({ code: 'event_ended' });
+  });
+});
+
 test('those who have not answered are reminded once, a day before the deadline', async () => {
   const { owner, admin, member, group } = await twoClubs(server);
   const times = { answerBy: hoursFromNow(72), start: hoursFromNow(96), end: hoursFromNow(98) };
@@ -175,7 +239,7 @@ test('the CSV covers the local month, opens in Excel and runs no formula', async
   const { owner, members, group } = await clubOf(['佐藤', '=1+1']);
   const on = (start, title) =>
     addEvent(owner, group, { title, start: `${start}:00:00+09:00`, end: `${start}:30:00+09:00` });
-  await answer(members[0], await on('2026-03-01T00', '朝練'), 'yes');
+  await answerFor(owner, await on('2026-03-01T00', '朝練'), members[0], 'yes');
   await answer(owner, await on('2026-03-31T23', '夜, 練'), 'no');
   await on('2026-04-01T00', '翌月');
   const { id: eventId } = await on('2026-03-15T10', '中止');

@@ -14,8 +14,8 @@ export const eventRouter: Router<typeof eventEndpoints> = {
   listRecentEvents: ({ db }, { userId, params }) => listRecentEvents(db, params.groupId, userId),
   getEvent: ({ db }, { userId, params }) => getEventWithAnswers(db, params.eventId, userId),
   createEvents: ({ db }, { userId, body }) => createEvents(db, userId, body),
-  updateEvent: ({ db }, { userId, params, body }) =>
-    updateEvents(db, userId, [{ id: params.eventId, ...body }]),
+  updateEvent: ({ db }, { userId, params, body: { expectedUpdatedAt, ...change } }) =>
+    updateEvents(db, userId, [{ id: params.eventId, ...change }], expectedUpdatedAt),
   setEventCancelled: ({ db }, { userId, params, body }) =>
     setEventCancelled(db, params.eventId, userId, body.cancelled),
   deleteEvent: ({ db }, { userId, params }) => deleteEvent(db, params.eventId, userId),

@@ -1,6 +1,7 @@
 import {
   ApiError,
   EVENT_LIMITS,
+  type ChangedField,
   type ClubEvent,
   type EventEditConflict,
   type NewEvents,
@@ -49,25 +50,42 @@ async function writeChange(tx: Database, event: ClubEvent, change: EventChange):
   await fillFreePlaces(tx, updated);
 }
 
+interface EventUpdate {
+  event: ClubEvent;
+  change: EventChange;
+  changedFields: ChangedField[];
+}
+
+function requireLatestVersion(updates: EventUpdate[], expectedUpdatedAt: string | undefined): void {
+  const [latest] = updates.toSorted((a, b) => b.event.updatedAt.localeCompare(a.event.updatedAt));
+  if (!latest || latest.event.updatedAt === expectedUpdatedAt) return;
+  const { event, changedFields } = latest;
+  const details: EventEditConflict = { updatedAt: event.updatedAt, changedFields };
+  throw new ApiError('event_edit_conflict', { details });
+}
+
 /**
+ * Applies `edits` if `expectedUpdatedAt` is the latest `updatedAt` of the events that they change.
  * An edit that changes no field sends no notice and keeps `updatedAt`, so no pairing conflicts.
  * It also ignores `expectedUpdatedAt`, so a retry after a lost response succeeds.
  */
 export async function updateEvents(
   db: Database,
   userId: string,
-  edits: (Omit<EventChange, 'cancelled'> & { id: string; expectedUpdatedAt?: string })[],
+  edits: (Omit<EventChange, 'cancelled'> & { id: string })[],
+  expectedUpdatedAt: string | undefined,
 ): Promise<void> {
   await db.transaction(async (tx) => {
-    const changedEvents: NoticedEvent[] = [];
-    for (const { id, expectedUpdatedAt, ...change } of edits) {
+    const updates: EventUpdate[] = [];
+    for (const { id, ...change } of edits) {
       const event = await lockToEdit(tx, id, userId);
       const changedFields = listChangedFields(event, change);
-      if (changedFields.length === 0) continue;
-      if (expectedUpdatedAt !== undefined && expectedUpdatedAt !== event.updatedAt) {
-        const details: EventEditConflict = { updatedAt: event.updatedAt, changedFields };
-        throw new ApiError('event_edit_conflict', { details });
-      }
+      if (changedFields.length > 0) updates.push({ event, change, changedFields });
+    }
+    requireLatestVersion(updates, expectedUpdatedAt);
+
+    const changedEvents: NoticedEvent[] = [];
+    for (const { event, change, changedFields } of updates) {
       await writeChange(tx, event, change);
       if (!event.cancelled) changedEvents.push({ ...event, ...change, changedFields });
     }
@@ -78,7 +96,7 @@ export async function updateEvents(
 export async function createEvents(
   db: Database,
   userId: string,
-  { groupId, dates, ...details }: NewEvents,
+  { groupId, dates, expectedUpdatedAt, ...details }: NewEvents,
 ): Promise<void> {
   if (groupId) await requireAdmin(db, groupId, userId);
   const sameCalendar = groupId
@@ -99,9 +117,9 @@ export async function createEvents(
     if (upcomingCount > EVENT_LIMITS.upcoming) throw new ApiError('too_many_events');
     await notifyGroup(tx, 'event_created', created, userId);
 
-    // A retry after a timeout reuses its ids, and may carry edits made since the first attempt.
+    // A retry after a timeout reuses its ids. If it differs from the stored events, it is an edit.
     const existing = series.filter((event) => !created.some(({ id }) => id === event.id));
-    if (existing.length > 0) await updateEvents(tx, userId, existing);
+    await updateEvents(tx, userId, existing, expectedUpdatedAt);
   });
 }
 

@@ -5,6 +5,7 @@ import { EventEditor } from '../../../../components/events/editor/EventEditor';
 import { WithEditableEvent } from '../../../../components/events/editor/WithEditableEvent';
 import { toast } from '../../../../components/ui';
 import { useFormat } from '../../../../hooks/useFormat';
+import { api } from '../../../../services/api/api';
 import { refreshEvents } from '../../../../services/events/eventCache';
 import {
   detailsOf,
@@ -12,7 +13,7 @@ import {
   timesOf,
   type EventFormValues,
 } from '../../../../services/events/eventForm';
-import { saveEventEdit } from '../../../../services/events/saveEventEdit';
+import { saveWithOverwritePrompt } from '../../../../services/events/saveWithOverwritePrompt';
 import { goBack } from '../../../../services/goBack';
 
 export default function EditEventScreen(): ReactElement {
@@ -20,9 +21,11 @@ export default function EditEventScreen(): ReactElement {
   const { language } = useFormat();
 
   async function save(event: ClubEvent, values: EventFormValues): Promise<void> {
-    const { expectedUpdatedAt = event.updatedAt } = values;
-    const body = { ...detailsOf(values), ...timesOf(values), expectedUpdatedAt };
-    await saveEventEdit({ params: { eventId: event.id }, body }, language);
+    const draftUpdatedAt = values.expectedUpdatedAt ?? event.updatedAt;
+    await saveWithOverwritePrompt((expectedUpdatedAt = draftUpdatedAt) => {
+      const body = { ...detailsOf(values), ...timesOf(values), expectedUpdatedAt };
+      return api.updateEvent({ params: { eventId: event.id }, body });
+    }, language);
     refreshEvents();
     toast.success(t('saved'));
     goBack();

@@ -3,20 +3,18 @@ import {
   hasErrorCode,
   type EventEditConflict,
   type Language,
-  type RequestOf,
 } from '@hanekumi/shared';
 import { confirm } from '../../store/confirmation';
-import { api } from '../api/api';
 import { i18n } from '../i18n';
 import { refreshEvents } from './eventCache';
 
-/** If someone else has edited the event, asks before overwriting, and rejects unless confirmed. */
-export async function saveEventEdit(
-  { params, body }: RequestOf<'updateEvent'>,
+/** Runs `save`. If the stored event has changed, asks before overwriting, and rejects unless confirmed. */
+export async function saveWithOverwritePrompt(
+  save: (expectedUpdatedAt?: string) => Promise<void>,
   language: Language,
 ): Promise<void> {
   try {
-    await api.updateEvent({ params, body });
+    await save();
   } catch (error) {
     if (!hasErrorCode(error, 'event_edit_conflict')) throw error;
     refreshEvents();
@@ -30,6 +28,6 @@ export async function saveEventEdit(
       destructive: true,
     });
     if (!shouldOverwrite) throw error;
-    await saveEventEdit({ params, body: { ...body, expectedUpdatedAt: updatedAt } }, language);
+    await saveWithOverwritePrompt(() => save(updatedAt), language);
   }
 }
