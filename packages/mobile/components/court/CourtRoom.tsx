@@ -10,9 +10,9 @@ export function CourtRoom({
 }: {
   children: (projection: Projection) => ReactNode;
 }): ReactElement {
-  const room = useMeasuredSize();
+  const { ref, onLayout, ...room } = useMeasuredSize();
   return (
-    <Stack grow onLayout={room.onLayout}>
+    <Stack grow ref={ref} onLayout={onLayout}>
       <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
         {room.height > 0 && children(fitCourt(room))}
       </Stack>

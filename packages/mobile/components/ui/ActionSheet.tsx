@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,10 +14,15 @@ export interface MenuAction extends Action {
   disabled?: boolean;
 }
 
+/** Opens a screen, which needs no wait for the menu to close. */
+interface MenuLink extends Omit<MenuAction, 'onPress'> {
+  href: Href;
+}
+
 interface MenuProps {
   title: string;
   /** `false` is skipped, so an entry can be written `isAdmin && {…}`. */
-  actions: readonly (MenuAction | false)[];
+  actions: readonly (MenuAction | MenuLink | false)[];
 }
 
 /** A menu. The chosen action runs once the sheet has gone, so it may open any other overlay. */
@@ -44,8 +50,9 @@ export function ActionSheet({
               disabled={action.disabled}
               chevron={false}
               onPress={() => {
-                chosen.current = action;
                 sheet.onClose();
+                if ('href' in action) router.push(action.href);
+                else chosen.current = action;
               }}
             />
           ))}

@@ -3,6 +3,7 @@ import type { Tone } from '../../constants/palettes';
 import { Icon, type IconName } from './Icon';
 import { Stack, type StackProps } from './Layout';
 import { Text } from './Text';
+import { getSquareStyle } from './tokenStyles';
 
 interface TileProps {
   tone?: Tone;
@@ -16,7 +17,7 @@ const tile = (tone: Tone, size: number, round?: boolean): StackProps => ({
   justify: 'center',
   background: `${tone}Tint`,
   rounded: round ? 'round' : 'field',
-  style: { width: size, height: size },
+  style: getSquareStyle(size),
 });
 
 export function Avatar({

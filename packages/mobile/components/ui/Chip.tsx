@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Tone } from '../../constants/palettes';
 import { space } from '../../constants/tokens';
-import { useTheme } from '../../hooks/useTheme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import type { ChoiceProps, OptionValue } from './option';
 import { Text } from './Text';
+import { useColorStyles } from './tokenStyles';
 import { Touchable } from './Touchable';
 
 interface ChipProps extends Action {
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 });
 
 export function Chip({ label, icon, selected, tone = 'brand', ...rest }: ChipProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const ink = selected ? 'onSolid' : 'secondary';
   return (
     <Touchable
@@ -40,7 +40,7 @@ export function Chip({ label, icon, selected, tone = 'brand', ...rest }: ChipPro
         justify="center"
         rounded="round"
         background={selected ? tone : 'card'}
-        style={[styles.chip, { borderColor: selected ? colors[tone] : colors.line }]}
+        style={[styles.chip, colorStyles.border[selected ? tone : 'line']]}
       >
         {icon && <Icon name={icon} size={18} tone={ink} />}
         <Text variant="label" tone={ink} numberOfLines={1}>

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { MomentField } from './MomentField';
 import type { MomentProps } from './momentProps';
 
-export function DateField(props: Omit<MomentProps, 'mode'>): ReactElement {
-  return <MomentField {...props} mode="date" />;
-}
+type DateFieldProps = Omit<MomentProps, 'mode'>;
+type TimeFieldProps = Omit<DateFieldProps, 'min' | 'max'>;
 
-export function TimeField(props: Omit<MomentProps, 'mode' | 'min' | 'max'>): ReactElement {
+export const DateField = memo(function DateField(props: DateFieldProps): ReactElement {
+  return <MomentField {...props} mode="date" />;
+});
+
+export const TimeField = memo(function TimeField(props: TimeFieldProps): ReactElement {
   return <MomentField {...props} mode="time" />;
-}
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/palettes';
 import { Stack } from './Layout';
 import { Text } from './Text';
+import { getSquareStyle } from './tokenStyles';
 
 interface DayTileProps {
   /** The weekday or the month. */
@@ -21,7 +22,7 @@ export function DayTile({ caption, dayOfMonth, tone, size = 48 }: DayTileProps):
       justify="center"
       rounded="field"
       background={`${tone}Tint`}
-      style={{ width: size, height: size }}
+      style={getSquareStyle(size)}
     >
       <Text variant="tag" tone={tone} size={12}>
         {caption}

@@ -1,8 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
 import type { ColorName } from '../../constants/palettes';
-import { useTheme } from '../../hooks/useTheme';
+import { memoizeSizeStyle, useColorStyles } from './tokenStyles';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -14,22 +14,30 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 22, tone = 'secondary', label }: IconProps): ReactElement {
-  const { colors } = useTheme();
+const getGlyphStyle = memoizeSizeStyle((size) => ({
+  flexShrink: 0,
+  width: size,
+  height: size,
+  fontFamily: MaterialCommunityIcons.getFontFamily(),
+  fontSize: size,
+  lineHeight: size,
+  userSelect: 'none',
+}));
+
+/** One glyph of the icon font, which `UiRoot` loads. */
+export const Icon = memo(function Icon(props: IconProps): ReactElement {
+  const { name, size = 22, tone = 'secondary', label } = props;
+  const colorStyles = useColorStyles();
   return (
-    <View
+    <Text
       accessible={Boolean(label)}
       role={label ? 'img' : undefined}
       aria-label={label}
       aria-hidden={!label}
-      style={{ width: size, height: size }}
+      allowFontScaling={false}
+      style={[getGlyphStyle(size), colorStyles.text[tone]]}
     >
-      <MaterialCommunityIcons
-        name={name}
-        size={size}
-        color={colors[tone]}
-        style={{ lineHeight: size }}
-      />
-    </View>
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
   );
-}
+});

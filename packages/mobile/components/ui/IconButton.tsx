@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/palettes';
 import { radius, TOUCH_TARGET } from '../../constants/tokens';
-import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { CountBadge } from './Tag';
+import { getSquareStyle, useColorStyles } from './tokenStyles';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -33,13 +33,13 @@ export function IconButton({
   count = 0,
   ...rest
 }: IconButtonProps): ReactElement {
-  const { colors } = useTheme();
-  const fills = { plain: undefined, tinted: colors[`${tone}Tint`], filled: colors[tone] };
+  const { background } = useColorStyles();
+  const fills = { plain: null, tinted: background[`${tone}Tint`], filled: background[tone] };
   return (
     <Touchable
       {...rest}
       aria-label={count > 0 ? `${label} (${count})` : label}
-      style={[styles.button, { width: size, height: size, backgroundColor: fills[variant] }]}
+      style={[styles.button, getSquareStyle(size), fills[variant]]}
     >
       <Icon
         name={icon}

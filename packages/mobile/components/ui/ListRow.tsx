@@ -51,17 +51,24 @@ const styles = StyleSheet.create({
 
 export function RowContent(props: RowContentProps): ReactElement {
   const { title, subtitle, icon, tone, leading, badges, value, trailing, children } = props;
+  const titleText = (
+    <Text variant="strong" tone={tone === 'danger' ? tone : 'text'} numberOfLines={2}>
+      {title}
+    </Text>
+  );
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       {leading}
       <View style={styles.grow}>
-        <Row gap="xs" wrap>
-          <Text variant="strong" tone={tone === 'danger' ? tone : 'text'} numberOfLines={2}>
-            {title}
-          </Text>
-          {badges}
-        </Row>
+        {badges ? (
+          <Row gap="xs" wrap>
+            {titleText}
+            {badges}
+          </Row>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <Text variant="small" tone="secondary">
             {subtitle}
@@ -87,19 +94,23 @@ export function ListRow({
   testID,
   ...content
 }: ListRowProps): ReactElement {
-  const style = [rowStyles.row, actions ? rowStyles.beforeActions : styles.grow];
+  const bodyProps = actions
+    ? { style: [rowStyles.row, rowStyles.beforeActions] }
+    : { style: rowStyles.row, testID };
+  const body = onPress ? (
+    <Touchable {...bodyProps} onPress={onPress} disabled={disabled}>
+      <RowContent {...content} />
+      {chevron && <Icon name="chevron-right" size={20} tone="faint" />}
+    </Touchable>
+  ) : (
+    <View {...bodyProps}>
+      <RowContent {...content} />
+    </View>
+  );
+  if (!actions) return body;
   return (
-    <Row gap="xs" testID={testID} style={actions ? styles.withActions : null}>
-      {onPress ? (
-        <Touchable onPress={onPress} disabled={disabled} style={style}>
-          <RowContent {...content} />
-          {chevron && <Icon name="chevron-right" size={20} tone="faint" />}
-        </Touchable>
-      ) : (
-        <View style={style}>
-          <RowContent {...content} />
-        </View>
-      )}
+    <Row gap="xs" testID={testID} style={styles.withActions}>
+      {body}
       {actions}
     </Row>
   );

@@ -1,10 +1,14 @@
 import type { Gender } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { fixedColors } from '../../constants/palettes';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
+import { getSquareStyle } from './tokenStyles';
+
+const styles = StyleSheet.create({ numeral: { color: fixedColors.white } });
 
 export function LevelBadge({ level, size = 22 }: { level: number; size?: number }): ReactElement {
   const { t } = useTranslation();
@@ -16,9 +20,9 @@ export function LevelBadge({ level, size = 22 }: { level: number; size?: number 
       align="center"
       justify="center"
       rounded="tag"
-      style={{ width: size, height: size, backgroundColor: fixedColors.levels[level - 1] }}
+      style={[getSquareStyle(size), { backgroundColor: fixedColors.levels[level - 1] }]}
     >
-      <Text variant="numeral" size={Math.round(size * 0.6)} style={{ color: fixedColors.white }}>
+      <Text variant="numeral" size={Math.round(size * 0.6)} style={styles.numeral}>
         {level}
       </Text>
     </Stack>

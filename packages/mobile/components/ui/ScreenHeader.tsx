@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { space } from '../../constants/tokens';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { goBack } from '../../services/goBack';
@@ -17,7 +18,13 @@ export interface ScreenHeaderProps {
   onBack?: (() => unknown) | null;
 }
 
-export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
+const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingLeft: space.lg },
+  tabHeader: { minHeight: 64 },
+  withBackButton: { paddingLeft: space.xs },
+});
+
+export const ScreenHeader = memo(function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   const { title, subtitle, actions, tab, onBack = tab ? null : goBack } = props;
   const { t } = useTranslation();
   useHardwareBack(onBack);
@@ -25,7 +32,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
     <Row
       gap="xs"
       padding="sm"
-      style={{ minHeight: tab ? 64 : 60, paddingLeft: onBack ? space.xs : space.lg }}
+      style={[styles.header, tab && styles.tabHeader, onBack && styles.withBackButton]}
     >
       {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
       <Stack gap="none" grow>
@@ -46,4 +53,4 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
       {actions}
     </Row>
   );
-}
+});

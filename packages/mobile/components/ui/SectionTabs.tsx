@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/tokens';
 import { useIsLargeText } from '../../hooks/useFontScale';
-import { useTheme } from '../../hooks/useTheme';
 import { Row } from './Layout';
 import type { ChoiceProps, OptionValue } from './option';
 import { CountBadge } from './Tag';
 import { Text } from './Text';
+import { useColorStyles } from './tokenStyles';
 import { Touchable } from './Touchable';
 
 const styles = StyleSheet.create({
@@ -20,7 +20,9 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: space.xs,
     borderBottomWidth: 2.5,
+    borderColor: 'transparent',
   },
+  equalWidth: { flexBasis: 0 },
 });
 
 export function SectionTabs<Value extends OptionValue>({
@@ -29,7 +31,7 @@ export function SectionTabs<Value extends OptionValue>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
-  const { colors } = useTheme();
+  const { border } = useColorStyles();
   const isLargeText = useIsLargeText();
   return (
     <Row role="tablist" aria-label={label} wrap={isLargeText} gap="none" align="stretch">
@@ -41,13 +43,7 @@ export function SectionTabs<Value extends OptionValue>({
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.tab,
-              {
-                flexBasis: isLargeText ? 'auto' : 0,
-                borderBottomColor: chosen ? colors.brand : 'transparent',
-              },
-            ]}
+            style={[styles.tab, !isLargeText && styles.equalWidth, chosen && border.brand]}
           >
             <Text
               variant={options.length > 3 ? 'label' : 'strong'}

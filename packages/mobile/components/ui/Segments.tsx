@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../../constants/tokens';
 import { useIsLargeText } from '../../hooks/useFontScale';
-import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import type { ChoiceProps, OptionValue } from './option';
 import { Text } from './Text';
+import { useColorStyles } from './tokenStyles';
 import { Touchable } from './Touchable';
 
 const styles = StyleSheet.create({
@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  equalWidth: { flexBasis: 0 },
 });
 
 /** Two to four choices side by side. An option with a tone is filled with it when chosen. */
@@ -33,7 +34,7 @@ export function Segments<Value extends OptionValue>({
   onChange,
   disabled,
 }: ChoiceProps<Value> & { disabled?: boolean }): ReactElement {
-  const { colors } = useTheme();
+  const { background, border } = useColorStyles();
   const isLargeText = useIsLargeText();
   return (
     <Row
@@ -50,10 +51,7 @@ export function Segments<Value extends OptionValue>({
         const chosen = option.value === value;
         const chosenInk = option.tone ? 'onSolid' : 'text';
         const ink = chosen ? chosenInk : 'secondary';
-        const thumb = {
-          backgroundColor: colors[option.tone ?? 'card'],
-          borderColor: colors[option.tone ?? 'outline'],
-        };
+        const thumb = [background[option.tone ?? 'card'], border[option.tone ?? 'outline']];
         return (
           <Touchable
             key={String(option.value)}
@@ -61,7 +59,7 @@ export function Segments<Value extends OptionValue>({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { flexBasis: isLargeText ? 'auto' : 0 }, chosen && thumb]}
+            style={[styles.segment, !isLargeText && styles.equalWidth, chosen && thumb]}
           >
             {option.icon && <Icon name={option.icon} size={18} tone={ink} />}
             <Text variant="label" tone={ink} align="center">

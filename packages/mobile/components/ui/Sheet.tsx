@@ -12,7 +12,8 @@ interface SheetProps extends SheetPanelProps {
 
 export function Sheet({ onClosed, ...panel }: SheetProps): ReactElement | null {
   // A modal would otherwise stay above whichever screen is opened from it.
-  const open = useIsFocused() && panel.open;
+  const isFocused = useIsFocused();
+  const open = isFocused && panel.open;
   const [mounted, setMounted] = useState(open);
   // What was showing stays while it slides away, even if the caller has cleared its state.
   const [lastOpen, setLastOpen] = useState(panel);
@@ -29,7 +30,7 @@ export function Sheet({ onClosed, ...panel }: SheetProps): ReactElement | null {
     return () => clearTimeout(timer);
   }, [open, mounted]);
 
-  if (!mounted) return null;
+  if (!mounted || !isFocused) return null;
   const shown = open ? panel : lastOpen;
   return (
     <Overlay label={shown.title} onRequestClose={panel.onClose}>

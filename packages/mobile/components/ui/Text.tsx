@@ -1,9 +1,9 @@
-import { Children, type ReactElement } from 'react';
+import { Children, memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../constants/palettes';
 import { typography, type TextVariant } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { textAlignStyles, useColorStyles } from './tokenStyles';
+import { memoizeSizeStyle, textAlignStyles, useColorStyles } from './tokenStyles';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,13 +27,18 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
 });
 
+const getFontSizeStyle = memoizeSizeStyle((fontSize) => ({
+  fontSize,
+  lineHeight: Math.ceil(fontSize * 1.2),
+}));
+
 function AnnouncedText(props: NativeTextProps): ReactElement {
   const strings = Children.toArray(props.children).filter((child) => typeof child !== 'object');
   useAnnouncement(strings.join(''), { onMount: props.role === 'alert' });
   return <NativeText {...props} />;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   align,
@@ -56,9 +61,9 @@ export function Text({
         grow && styles.grow,
         colorStyles.text[tone],
         align && textAlignStyles[align],
-        size ? { fontSize: size, lineHeight: Math.ceil(size * 1.2) } : null,
+        size ? getFontSizeStyle(Math.floor(size)) : null,
         style,
       ]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { space, typography } from '../../constants/tokens';
@@ -52,7 +52,7 @@ export function BareInput({ onChange, style, ...rest }: InputProps): ReactElemen
   );
 }
 
-export function TextField(props: TextFieldProps): ReactElement {
+export const TextField = memo(function TextField(props: TextFieldProps): ReactElement {
   const { label, hideLabel, optional, hint, error, grow, prefix, suffix, trailing, ...input } =
     props;
   const [focused, setFocused] = useState(false);
@@ -88,7 +88,7 @@ export function TextField(props: TextFieldProps): ReactElement {
       </View>
     </Field>
   );
-}
+});
 
 export function SearchField({ label, ...input }: InputProps & { label: string }): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DISPLAY_FONT } from '../../constants/tokens';
@@ -18,14 +19,14 @@ export function UiRoot({ children }: { children: ReactNode }): ReactElement | nu
   const theme = usePreferredTheme();
   const preferencesLoaded = usePreferencesLoaded();
   const [fontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: Inter_700Bold });
-  // Starts the large icon font early without waiting for it. Left to the first icon, a failed
-  // download would be an unhandled rejection.
-  useFonts(MaterialCommunityIcons.font);
+  const [iconFontLoaded, iconFontError] = useFonts(MaterialCommunityIcons.font);
+  // Only a browser redraws text when its font arrives, and only there is this font a large download.
+  const canDrawIcons = Platform.OS === 'web' || iconFontLoaded || iconFontError !== null;
   const { page } = theme.colors;
 
   useEffect(() => void setBackgroundColorAsync(page), [page]);
 
-  if (!preferencesLoaded || !(fontLoaded || fontError)) return null;
+  if (!preferencesLoaded || !(fontLoaded || fontError) || !canDrawIcons) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
       <SafeAreaProvider>

@@ -24,6 +24,16 @@ function createKeywordStyles<const Keyword extends string, Style extends TextSty
   return createTokenStyles(tokens, createStyle);
 }
 
+/** Returns a getter that creates the static style for each `size` on its first use. */
+export function memoizeSizeStyle<const Style extends TextStyle>(
+  createStyle: (size: number) => Style,
+): (size: number) => Style {
+  const stylesBySize: Record<number, Style> = {};
+  return (size) => (stylesBySize[size] ??= StyleSheet.create({ style: createStyle(size) }).style);
+}
+
+export const getSquareStyle = memoizeSizeStyle((size) => ({ width: size, height: size }));
+
 export const gapStyles = createTokenStyles(space, (gap) => ({ gap }));
 export const paddingStyles = createTokenStyles(space, (padding) => ({ padding }));
 export const radiusStyles = createTokenStyles(radius, (borderRadius) => ({ borderRadius }));
