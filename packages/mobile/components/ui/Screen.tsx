@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidth, space, type ContentWidth } from '../../constants/tokens';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
-import { Divider, Stack } from './Layout';
+import { Stack } from './Layout';
 import { refreshControl } from './refreshControl';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useColorStyles } from './tokenStyles';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** Pinned under the title, such as section tabs. */
@@ -24,10 +25,20 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 /** Of the window's height: room under a focused field for its error and the button after it. */
 const KEYBOARD_CLEARANCE_RATIO = 0.18;
 
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  headerBar: { borderBottomWidth: 1 },
+  footerBar: { borderTopWidth: 1 },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  content: { flexGrow: 1 },
+});
+
 /** The frame of every screen, and the one place that minds the system bars and the keyboard. */
 export function Screen(props: ScreenProps): ReactElement {
   const { title, top, footer, fill, refreshable, width = 'reading', children, ...header } = props;
   const insets = useSafeAreaInsets();
+  const colorStyles = useColorStyles();
   const footerSize = useMeasuredSize();
   const { height } = useWindowDimensions();
   const keyboardClearance = footer
@@ -35,28 +46,21 @@ export function Screen(props: ScreenProps): ReactElement {
     : height * KEYBOARD_CLEARANCE_RATIO;
   const bottomInset = header.tab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
-  const column: ViewStyle = {
-    width: '100%',
-    maxWidth: contentWidth[width],
-    alignSelf: 'center',
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const barColors = [colorStyles.background.card, colorStyles.border.line];
+  const column = [
+    styles.column,
+    { maxWidth: contentWidth[width], paddingLeft: insets.left, paddingRight: insets.right },
+  ];
 
   const footerBar = footer ? (
-    <Stack
-      gap="none"
-      background="card"
+    <View
       onLayout={footerSize.onLayout}
-      style={{ paddingBottom: bottomInset }}
+      style={[styles.footerBar, barColors, { paddingBottom: bottomInset }]}
     >
-      <Divider />
       <View style={column}>
-        <Stack gap="sm" style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
-          {footer}
-        </Stack>
+        <View style={styles.footer}>{footer}</View>
       </View>
-    </Stack>
+    </View>
   ) : null;
 
   return (
@@ -64,22 +68,21 @@ export function Screen(props: ScreenProps): ReactElement {
       {title === undefined ? (
         <View style={{ height: insets.top }} />
       ) : (
-        <Stack gap="none" background="card" style={{ paddingTop: insets.top }}>
+        <View style={[styles.headerBar, barColors, { paddingTop: insets.top }]}>
           <View style={column}>
             <ScreenHeader title={title} {...header} />
             {top}
           </View>
-          <Divider />
-        </Stack>
+        </View>
       )}
       {fill ? (
         <KeyboardAvoidingView
           behavior="padding"
           automaticOffset
           keyboardVerticalOffset={-bottomInset}
-          style={{ flex: 1 }}
+          style={styles.fill}
         >
-          <View style={[column, { flex: 1, paddingBottom: contentInset }]}>{children}</View>
+          <View style={[styles.fill, column, { paddingBottom: contentInset }]}>{children}</View>
           {footerBar}
         </KeyboardAvoidingView>
       ) : (
@@ -89,9 +92,9 @@ export function Screen(props: ScreenProps): ReactElement {
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshable ? refreshControl : undefined}
             tabIndex={0}
-            contentContainerStyle={[column, { flexGrow: 1, paddingBottom: contentInset }]}
+            contentContainerStyle={[styles.content, column, { paddingBottom: contentInset }]}
           >
-            <Stack gap="xl" padding="lg" style={{ flexGrow: 1 }}>
+            <Stack gap="xl" padding="lg" style={styles.content}>
               {children}
             </Stack>
           </KeyboardAwareScrollView>
