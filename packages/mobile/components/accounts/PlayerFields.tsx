@@ -1,5 +1,5 @@
 import type { Profile, profileSchema } from '@hanekumi/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -11,7 +11,9 @@ interface PlayerFieldsProps {
   control: Control<z.input<typeof profileSchema>, unknown, Profile>;
 }
 
-export function PlayerFields({ control }: PlayerFieldsProps): ReactElement {
+export const PlayerFields = memo(function PlayerFields({
+  control,
+}: PlayerFieldsProps): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const gender = useController({ control, name: 'gender' });
   const level = useController({ control, name: 'level' });
@@ -54,4 +56,4 @@ export function PlayerFields({ control }: PlayerFieldsProps): ReactElement {
       </Field>
     </>
   );
-}
+});

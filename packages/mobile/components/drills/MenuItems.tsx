@@ -1,5 +1,5 @@
 import { menuSteps, MOST_MENU_ITEMS, TIMER_LIMITS, type RecordOf } from '@hanekumi/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space } from '../../constants/tokens';
 import { useRecords } from '../../hooks/records/useRecords';
@@ -17,7 +17,11 @@ interface MenuItemsProps {
 
 const USUAL_SECONDS = 180;
 
-export function MenuItems({ items, onChange, error }: MenuItemsProps): ReactElement {
+export const MenuItems = memo(function MenuItems({
+  items,
+  onChange,
+  error,
+}: MenuItemsProps): ReactElement {
   const { t } = useTranslation(['drills', 'common']);
   const drills = useRecords('drill');
   const steps = menuSteps(items, drills);
@@ -87,4 +91,4 @@ export function MenuItems({ items, onChange, error }: MenuItemsProps): ReactElem
       )}
     </Stack>
   );
-}
+});

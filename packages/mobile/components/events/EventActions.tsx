@@ -71,7 +71,7 @@ export function EventActions({ event }: { event: ClubEvent }): ReactElement {
           {
             label: t('copy'),
             icon: 'content-copy',
-            onPress: () => router.push(`/events/${eventId}/copy`),
+            href: `/events/${eventId}/copy`,
           },
           inGroup && share,
           inGroup && {

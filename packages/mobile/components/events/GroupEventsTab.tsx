@@ -6,7 +6,7 @@ import { useEventList } from '../../hooks/events/useEventList';
 import { useNow } from '../../hooks/useNow';
 import { hasEnded } from '../../services/events/schedule';
 import { QueryView } from '../data/QueryView';
-import { Button, EmptyState, ResponsiveRow, Section, Stack } from '../ui';
+import { Button, Deferred, EmptyState, ResponsiveRow, Section, Stack } from '../ui';
 import { EventRow } from './EventRow';
 import { ShortenedList } from '../data/ShortenedList';
 
@@ -15,6 +15,9 @@ interface GroupEventsTabProps {
   isAdmin: boolean;
 }
 
+/** This many events fill a phone's viewport. */
+const INITIAL_ROW_COUNT = 5;
+
 const renderRow = (event: ClubEvent): ReactElement => <EventRow key={event.id} event={event} />;
 
 export function GroupEventsTab({ groupId, isAdmin }: GroupEventsTabProps): ReactElement {
@@ -22,6 +25,9 @@ export function GroupEventsTab({ groupId, isAdmin }: GroupEventsTabProps): React
   const now = useNow();
   const upcoming = useEventList('listUpcomingEvents');
   const past = useEventList('listRecentEvents', { params: { groupId } }).data ?? [];
+  const events = (upcoming.data ?? []).filter(
+    (event) => event.groupId === groupId && !hasEnded(event, now),
+  );
 
   return (
     <Stack gap="xl">
@@ -43,9 +49,8 @@ export function GroupEventsTab({ groupId, isAdmin }: GroupEventsTabProps): React
         </ResponsiveRow>
       )}
       <QueryView query={upcoming}>
-        {(all) => {
-          const events = all.filter((event) => event.groupId === groupId && !hasEnded(event, now));
-          return events.length === 0 ? (
+        {() =>
+          events.length === 0 ? (
             <EmptyState
               compact={past.length > 0}
               icon="calendar-blank-outline"
@@ -54,15 +59,22 @@ export function GroupEventsTab({ groupId, isAdmin }: GroupEventsTabProps): React
             />
           ) : (
             <Section title={t('upcoming')} testID="upcoming-events">
-              <ShortenedList items={events} pageSize={8} renderItem={renderRow} />
+              <ShortenedList
+                items={events}
+                pageSize={8}
+                initialRowCount={INITIAL_ROW_COUNT}
+                renderItem={renderRow}
+              />
             </Section>
-          );
-        }}
+          )
+        }
       </QueryView>
       {past.length > 0 && (
-        <Section title={t('recent')}>
-          <ShortenedList items={past} pageSize={3} renderItem={renderRow} />
-        </Section>
+        <Deferred when={events.length >= INITIAL_ROW_COUNT}>
+          <Section title={t('recent')}>
+            <ShortenedList items={past} pageSize={3} renderItem={renderRow} />
+          </Section>
+        </Deferred>
       )}
     </Stack>
   );

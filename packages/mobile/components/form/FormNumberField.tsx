@@ -1,5 +1,5 @@
 import { parseTypedNumber } from '@hanekumi/shared';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useCallback, useState, type ComponentProps, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { fieldErrorText } from '../../services/validationText';
 import { TextField } from '../ui';
@@ -16,16 +16,21 @@ export function FormNumberField<Input extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const [typed, setTyped] = useState('');
   const value = (field.value ?? null) as number | null;
+  const { onChange } = field;
+  const updateText = useCallback(
+    (text: string) => {
+      setTyped(text);
+      onChange(toNumber(text));
+    },
+    [onChange],
+  );
   return (
     <TextField
       inputMode="numeric"
       {...props}
       ref={field.ref}
       value={Object.is(toNumber(typed), value) ? typed : String(value ?? '')}
-      onChange={(text) => {
-        setTyped(text);
-        field.onChange(toNumber(text));
-      }}
+      onChange={updateText}
       error={fieldErrorText(fieldState.error)}
     />
   );

@@ -1,25 +1,29 @@
 import type { Group } from '@hanekumi/shared';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnreadChats } from '../../hooks/chat/useUnreadChats';
 import { ChatComposer } from '../chat/ChatComposer';
 import { ChatTab } from '../chat/ChatTab';
 import { GroupEventsTab } from '../events/GroupEventsTab';
 import { RosterSection } from '../roster/RosterSection';
-import { Button, IconButton, Notice, Screen, SectionTabs } from '../ui';
+import { Button, Deferred, IconButton, Notice, Screen, SectionTabs } from '../ui';
 import { GroupMenu } from './GroupMenu';
 import { MemberList } from './MemberList';
 
 const TABS = ['events', 'members', 'chat'] as const;
+/** This many members fill a phone's viewport. */
+const VIEWPORT_MEMBER_COUNT = 12;
 
 interface GroupTabsProps {
   group: Group;
   tab?: string;
-  onTabChange: (tab: string) => void;
 }
 
-export function GroupTabs({ group, tab: asked, onTabChange }: GroupTabsProps): ReactElement {
+export const GroupTabs = memo(function GroupTabs({
+  group,
+  tab: asked,
+}: GroupTabsProps): ReactElement {
   const { t } = useTranslation('groups');
   const tab = TABS.find((each) => each === asked) ?? 'events';
   const inChat = tab === 'chat';
@@ -52,7 +56,7 @@ export function GroupTabs({ group, tab: asked, onTabChange }: GroupTabsProps): R
             tone: 'danger',
           }))}
           value={tab}
-          onChange={onTabChange}
+          onChange={(nextTab) => router.setParams({ tab: nextTab })}
         />
       }
       fill={inChat}
@@ -70,10 +74,12 @@ export function GroupTabs({ group, tab: asked, onTabChange }: GroupTabsProps): R
         <>
           {isAdmin && <Button {...invite} variant="tinted" />}
           <MemberList group={group} />
-          <RosterSection groupId={group.id} isAdmin={isAdmin} />
+          <Deferred when={group.members.length >= VIEWPORT_MEMBER_COUNT}>
+            <RosterSection groupId={group.id} isAdmin={isAdmin} />
+          </Deferred>
         </>
       )}
       {inChat && <ChatTab groupId={group.id} isAdmin={isAdmin} />}
     </Screen>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { matchOutcome, MAX_RECORDED_GAMES } from '@hanekumi/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   points: { textAlign: 'center' },
 });
 
-export function GameScoreFields({
+export const GameScoreFields = memo(function GameScoreFields({
   control,
 }: {
   control: Control<MatchFormInput, unknown, MatchFormOutput>;
@@ -88,4 +88,4 @@ export function GameScoreFields({
       )}
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKnownNames } from '../../hooks/records/useKnownNames';
@@ -12,7 +12,10 @@ interface PlayerFieldsProps {
 
 const PLACES = ['partner', 'opponent', 'secondOpponent'] as const;
 
-export function PlayerFields({ control, inPairs }: PlayerFieldsProps): ReactElement {
+export const PlayerFields = memo(function PlayerFields({
+  control,
+  inPairs,
+}: PlayerFieldsProps): ReactElement {
   const { t } = useTranslation('matches');
   const known = useKnownNames();
   const named = useWatch({ control, name: PLACES });
@@ -40,4 +43,4 @@ export function PlayerFields({ control, inPairs }: PlayerFieldsProps): ReactElem
       ))}
     </>
   );
-}
+});

@@ -32,7 +32,7 @@ export function RacketDetail({ racket }: { racket: RecordOf<'racket'> }): ReactE
         {
           label: t('rename'),
           icon: 'pencil-outline',
-          onPress: () => router.push(`/rackets/${racket.id}/edit`),
+          href: `/rackets/${racket.id}/edit`,
         },
         {
           label: t(`showIn.${otherUnit}`),

@@ -15,7 +15,7 @@ export interface MenuAction extends Action {
 }
 
 /** Opens a screen, which needs no wait for the menu to close. */
-interface MenuLink extends Omit<MenuAction, 'onPress'> {
+export interface MenuLink extends Omit<MenuAction, 'onPress'> {
   href: Href;
 }
 

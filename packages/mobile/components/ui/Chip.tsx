@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Tone } from '../../constants/palettes';
 import { space } from '../../constants/tokens';
 import type { Action } from './Button';
+import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import type { ChoiceProps, OptionValue } from './option';
@@ -17,6 +18,9 @@ interface ChipProps extends Action {
   role?: 'button' | 'checkbox' | 'radio';
   disabled?: boolean;
 }
+
+/** A phone's width shows at most this many chips of a scrolling group. */
+const INITIAL_CHIP_COUNT = 6;
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
@@ -56,20 +60,21 @@ export function ChipGroup<Value extends OptionValue>({
   options,
   value,
   onChange,
-  scroll,
+  scroll = false,
 }: ChoiceProps<Value> & { scroll?: boolean }): ReactElement {
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={!scroll} style={styles.group}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          icon={option.icon}
-          tone={option.tone}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+      {options.map((option, index) => (
+        <Deferred key={String(option.value)} when={scroll && index >= INITIAL_CHIP_COUNT}>
+          <Chip
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            tone={option.tone}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </Deferred>
       ))}
     </Row>
   );

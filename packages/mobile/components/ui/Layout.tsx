@@ -4,6 +4,7 @@ import type { ColorName } from '../../constants/palettes';
 import { space, type radius, type Space } from '../../constants/tokens';
 import { useIsLargeText } from '../../hooks/useFontScale';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { Deferred } from './Deferred';
 import {
   alignStyles,
   gapStyles,
@@ -88,10 +89,13 @@ interface GridProps {
   /** Columns are dropped until each is at least this wide. */
   minItemWidth?: number;
   gap?: Space;
+  /** Later items mount just after the first frame. */
+  initialItemCount?: number;
   children: ReactNode;
 }
 
-export function Grid({ columns, minItemWidth, gap = 'md', children }: GridProps): ReactElement {
+export function Grid(props: GridProps): ReactElement {
+  const { columns, minItemWidth, gap = 'md', initialItemCount = Infinity, children } = props;
   const { width, onLayout } = useMeasuredSize();
   const fitting = minItemWidth ? Math.floor(width / (minItemWidth + space[gap])) : columns;
   const count = Math.max(1, Math.min(columns, fitting));
@@ -100,8 +104,12 @@ export function Grid({ columns, minItemWidth, gap = 'md', children }: GridProps)
   const half = space[gap] / 2;
   return (
     <View onLayout={onLayout} style={[styles.wrappingRow, { margin: -half }]}>
-      {Children.map(children, (child) =>
-        child ? <View style={{ width: `${percent}%`, padding: half }}>{child}</View> : null,
+      {Children.map(children, (child, index) =>
+        child ? (
+          <Deferred when={index >= initialItemCount}>
+            <View style={{ width: `${percent}%`, padding: half }}>{child}</View>
+          </Deferred>
+        ) : null,
       )}
     </View>
   );

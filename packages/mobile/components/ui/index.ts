@@ -1,6 +1,6 @@
 export { confirm } from '../../store/confirmation';
 export { toast } from '../../store/toasts';
-export { ActionSheet, MenuButton, type MenuAction } from './ActionSheet';
+export { ActionSheet, MenuButton, type MenuAction, type MenuLink } from './ActionSheet';
 export { Avatar, IconTile } from './Avatar';
 export { BarChart } from './BarChart';
 export { Button, type Action } from './Button';

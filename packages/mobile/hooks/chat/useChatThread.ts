@@ -1,12 +1,12 @@
 import type { ChatPage } from '@hanekumi/shared';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { api } from '../../services/api/api';
 import { apiQuery, refreshQueries } from '../../services/api/queries';
 import { inBackground } from '../../services/background';
 import { advanceThread, threadRequest } from '../../services/chat/thread';
 import { useIsForeground } from '../useIsForeground';
+import { useDeferredIsFocused } from '../useDeferredIsFocused';
 
 const POLL_MS = 3000;
 
@@ -17,7 +17,7 @@ async function markRead(groupId: string, position: number): Promise<void> {
 
 /** A group's chat, polled and marked as read for as long as it is on screen. */
 export function useChatThread(groupId: string): UseQueryResult<ChatPage> {
-  const focused = useIsFocused();
+  const focused = useDeferredIsFocused();
   const isVisible = useIsForeground() && focused;
   const thread = useQuery({
     queryKey: apiQuery('listMessages', threadRequest(groupId)).queryKey,

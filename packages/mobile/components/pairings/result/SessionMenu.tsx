@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toastError } from '../../../services/errorText';
@@ -39,12 +38,12 @@ export function SessionMenu({ loaded, roundIndex }: SessionMenuProps): ReactElem
         {
           icon: 'monitor',
           label: t('wall.title'),
-          onPress: () => router.push(`/pairings/${id}/wall`),
+          href: `/pairings/${id}/wall`,
         },
         {
           icon: 'scale-balance',
           label: t('fairness.title'),
-          onPress: () => router.push(`/pairings/${id}/fairness`),
+          href: `/pairings/${id}/fairness`,
         },
         {
           icon: 'share-variant-outline',

@@ -1,7 +1,7 @@
 import type { PairingParticipant } from '@hanekumi/shared';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Deferred, EmptyState, Grid, Section, Sheet, Text, Touchable } from '../../ui';
+import { EmptyState, Grid, Section, Sheet, Text, Touchable } from '../../ui';
 import { MIN_TILE_WIDTH, PlayerTile, usePlayerLabel } from '../PlayerTile';
 import { AddPlayerActions } from './AddPlayerActions';
 import { PlayerEditor } from './PlayerEditor';
@@ -51,11 +51,14 @@ export function ParticipantsSection(props: ParticipantsSectionProps): ReactEleme
           <Text variant="small" tone="secondary">
             {t('playersHint')}
           </Text>
-          <Grid columns={4} minItemWidth={MIN_TILE_WIDTH} gap="sm">
-            {setup.participants.map((player, index) => (
-              <Deferred key={player.id} when={index >= INITIAL_TILE_COUNT}>
-                <ParticipantButton player={player} onPress={setEditedId} />
-              </Deferred>
+          <Grid
+            columns={4}
+            minItemWidth={MIN_TILE_WIDTH}
+            gap="sm"
+            initialItemCount={INITIAL_TILE_COUNT}
+          >
+            {setup.participants.map((player) => (
+              <ParticipantButton key={player.id} player={player} onPress={setEditedId} />
             ))}
           </Grid>
         </>

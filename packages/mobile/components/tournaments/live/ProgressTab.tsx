@@ -8,11 +8,13 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Card, Grid, ProgressBar, Row, Section, Stack, Text } from '../../ui';
+import { Card, Deferred, Grid, ProgressBar, Row, Section, Stack, Text } from '../../ui';
 import type { LiveDivisionsProps } from './liveProps';
 import { MatchCard } from './MatchCard';
 
 const MAX_UPCOMING_MATCHES = 12;
+/** Fills a phone's viewport. */
+const INITIAL_CARD_COUNT = 4;
 
 function DivisionProgress({ division }: { division: LiveDivision }): ReactElement {
   const { t } = useTranslation('tournaments');
@@ -33,12 +35,13 @@ function DivisionProgress({ division }: { division: LiveDivision }): ReactElemen
 
 export function ProgressTab({ divisions, ownEntrantIds }: LiveDivisionsProps): ReactElement {
   const { t } = useTranslation('tournaments');
+  const currentMatches = matchesOnCourt(divisions);
 
   function renderMatches(title: string, matches: DivisionMatch<LiveDivision>[]): ReactNode {
     if (matches.length === 0) return null;
     return (
       <Section title={title}>
-        <Grid columns={3} minItemWidth={300}>
+        <Grid columns={3} minItemWidth={300} initialItemCount={INITIAL_CARD_COUNT}>
           {matches.map(({ division, match }) => (
             <MatchCard
               key={`${division.id}:${match.number}`}
@@ -61,8 +64,13 @@ export function ProgressTab({ divisions, ownEntrantIds }: LiveDivisionsProps): R
             <DivisionProgress key={division.id} division={division} />
           ))}
         </Card>
-        {renderMatches(t('live.onCourt'), matchesOnCourt(divisions))}
-        {renderMatches(t('live.upNext'), waitingMatches(divisions).slice(0, MAX_UPCOMING_MATCHES))}
+        {renderMatches(t('live.onCourt'), currentMatches)}
+        <Deferred when={currentMatches.length >= INITIAL_CARD_COUNT}>
+          {renderMatches(
+            t('live.upNext'),
+            waitingMatches(divisions).slice(0, MAX_UPCOMING_MATCHES),
+          )}
+        </Deferred>
       </Stack>
     </ScrollView>
   );

@@ -1,4 +1,4 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,13 +7,14 @@ import { CourtRoom } from '../../../../components/court/CourtRoom';
 import { RecordGone } from '../../../../components/records/RecordGone';
 import { Button, IconButton, Row, Screen, Stack } from '../../../../components/ui';
 import { useRecord } from '../../../../hooks/records/useRecords';
+import { useDeferredIsFocused } from '../../../../hooks/useDeferredIsFocused';
 import { goBack } from '../../../../services/goBack';
 import { deleteRecords } from '../../../../services/records/recordWrites';
 
 export default function DrillScreen(): ReactElement {
   const { t } = useTranslation(['drills', 'board', 'common']);
   const drill = useRecord('drill', useLocalSearchParams<{ drillId: string }>().drillId);
-  const focused = useIsFocused();
+  const focused = useDeferredIsFocused();
   const [stopped, setStopped] = useState(useReducedMotion());
   if (!drill) return <RecordGone title={t('title')} />;
 

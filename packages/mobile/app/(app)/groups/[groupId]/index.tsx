@@ -16,13 +16,7 @@ export default function GroupScreen(): ReactElement {
   const gone = hasErrorCode(query.error, 'not_found');
 
   if (query.data && !gone) {
-    return (
-      <GroupTabs
-        group={query.data}
-        tab={tab}
-        onTabChange={(next) => router.setParams({ tab: next })}
-      />
-    );
+    return <GroupTabs group={query.data} tab={tab} />;
   }
   return (
     <Screen title={t('group')}>
