@@ -9,7 +9,7 @@ export const calls = {
       {
         calls: [
           ['The toss', 'Serve, receive or ends? Who will serve? Who will receive?'],
-          ['The warm-up ends', 'Ready to play'],
+          ['90 seconds into the two-minute warm-up', 'Ready to play'],
           [
             'Introduce the sides, pointing to each',
             'On my right, Sato and Suzuki. On my left, Ito and Kato. Sato to serve to Ito',
@@ -30,7 +30,9 @@ export const calls = {
           ['The match ends', 'Game. Match won by Sato and Suzuki, 21–15, 19–21, 21–18'],
         ],
       },
-      { note: "The scoreboard shows the calls as they fall due, with your players' names." },
+      {
+        note: "In a hall with several courts, say your court's number before “20 seconds”. The scoreboard shows the calls as they fall due, with your players' names.",
+      },
     ],
   },
   callingScore: {
@@ -87,12 +89,13 @@ export const calls = {
           ['A fault in a rally', 'Fault'],
           ['The receiver moves early', 'Fault, receiver'],
           ['The service judge calls a fault', 'Service fault called'],
+          ['The shuttle lands out, with no line judge', 'Out'],
           ['Play must stop', 'Let'],
           ['The rally will be replayed', 'Play a let'],
         ],
       },
       {
-        text: 'You need not call a shuttle that plainly fails to cross the net, or one that the line judge has called out. After a let, repeat the unchanged score so that nobody is in doubt.',
+        text: 'You need not call a shuttle that plainly fails to cross the net, or one that the line judge has called out. After a service fault, say what was wrong. After a let, repeat the unchanged score so that nobody is in doubt.',
       },
     ],
   },

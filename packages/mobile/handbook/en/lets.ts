@@ -78,7 +78,8 @@ export const lets = {
         points: [
           'A bent or missing feather does not stop the rally.',
           'Nor does a broken string, a cracked frame or a dropped racket.',
-          'After the rally, ask the umpire before changing the shuttle or the racket.',
+          'You may pick up a spare racket beside the court while the rally goes on.',
+          'To change the shuttle, ask the umpire after the rally.',
         ],
       },
       {

@@ -19,7 +19,7 @@ export const roles = {
         ],
       },
       {
-        note: 'When you are unsure of a law, stop play and raise your right hand to call the referee.',
+        note: 'If you are not sure that you saw a fault, let play go on. When you are unsure of a law, stop play and raise your right hand to call the referee.',
       },
     ],
   },
@@ -84,6 +84,23 @@ export const roles = {
       {
         text: 'The referee is in charge of the whole event, and also decides on injuries, suspended play and disqualification.',
       },
+    ],
+  },
+  injury: {
+    question: 'What if a player is injured?',
+    answer:
+      'Find out quickly how serious it is, and call the referee if you need help. There is no medical timeout.',
+    keywords: 'injury hurt cramp bleeding ill retire',
+    body: [
+      {
+        steps: [
+          'Raise your right hand to call the referee, who decides whether a doctor comes on.',
+          'Time the delay, and note it on the score sheet.',
+          'If the player is bleeding, wait until it stops or is covered.',
+          'Resume from the same score or, if the player cannot go on, report the retirement and the score to the control desk.',
+        ],
+      },
+      { note: 'In a serious injury, first aid comes before any of these steps.' },
     ],
   },
   misconduct: {

@@ -84,7 +84,7 @@ export const scoring = {
         ],
       },
       {
-        text: "Outside the intervals, play is continuous. A player needs the umpire's permission to take a drink, use a towel or leave the court, and may not stall to catch their breath.",
+        text: "Outside the intervals, play is continuous. A player needs the umpire's permission to take a drink, use a towel or leave the court, and may not stall to catch their breath. A coach may also advise between rallies, until the players are in position for the serve.",
       },
     ],
   },

@@ -34,7 +34,7 @@ export const service = {
         text: 'To learn the height, stand beside a post. It is 1.55 m tall, so the limit is 40 cm below its top. Note where that falls on your shirt.',
       },
       {
-        note: 'An event with no way to measure may adopt the waist rule instead. The waist is level with the lowest rib.',
+        note: 'An event with no way to measure may adopt both older rules instead: below the waist, with the racket pointing down. The waist is level with the lowest rib.',
       },
     ],
   },
