@@ -11,8 +11,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import { MapContainer, ScaleControl, TileLayer, useMap } from 'react-leaflet';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { space } from '../../constants/tokens';
+import { clamp, useReducedMotion } from 'react-native-reanimated';
+import { motionMs, space } from '../../constants/tokens';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { Stack, Text } from '../ui';
 import { LeafletMarker } from './LeafletMarker';
@@ -31,10 +31,13 @@ function Camera({
   onViewChange,
 }: Pick<MapCanvasProps, 'camera' | 'onViewChange'>): ReactNode {
   const map = useMap();
-  const motion = useReducedMotion() ? { animate: false } : {};
+  const motion = { animate: !useReducedMotion(), duration: motionMs.normal / 1000 };
   useImperativeHandle(camera, () => ({
-    show: (bounds) => map.fitBounds(toCorners(bounds), motion),
-    zoom: (steps) => map.zoomIn(steps, motion),
+    show: (bounds) => map.flyToBounds(toCorners(bounds), motion),
+    zoom(steps) {
+      const zoom = clamp(map.getZoom() + steps, map.getMinZoom(), map.getMaxZoom());
+      map.flyTo(map.getCenter(), zoom, motion);
+    },
   }));
 
   const reportView = useEffectEvent(() => {
@@ -71,6 +74,8 @@ export default function LeafletMap({ view, markers, ...camera }: MapCanvasProps)
         minZoom={4}
         maxZoom={18}
         zoomSnap={0.5}
+        // Leaflet 1.9 throws if the map is removed during this animation. It does cancel `flyTo`.
+        zoomAnimation={false}
         zoomControl={false}
         attributionControl={false}
         preferCanvas

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { motionMs } from '../../constants/tokens';
 import { useTheme } from '../../hooks/useTheme';
 import { MARKER_ANCHOR, type MapCanvasProps } from './mapCanvasProps';
+import { useAppendOnlyOrder } from './useAppendOnlyOrder';
 
 /** Wider than Japan. Apple's map rejects a region that passes a pole. */
 const WIDEST_DEGREES = 60;
@@ -34,6 +35,7 @@ export function MapCanvas({ camera, view, onViewChange, markers }: MapCanvasProp
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => toRegion(view));
   const duration = useReducedMotion() ? 0 : motionMs.slow;
+  const orderedMarkers = useAppendOnlyOrder(markers);
 
   useImperativeHandle(camera, () => ({
     show: (bounds) => map.current?.animateToRegion(toRegion(bounds), duration),
@@ -52,7 +54,7 @@ export function MapCanvas({ camera, view, onViewChange, markers }: MapCanvasProp
       toolbarEnabled={false}
       moveOnMarkerPress={false}
     >
-      {markers.map(({ key, lat, lng, label, height, content, onPress }) => (
+      {orderedMarkers.map(({ key, lat, lng, label, height, content, onPress }) => (
         <Marker
           key={`${key} ${scheme}`}
           coordinate={{ latitude: lat, longitude: lng }}
