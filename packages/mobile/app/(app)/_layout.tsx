@@ -2,7 +2,7 @@ import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AccountProvider } from '../../components/accounts/AccountProvider';
 import { InboxReadMarker } from '../../components/notifications/InboxReadMarker';
-import { useStackOptions } from '../../hooks/useStackOptions';
+import { EDGE_ONLY_BACK_GESTURE, useStackOptions } from '../../hooks/useStackOptions';
 import { useReturnPath } from '../../store/returnPath';
 
 // A link straight to an inner screen still has Home beneath it.
@@ -21,6 +21,10 @@ export default function SignedInLayout(): ReactElement {
     <AccountProvider>
       <Stack screenOptions={useStackOptions()}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="drills/new" options={EDGE_ONLY_BACK_GESTURE} />
+        <Stack.Screen name="drills/[drillId]/edit" options={EDGE_ONLY_BACK_GESTURE} />
+        <Stack.Screen name="map" options={EDGE_ONLY_BACK_GESTURE} />
+        <Stack.Screen name="pick-venue" options={EDGE_ONLY_BACK_GESTURE} />
       </Stack>
       <InboxReadMarker />
     </AccountProvider>

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useDeferredLink } from '../../hooks/useDeferredLink';
-import { useStackOptions } from '../../hooks/useStackOptions';
+import { EDGE_ONLY_BACK_GESTURE, useStackOptions } from '../../hooks/useStackOptions';
 import { useSession } from '../../store/session';
 
 /** Which screens exist depends on the session. When one goes, the first that is left opens. */
@@ -20,6 +20,8 @@ export function RootStack(): ReactElement {
       <Stack.Protected guard={!signedIn}>
         <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
       </Stack.Protected>
+      <Stack.Screen name="(open)/board" options={EDGE_ONLY_BACK_GESTURE} />
+      <Stack.Screen name="(open)/shuttle" options={EDGE_ONLY_BACK_GESTURE} />
     </Stack>
   );
 }
