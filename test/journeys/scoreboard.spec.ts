@@ -120,6 +120,12 @@ test("an event's own rule is taken up mid-game, offline, and is remembered", asy
   await page.getByTestId('side-B').click();
   await expect(page.getByTestId('call')).toHaveText('セブン・ラブ、インターバル、チェンジエンズ');
 
+  const scoresFromLeft = page.getByTestId(/^score-[AB]$/);
+  await expect(scoresFromLeft).toHaveText(['7', '0']);
+  await press(page, 'Match settings');
+  await press(page, /^Swap left and right/);
+  await expect(scoresFromLeft).toHaveText(['0', '7']);
+
   await press(page, 'New match');
   await press(page.getByRole('alertdialog'), 'New match');
   await page.context().setOffline(false);

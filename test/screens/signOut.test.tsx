@@ -1,8 +1,10 @@
 import { shareFile } from '@hanekumi/mobile/services/files/shareFile';
 import { storeSessionDraft } from '@hanekumi/mobile/services/pairings/sessionDrafts';
 import { deleteRecords } from '@hanekumi/mobile/services/records/recordWrites';
+import { namePlayer, scoreRally, useScoreboard } from '@hanekumi/mobile/store/scoreboard';
+import { useStrategyBoard } from '@hanekumi/mobile/store/strategyBoard';
 import { startTimer, useTimer } from '@hanekumi/mobile/store/timer';
-import { DEFAULT_TIMER_PLAN, planSegments } from '@hanekumi/shared';
+import { BOARD_FORMATIONS, DEFAULT_TIMER_PLAN, planSegments } from '@hanekumi/shared';
 import { File } from 'expo-file-system';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
@@ -28,10 +30,16 @@ test('signing out warns of unsaved pairings', async () => {
   expect(screen.getByText(/unsaved pairings/)).toBeOnTheScreen();
 });
 
-test('signing out removes a running practice menu from the timer', async () => {
+test('signing out clears the content of the court tools', async () => {
   await renderApp('/more');
+  namePlayer(0, 0, 'Aiko');
+  scoreRally(0);
+  useStrategyBoard.setState({ board: BOARD_FORMATIONS.singles });
   startTimer({ segments: planSegments(DEFAULT_TIMER_PLAN), menu: { name: 'Monday', drills: [] } });
   await signOut();
+  expect(useScoreboard.getState().names.flat()).toEqual(['', '', '', '']);
+  expect(useScoreboard.getState().log.game.rallies).toEqual([]);
+  expect(useStrategyBoard.getState().board).toEqual(BOARD_FORMATIONS.doublesServe);
   expect(useTimer.getState().run).toBeNull();
 });
 

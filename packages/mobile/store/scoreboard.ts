@@ -66,3 +66,9 @@ export function namePlayer(side: ScoreSide, index: PartnerIndex, name: string): 
 export function clearPlayerNames(): void {
   useScoreboard.setState({ names: useScoreboard.getInitialState().names });
 }
+
+/** Removes the names and the score, and keeps the rule. */
+export function clearScoreboard(): void {
+  clearPlayerNames();
+  changeMatch(({ rule, doubles }) => newMatchLog(rule, doubles));
+}

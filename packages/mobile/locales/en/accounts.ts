@@ -61,7 +61,7 @@ export const accounts = {
   signOut: {
     action: 'Sign out',
     question: 'Sign out?',
-    safe: 'Your records stay in your account, and are removed from this device.',
+    safe: 'Your records stay in your account, and are removed from this device. The scoreboard and the strategy board are cleared.',
     unsavedPairings: 'You have unsaved pairings. Signing out now loses them.',
     unsent_one: '{{count}} change has not been sent. Signing out now loses it.',
     unsent_other: '{{count}} changes have not been sent. Signing out now loses them.',

@@ -49,6 +49,8 @@ export const scoreboard = {
     player: 'Player {{place}}',
     namesHint: 'Names are optional. With them, a court shows who serves to whom.',
     clearNames: 'Clear names',
+    swapEnds: 'Swap left and right',
+    swapEndsHint: 'If the players are at the opposite ends from the board. The score stays.',
     rule: 'Scoring',
     preset: '{{points}} points',
     custom: 'Custom',

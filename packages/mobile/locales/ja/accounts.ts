@@ -63,7 +63,7 @@ export const accounts: typeof english = {
   signOut: {
     action: 'ログアウト',
     question: 'ログアウトしますか？',
-    safe: '記録はアカウントに残り、この端末からは削除されます。',
+    safe: '記録はアカウントに残り、この端末からは削除されます。スコアボードと作戦ボードの内容は消去されます。',
     unsavedPairings: '未保存の組み合わせがあります。いまログアウトすると失われます。',
     unsent_one: '未送信の変更が{{count}}件あります。いまログアウトすると失われます。',
     unsent_other: '未送信の変更が{{count}}件あります。いまログアウトすると失われます。',

@@ -50,6 +50,8 @@ export const scoreboard: typeof english = {
     player: '選手 {{place}}',
     namesHint: '名前は省略できます。入力すると、サーバーとレシーバーをコート図に表示します。',
     clearNames: '名前を消す',
+    swapEnds: '左右を入れ替える',
+    swapEndsHint: '選手のエンドと表示が逆のときに使います。スコアは変わりません。',
     rule: '得点のルール',
     preset: '{{points}}点制',
     custom: 'カスタム',

@@ -1,6 +1,5 @@
-import { endMenuTimer } from '../../store/timer';
 import { onWriteSent } from '../outbox/outbox';
-import { onSignOut, type Startup } from '../session/startup';
+import type { Startup } from '../session/startup';
 import { onSyncMoment } from '../syncMoments';
 import { openReplica } from './replica';
 
@@ -10,7 +9,6 @@ export const recordsStartup: Startup = async () => {
     onSyncMoment(replica.pull),
     onWriteSent('saveRecord', replica.accept),
     onWriteSent('deleteRecord', replica.accept),
-    onSignOut(endMenuTimer),
     replica.close,
   ];
   return () => stops.forEach((stop) => stop());

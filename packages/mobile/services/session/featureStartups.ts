@@ -6,6 +6,7 @@ import { groupStartup } from '../groups/groups.startup';
 import { notificationStartup } from '../notifications/notifications.startup';
 import { pairingsStartup } from '../pairings/pairings.startup';
 import { recordsStartup } from '../records/records.startup';
+import { toolsStartup } from '../tools/tools.startup';
 import { videosStartup } from '../videos/videos.startup';
 import type { Startup } from './startup';
 
@@ -18,5 +19,6 @@ export const featureStartups: Startup[] = [
   notificationStartup,
   pairingsStartup,
   recordsStartup,
+  toolsStartup,
   videosStartup,
 ];

@@ -1,25 +1,43 @@
-import { languageSchema } from '@hanekumi/shared';
+import { hasMatchBegun, languageSchema, theOther } from '@hanekumi/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayerFields } from '../../../components/scoreboard/PlayerFields';
 import { RuleFields } from '../../../components/scoreboard/RuleFields';
-import { Button, Screen, Section, Segments } from '../../../components/ui';
+import { Button, List, ListRow, Screen, Section, Segments } from '../../../components/ui';
 import { LANGUAGE_NAMES } from '../../../constants/languages';
 import { useFormat } from '../../../hooks/useFormat';
-import { useScoreboard } from '../../../store/scoreboard';
+import { changeMatch, useScoreboard } from '../../../store/scoreboard';
+
+const returnToScoreboard = (): void => router.dismissTo('/scoreboard');
+
+function swapEnds(): void {
+  changeMatch((log) => ({ ...log, firstLeftSide: theOther(log.firstLeftSide) }));
+  returnToScoreboard();
+}
 
 export default function ScoreboardSetupScreen(): ReactElement {
   const { t } = useTranslation(['scoreboard', 'common']);
   const { language } = useFormat();
-  const { callLanguage, loaded } = useScoreboard();
+  const { log, callLanguage, loaded } = useScoreboard();
   if (!loaded) return <Screen title={t('setup.title')} />;
 
   return (
     <Screen
       title={t('setup.title')}
-      footer={<Button label={t('common:done')} onPress={() => router.dismissTo('/scoreboard')} />}
+      footer={<Button label={t('common:done')} onPress={returnToScoreboard} />}
     >
+      {hasMatchBegun(log) && (
+        <List>
+          <ListRow
+            icon="swap-horizontal"
+            title={t('setup.swapEnds')}
+            subtitle={t('setup.swapEndsHint')}
+            chevron={false}
+            onPress={swapEnds}
+          />
+        </List>
+      )}
       <PlayerFields />
       <RuleFields />
       <Section title={t('setup.callLanguage')}>
