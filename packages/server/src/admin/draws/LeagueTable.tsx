@@ -30,15 +30,17 @@ function ResultCell({
 
   const words = drawWords[language];
   const games = gamesFromSide(match, match.sides[0].entrantId === entrantId ? 0 : 1);
+  const isWin = winnerOfMatch(match) === entrantId && match.score?.outcome !== 'withdrawn';
+  const outcome = outcomeLabel(match, language);
   return (
-    <td className={winnerOfMatch(match) === entrantId ? 'result won' : 'result'}>
+    <td className={isWin ? 'result won' : 'result'}>
       <a className={match.status} href={matchPath(page, match)}>
         {match.status === 'scheduled' && <small>{words.match(match.number)}</small>}
         {match.status === 'playing' && <Tag tone="caution">{words.court(match.court)}</Tag>}
         {games.map((game, index) => (
           <span key={index}>{formatDrawGames([game])}</span>
         ))}
-        {outcomeLabel(match, language)}
+        {outcome && <small>{outcome}</small>}
       </a>
     </td>
   );
