@@ -4,7 +4,7 @@ export const moreSections = [
     id: 'records',
     links: [
       { id: 'matches', icon: 'clipboard-text-outline', href: '/matches' },
-      { id: 'rackets', icon: 'tennis', href: '/rackets' },
+      { id: 'rackets', icon: 'badminton-racket', href: '/rackets' },
       { id: 'costs', icon: 'currency-jpy', href: '/costs' },
       { id: 'pairings', icon: 'shuffle-variant', href: '/pairings' },
       { id: 'videos', icon: 'movie-open-outline', href: '/videos' },

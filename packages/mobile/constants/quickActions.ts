@@ -7,10 +7,10 @@ export const quickActions = [
   { id: 'scoreboard', icon: 'scoreboard-outline', symbol: '21.square', href: '/scoreboard' },
   { id: 'timer', icon: 'timer-outline', symbol: 'timer', href: '/timer' },
   { id: 'board', icon: 'strategy', symbol: 'sportscourt', href: '/board' },
-  { id: 'shuttle', icon: 'badminton', symbol: 'figure.badminton', href: '/shuttle' },
+  { id: 'shuttle', icon: 'badminton', symbol: 'thermometer.medium', href: '/shuttle' },
   { id: 'match', icon: 'clipboard-edit-outline', symbol: 'list.clipboard', href: '/matches/new' },
   { id: 'cost', icon: 'currency-jpy', symbol: 'yensign', href: '/costs/new' },
-  { id: 'rackets', icon: 'tennis', symbol: 'tennis.racket', href: '/rackets' },
+  { id: 'rackets', icon: 'badminton-racket', symbol: 'figure.badminton', href: '/rackets' },
   { id: 'handbook', icon: 'book-open-variant', symbol: 'book', href: '/handbook' },
   { id: 'video', icon: 'movie-open-outline', symbol: 'film', href: '/videos' },
 ] as const;

@@ -2,12 +2,14 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import {
   FlexWidget,
+  SvgWidget,
   TextWidget,
   type FlexWidgetStyle,
   type HexColor,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 import { palettes, type ColorName } from '../constants/palettes';
+import { buildRacketSvg } from '../constants/racketIcon';
 import { radius, space } from '../constants/tokens';
 import type { ActionContent, GridContent, SummaryContent, WidgetIcon } from './widgetContent';
 
@@ -50,6 +52,9 @@ const styles = {
 } satisfies Record<string, FlexWidgetStyle>;
 
 function Glyph({ icon, size, color }: GlyphProps): ReactElement {
+  if (icon === 'badminton-racket') {
+    return <SvgWidget svg={buildRacketSvg(color)} style={{ width: size, height: size }} />;
+  }
   return (
     <TextWidget
       text={String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[icon]))}

@@ -25,7 +25,7 @@ const GRID_COLUMNS = 5;
 
 const summaryIcons = {
   nextEvent: { icon: 'calendar-month', symbol: 'calendar' },
-  restring: { icon: 'tennis', symbol: 'tennis.racket' },
+  restring: { icon: 'badminton-racket', symbol: 'figure.badminton' },
   monthMatches: { icon: 'trophy-outline', symbol: 'trophy' },
 } as const;
 

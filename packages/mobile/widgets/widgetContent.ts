@@ -1,9 +1,9 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ImageProps } from '@expo/ui/swift-ui';
+import type { IconName } from '../components/ui';
 import type { Tone } from '../constants/palettes';
 
 export interface WidgetIcon {
-  icon: keyof typeof MaterialCommunityIcons.glyphMap;
+  icon: IconName;
   symbol: NonNullable<ImageProps['systemName']>;
 }
 

@@ -18,7 +18,7 @@ export function RacketList({ rackets, compact }: RacketListProps): ReactElement 
     return (
       <NoRecords
         compact={compact}
-        icon="tennis"
+        icon="badminton-racket"
         title={t('empty')}
         message={t('emptyHint')}
         action={{ label: t('add'), icon: 'plus', onPress: () => router.push('/rackets/new') }}

@@ -1,10 +1,13 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactElement } from 'react';
 import { Text } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 import type { ColorName } from '../../constants/palettes';
+import { buildRacketSvg } from '../../constants/racketIcon';
+import { useTheme } from '../../hooks/useTheme';
 import { memoizeSizeStyle, useColorStyles } from './tokenStyles';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap | 'badminton-racket';
 
 interface IconProps {
   name: IconName;
@@ -24,10 +27,16 @@ const getGlyphStyle = memoizeSizeStyle((size) => ({
   userSelect: 'none',
 }));
 
-/** One glyph of the icon font, which `UiRoot` loads. */
+function RacketIcon({ size, tone, label }: IconProps & { tone: ColorName }): ReactElement {
+  const xml = buildRacketSvg(useTheme().colors[tone]);
+  return <SvgXml xml={xml} width={size} height={size} aria-label={label} aria-hidden={!label} />;
+}
+
+/** One glyph of the icon font, which `UiRoot` loads, or the racket. */
 export const Icon = memo(function Icon(props: IconProps): ReactElement {
   const { name, size = 22, tone = 'secondary', label } = props;
   const colorStyles = useColorStyles();
+  if (name === 'badminton-racket') return <RacketIcon {...props} size={size} tone={tone} />;
   return (
     <Text
       accessible={Boolean(label)}
