@@ -15,8 +15,8 @@ interface SectionProps {
 export function Section({ title, action, children, testID }: SectionProps): ReactElement {
   return (
     <Stack gap="md" testID={testID}>
-      <Row>
-        <Text variant="subheading" role="heading" aria-level={2} grow>
+      <Row wrap justify="space-between">
+        <Text variant="subheading" role="heading" aria-level={2}>
           {title}
         </Text>
         {action && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/tokens';
-import { useIsLargeText } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/useFontScale';
 import { Row } from './Layout';
 import type { ChoiceProps, OptionValue } from './option';
 import { CountBadge } from './Tag';
@@ -32,9 +32,9 @@ export function SectionTabs<Value extends OptionValue>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const { border } = useColorStyles();
-  const isLargeText = useIsLargeText();
+  const hasEqualWidths = useFontScale() <= 1;
   return (
-    <Row role="tablist" aria-label={label} wrap={isLargeText} gap="none" align="stretch">
+    <Row role="tablist" aria-label={label} wrap={!hasEqualWidths} gap="none" align="stretch">
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -43,7 +43,7 @@ export function SectionTabs<Value extends OptionValue>({
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, !isLargeText && styles.equalWidth, chosen && border.brand]}
+            style={[styles.tab, hasEqualWidths && styles.equalWidth, chosen && border.brand]}
           >
             <Text
               variant={options.length > 3 ? 'label' : 'strong'}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../../constants/tokens';
-import { useIsLargeText } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/useFontScale';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import type { ChoiceProps, OptionValue } from './option';
@@ -35,12 +35,13 @@ export function Segments<Value extends OptionValue>({
   disabled,
 }: ChoiceProps<Value> & { disabled?: boolean }): ReactElement {
   const { background, border } = useColorStyles();
-  const isLargeText = useIsLargeText();
+  // A quarter of a narrow phone, or a third at an enlarged font scale, would break a long word.
+  const hasEqualWidths = useFontScale() <= 1 && options.length <= 3;
   return (
     <Row
       role="radiogroup"
       aria-label={label}
-      wrap={isLargeText}
+      wrap={!hasEqualWidths}
       gap="none"
       align="stretch"
       background="neutralTint"
@@ -59,7 +60,7 @@ export function Segments<Value extends OptionValue>({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, !isLargeText && styles.equalWidth, chosen && thumb]}
+            style={[styles.segment, hasEqualWidths && styles.equalWidth, chosen && thumb]}
           >
             {option.icon && <Icon name={option.icon} size={18} tone={ink} />}
             <Text variant="label" tone={ink} align="center">
