@@ -55,7 +55,7 @@ export const noticeWording: Record<Language, Wording> = {
       video_failed: '動画をカットできませんでした',
       friend_request: '友だち申請が届きました',
       added_to_group: 'グループに追加されました',
-      chat_message: 'チャットに新着メッセージがあります',
+      chat_message: '新着メッセージがあります',
       message_reported: 'メッセージが報告されました',
     },
     fieldNames: {
