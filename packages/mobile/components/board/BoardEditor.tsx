@@ -1,6 +1,7 @@
 import { BOARD_FORMATIONS, BOARD_LIMITS, type Board } from '@hanekumi/shared';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { CourtRoom } from '../court/CourtRoom';
 import { ActionSheet, Button, IconButton, Row, Screen, Segments, Stack, toast } from '../ui';
@@ -26,6 +27,7 @@ export function BoardEditor({
 }: BoardEditorProps): ReactElement {
   const { t } = useTranslation(['board', 'common']);
   const landscape = useIsLandscape();
+  const isLargeText = useIsLargeText();
   const [tool, setTool] = useState<BoardTool>('move');
   const [history, setHistory] = useState<Board[]>([]);
   const [playing, setPlaying] = useState(false);
@@ -59,7 +61,7 @@ export function BoardEditor({
           }}
         />
       </Stack>
-      <Row grow={landscape}>
+      <Row grow={landscape} wrap={isLargeText}>
         <IconButton
           icon="undo"
           label={t('common:undo')}
@@ -75,7 +77,7 @@ export function BoardEditor({
         <Button
           variant="tinted"
           compact
-          grow
+          grow={!isLargeText}
           label={t('formation')}
           onPress={() => setChoosingFormation(true)}
         />
