@@ -1,4 +1,3 @@
-import { spansLength, type VideoSpan } from '@hanekumi/shared';
 import { mean } from './statistics';
 
 export const SOUND_RATE = 16_000;
@@ -20,10 +19,6 @@ const ATTACK_STEPS = 2;
 const SURROUNDING_STEPS = 16;
 /** Of the onsets within this interval, only the loudest counts. */
 const ECHO_SECONDS = 0.16;
-/** How many times more often our own court's hits come in play than out of it, at least. */
-const CONTRAST = 2;
-/** Hits within this many decibels probably share a court, so they are accepted together. */
-const THRESHOLD_STEP_DB = 4;
 
 /** The level of a block of 32-bit samples, in decibels. */
 export function loudness(samples: Buffer): number {
@@ -47,29 +42,4 @@ export function findHits(levels: number[]): Hit[] {
     else if (decibels > previousHit.decibels) hits[hits.length - 1] = hit;
   }
   return hits;
-}
-
-/**
- * Hits from other courts are fainter, and take no notice of when our players rest. This keeps the
- * loudest hits, down to the level at which they stop agreeing with the play that was seen.
- */
-export function hitsOnOurCourt(hits: Hit[], seenPlay: VideoSpan[], durationSec: number): Hit[] {
-  const playSec = spansLength(seenPlay);
-  if (playSec === 0) return hits;
-  const scoreHit = ({ time }: Hit): number =>
-    seenPlay.some(([start, end]) => time >= start && time <= end)
-      ? 1 / playSec
-      : -CONTRAST / (durationSec - playSec);
-
-  let bestHits: Hit[] = [];
-  let bestScore = 0;
-  let rejectedHits = hits.toSorted((a, b) => b.decibels - a.decibels);
-  while (rejectedHits[0]) {
-    const threshold = rejectedHits[0].decibels - THRESHOLD_STEP_DB;
-    const acceptedHits = hits.filter(({ decibels }) => decibels >= threshold);
-    const score = acceptedHits.reduce((sum, hit) => sum + scoreHit(hit), 0);
-    if (score >= bestScore) [bestHits, bestScore] = [acceptedHits, score];
-    rejectedHits = rejectedHits.filter(({ decibels }) => decibels < threshold);
-  }
-  return bestHits;
 }

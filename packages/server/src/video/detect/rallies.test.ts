@@ -35,6 +35,7 @@ const twoRallies = playsDuring([
   [10, 16],
   [40, 46],
 ]);
+const rallyHits = { [-15]: [...every(1, 10, 16), ...every(1, 40, 46)] };
 const padded = [
   [8, 17],
   [38, 47],
@@ -49,12 +50,34 @@ test('walking away from a camera on a balcony is not play', () => {
   expect(ralliesIn(picture)).toEqual(padded);
 });
 
+test('walking briskly across the court is not play', () => {
+  const picture = (t) => (during([[22, 32]])(t) ? [person({ x: 80, y: 2 })] : twoRallies(t));
+  expect(ralliesIn(picture)).toEqual(padded);
+});
+
+test('finds the only rally in a video that is mostly waiting', () => {
+  const bobbing = (t) => person({ x: 30, y: 9 * Math.sin(t * 11) });
+  const picture = (t) => [during([[10, 15]])(t) ? playing(t) : bobbing(t)];
+  expect(ralliesIn(picture)).toEqual([[8, 16]]);
+});
+
+test('applause as loud as the soft shots of a rally does not prolong it', () => {
+  const softShots = [...every(0.5, 10.25, 15.75), ...every(0.5, 40.25, 45.75)];
+  const applause = every(1, 17, 24);
+  const hits = { ...rallyHits, [-30]: [...softShots, ...applause] };
+  expect(ralliesIn(twoRallies, hits)).toEqual(padded);
+});
+
+test('ignores the audio if the next court is as loud as the filmed one', () => {
+  expect(ralliesIn(twoRallies, { [-15]: every(1, 0.5, 59.5) })).toEqual(padded);
+});
+
 test('ignores the sight and sound of other courts', () => {
   const neighbours = (t) => [
     playing(t, { height: 22, y: 50 }),
     playing(t, { x: 310, offCentre: 0.94 }),
   ];
-  const hits = { [-15]: [...every(1, 10, 16), ...every(1, 40, 46)], [-35]: every(0.75, 0.4, 59) };
+  const hits = { ...rallyHits, [-35]: every(0.75, 0.4, 59) };
   expect(ralliesIn((t) => [...twoRallies(t), ...neighbours(t)], hits)).toEqual(padded);
 });
 
@@ -78,7 +101,6 @@ describe('a brief movement between rallies', () => {
     [27, 27.8],
     [40, 46],
   ]);
-  const rallyHits = { [-15]: [...every(1, 10, 16), ...every(1, 40, 46)] };
 
   test('is kept in a silent video', () => {
     expect(ralliesIn(picture)).toHaveLength(3);
@@ -90,6 +112,23 @@ describe('a brief movement between rallies', () => {
 
   test('is removed if the rallies have hits and it has none', () => {
     expect(ralliesIn(picture, rallyHits)).toEqual(padded);
+  });
+
+  test('is removed if its only hit comes after it', () => {
+    expect(ralliesIn(picture, { ...rallyHits, [-16]: [28.5] })).toEqual(padded);
+  });
+});
+
+describe('a brief movement just above walking', () => {
+  const stooping = (t) => person({ x: 30, y: 17 * Math.sin(t * 9) });
+  const picture = (t) => (during([[27, 28.5]])(t) ? [stooping(t)] : twoRallies(t));
+
+  test('is removed from a silent video', () => {
+    expect(ralliesIn(picture)).toEqual(padded);
+  });
+
+  test('is kept if a loud hit accompanies it', () => {
+    expect(ralliesIn(picture, { ...rallyHits, [-16]: [26.5] })).toHaveLength(3);
   });
 });
 
