@@ -5,8 +5,10 @@ import type { Packet } from './packets';
 export interface CutPoints {
   starts: number[];
   ends: number[];
-  /** False if the keyframes are too sparse, or some lean on the frames before them. */
-  sufficient: boolean;
+  /** Some keyframes are more than `MAX_KEYFRAME_GAP` seconds apart. */
+  isSparse: boolean;
+  /** Some frames refer across a keyframe, so a copy that starts there would not decode. */
+  hasOpenGop: boolean;
 }
 
 /** With keyframes further apart, starting at one would put too much of the waiting back. */
@@ -26,24 +28,25 @@ export function findCutPoints(packets: Packet[], durationSec: number): CutPoints
   const starts = [0];
   const ends: number[] = [];
   let latestSoFar = -Infinity;
-  let leaning = false;
+  let hasOpenGop = false;
   for (const [i, { time, keyframe }] of packets.entries()) {
     const next = earliestFrom[i]!;
     // Here every frame stored so far is shown before all the rest, so stopping leaves no hole.
     if (latestSoFar < next && next > 0) ends.push(next);
-    if (keyframe && time > next) leaning = true;
+    if (keyframe && time > next) hasOpenGop = true;
     if (keyframe && i > 0 && time > 0) starts.push(time);
     latestSoFar = Math.max(latestSoFar, time);
   }
   ends.push(durationSec);
 
-  const sparse = starts.some(
+  const isSparse = starts.some(
     (start, i) => (starts[i + 1] ?? durationSec) - start > MAX_KEYFRAME_GAP,
   );
   return {
     starts: starts.map(toMillisecond),
     ends: ends.map(toMillisecond),
-    sufficient: !leaning && !sparse,
+    isSparse,
+    hasOpenGop,
   };
 }
 

@@ -7,6 +7,7 @@ import type { Frame } from '../detect/shift';
 import { type ProgressListener, UnusableVideo } from '../videoCutter';
 import type { ProbedVideo } from './probe';
 import { type PipeReader, run } from './run';
+import { buildToneMapFilters } from './toneMap';
 
 type Size = Pick<Frame, 'width' | 'height'>;
 
@@ -23,13 +24,20 @@ function shrink({ width, height }: Size, pixels: number): Size {
   return { width: even(width), height: even(height) };
 }
 
+/**
+ * Deblocking is up to a fifth of decoding. Downscaling smooths block edges anyway, and frequent
+ * keyframes stop the error from accumulating. A copyable video is decoded only for detection.
+ */
+function canSkipDeblocking({ copyable, width, height, cutPoints }: ProbedVideo): boolean {
+  return copyable || (width * height >= 2 * WORKING_COPY_PIXELS && !cutPoints.isSparse);
+}
+
 function decoderArgs(video: ProbedVideo): (string | number)[] {
   // Each thread holds frames of its own, which at 4K is most of a job's memory.
   const threads = video.width * video.height > 1920 * 1440 ? 2 : 8;
   return [
     ...['-threads', Math.min(threads, availableParallelism() + 1)],
-    // Smoothing block edges is a fifth of the work, and is lost in a small grey frame anyway.
-    ...(video.copyable ? ['-skip_loop_filter', 'all'] : []),
+    ...(canSkipDeblocking(video) ? ['-skip_loop_filter', 'all'] : []),
   ];
 }
 
@@ -48,12 +56,18 @@ const soundOutput = (stream: number): string[] => [
 
 /** The whole video at 720p with two keyframes a second, so that every export is only a copy. */
 function workingCopyOutput(video: ProbedVideo, file: string): string[] {
-  const { sound, frameRate } = video;
+  const { sound, frameRate, hdrTransfer } = video;
   const { width, height } = shrink(video, WORKING_COPY_PIXELS);
-  const slower = Math.round(frameRate) > MAX_FRAME_RATE ? `fps=${MAX_FRAME_RATE},` : '';
+  const filters = [
+    ...(Math.round(frameRate) > MAX_FRAME_RATE ? [`fps=${MAX_FRAME_RATE}`] : []),
+    `scale=${width}:${height}:flags=bilinear:out_range=tv`,
+    ...(hdrTransfer ? buildToneMapFilters(hdrTransfer) : []),
+    'format=yuv420p',
+  ];
   return [
-    ...['-map', '0:V:0', '-vf', `${slower}scale=${width}:${height}:flags=bilinear,format=yuv420p`],
-    ...['-c:v', 'libx264', '-preset', 'ultrafast', '-crf', '24', '-bf', '0', '-threads', '3'],
+    ...['-map', '0:V:0', '-vf', filters.join()],
+    // A constant quantiser, unlike CRF, needs no lookahead pass over each frame.
+    ...['-c:v', 'libx264', '-preset', 'ultrafast', '-qp', '24', '-bf', '0', '-threads', '3'],
     // The preset disables these two, which cost little time and improve size and quality most.
     ...['-coder', 'cabac', '-deblock', '0:0'],
     ...['-force_key_frames', 'expr:gte(t,n_forced/2)'],

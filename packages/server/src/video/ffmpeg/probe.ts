@@ -6,6 +6,7 @@ import { type CutPoints, findCutPoints } from './cutPoints';
 import { openInput, type VideoInput } from './input';
 import { readPackets } from './packets';
 import { run } from './run';
+import { HDR_TRANSFERS, type HdrTransfer } from './toneMap';
 
 export interface ProbedVideo {
   input: VideoInput;
@@ -14,6 +15,8 @@ export interface ProbedVideo {
   width: number;
   height: number;
   frameRate: number;
+  /** Null for an SDR video. */
+  hdrTransfer: HdrTransfer | null;
   sound: { stream: number; codec: string } | null;
   cutPoints: CutPoints;
   /** False if the picture must be encoded again before it can be cut. */
@@ -25,6 +28,7 @@ const stream = z.object({
   codec_type: z.string().optional(),
   codec_name: z.string().default(''),
   pix_fmt: z.string().default(''),
+  color_transfer: z.string().optional(),
   width: z.number().default(0),
   height: z.number().default(0),
   duration: z.coerce.number().optional(),
@@ -73,7 +77,9 @@ export async function probe(ffprobe: string, file: string): Promise<ProbedVideo>
 
   const cutPoints = findCutPoints(packets, durationSec);
   const sideways = picture.side_data_list.some(({ rotation }) => Math.abs(rotation) % 180 === 90);
+  const hdrTransfer = HDR_TRANSFERS.find((name) => name === picture.color_transfer) ?? null;
   const playable =
+    !hdrTransfer &&
     input.container === 'mov' &&
     picture.codec_name === 'h264' &&
     PLAYABLE.includes(picture.pix_fmt);
@@ -83,8 +89,9 @@ export async function probe(ffprobe: string, file: string): Promise<ProbedVideo>
     width: sideways ? picture.height : picture.width,
     height: sideways ? picture.width : picture.height,
     frameRate: packets.length / durationSec,
+    hdrTransfer,
     sound: sound ? { stream: sound.index, codec: sound.codec_name } : null,
     cutPoints,
-    copyable: playable && cutPoints.sufficient,
+    copyable: playable && !cutPoints.isSparse && !cutPoints.hasOpenGop,
   };
 }
