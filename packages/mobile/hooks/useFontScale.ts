@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const LARGE_FONT_SCALE = 1.4;
+const LARGE_FONT_SCALE = 1.2;
 const MAX_FONT_SCALE = 2;
 
 /** The factor that `Text` applies for the system's text size, for sizing a fixed box around text. */

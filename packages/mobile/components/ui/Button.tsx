@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 50, paddingHorizontal: space.lg },
   compact: { paddingHorizontal: space.md, gap: space.xs },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: space.sm },
   outlined: { borderWidth: 1.5 },
 });
 

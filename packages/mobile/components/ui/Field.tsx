@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
 function OptionalLabel({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row>
+    <Row wrap>
       {children}
       <Text variant="caption" tone="faint">
         {t('optional')}
