@@ -1,5 +1,5 @@
 import {
-  halfMustRest,
+  isAboutHalfResting,
   PAIRING_LIMITS,
   PAIRING_MODES,
   type PairingParticipant,
@@ -45,7 +45,7 @@ export function SetupFields({ firstRoundIndex = 0, ...props }: SetupFieldsProps)
             onChange={(mode) => onChange({ ...setup, mode })}
           />
         </Field>
-        {halfMustRest(setup) && (
+        {isAboutHalfResting(setup) && (
           <SwitchRow
             flush
             title={t('mayRestTwice.title')}

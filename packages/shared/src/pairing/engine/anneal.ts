@@ -1,68 +1,69 @@
 import { REPEAT_WEIGHTS } from '../cost';
-import type { PairingOptions } from '../types';
 import { lineupsOf, type Board, type Weights } from './board';
 import { rearrangeRound } from './moves';
 import { exponential, pick, type Random } from './random';
 import { tradeTurns } from './restMoves';
 import type { RestUnit } from './restUnits';
 import { adoptIfCheaper, costOfLineups, reweigh } from './seating';
+import type { StepBudget } from './stepBudget';
 
-const STEP_BUDGET = { perGame: 400_000, usual: 7_000_000, perPlayer: 290_000, most: 18_000_000 };
-const STEPS_PER_SLICE = 250_000;
-const TEMPERATURE = { first: 0.7, last: 0.3 };
+/** Fewer courts offer fewer moves out of a local minimum, so their search starts hotter. */
+const TEMPERATURE = { firstOnOneCourt: 2.1, minFirst: 0.7, last: 0.3 };
 const SOFT_WEIGHTS: Weights = { partner: 3, opponent: 2 };
 const SOFT_SHARE = 0.9;
 const BENCH_DRAWS = 6;
 const OVERHEAD_STEPS = 20;
+const REWEIGH_STEPS_PER_GAME = 150;
+const DESCENT_SWEEP_COUNT = 20;
 
-interface AnnealOptions extends Pick<PairingOptions, 'onProgress'> {
-  /** The fraction of the step budget that this run may use. */
-  budgetShare: number;
-}
-
-/** Improves all rounds together by simulated annealing. The board never ends up dearer. */
+/** Spends the rest of `budget` on annealing all rounds together. `board.cost` never ends higher. */
 export async function anneal(
   board: Board,
   plan: RestUnit[],
   random: Random,
-  { budgetShare, onProgress }: AnnealOptions,
+  budget: StepBudget,
 ): Promise<void> {
-  const unitOf: RestUnit[] = [];
-  for (const unit of plan) for (const player of unit.players) unitOf[player.index] = unit;
-  const games = board.rounds.reduce((total, round) => total + round.courts.length, 0);
-  const budget = budgetShare * stepBudget(unitOf.length, games);
-  const warmth = crowding(unitOf.length, games);
-  const firstStage = lineupsOf(board);
-  let best = { lineups: firstStage, cost: board.cost };
-  let spent = 0;
-  let reported = 0;
-  await onProgress?.(0);
+  const unitOf = indexUnitsByPlayer(plan);
+  const gameCount = board.rounds.reduce((total, round) => total + round.courts.length, 0);
+  const temperatureScale = crowding(unitOf.length, gameCount);
+  const courtCount = gameCount / board.rounds.length;
+  const firstTemperature = Math.max(TEMPERATURE.minFirst, TEMPERATURE.firstOnOneCourt / courtCount);
+  const initialLineups = lineupsOf(board);
+  const firstStep = budget.spent;
+  let best = { lineups: initialLineups, cost: board.cost };
 
-  while (spent < budget && board.cost > 0) {
-    const progress = spent / budget;
+  while (budget.spent < budget.total && board.cost > 0) {
+    const progress = (budget.spent - firstStep) / (budget.total - firstStep);
     const weights = weightsAt(progress);
     if (weights.partner !== board.weights.partner) {
       reweigh(board, weights);
       best.cost = costOfLineups(board, best.lineups);
+      budget.spent += REWEIGH_STEPS_PER_GAME * gameCount;
     }
-    const cooled = TEMPERATURE.first + (TEMPERATURE.last - TEMPERATURE.first) * progress;
-    spent += sweep(board, unitOf, warmth * cooled, random);
-    if (board.cost < best.cost) {
-      best = { lineups: lineupsOf(board), cost: board.cost };
-    }
-    if (spent - reported >= STEPS_PER_SLICE) {
-      reported = spent;
-      await onProgress?.(progress);
-    }
+    const temperature = firstTemperature + (TEMPERATURE.last - firstTemperature) * progress;
+    budget.spent += sweep(board, unitOf, temperatureScale * temperature, random);
+    if (board.cost < best.cost) best = { lineups: lineupsOf(board), cost: board.cost };
+    if (budget.isReportDue()) await budget.reportProgress();
   }
   reweigh(board, REPEAT_WEIGHTS);
   adoptIfCheaper(board, best.lineups);
-  adoptIfCheaper(board, firstStage);
+  adoptIfCheaper(board, initialLineups);
 }
 
-function stepBudget(players: number, games: number): number {
-  const { perGame, usual, perPlayer, most } = STEP_BUDGET;
-  return Math.min(games * perGame, Math.max(usual, players * perPlayer), most);
+/** A short search at temperature 0. Returns the number of steps spent. */
+export function runDescent(board: Board, plan: RestUnit[], random: Random): number {
+  const unitOf = indexUnitsByPlayer(plan);
+  let stepCount = 0;
+  for (let sweepIndex = 0; sweepIndex < DESCENT_SWEEP_COUNT; sweepIndex++) {
+    stepCount += sweep(board, unitOf, 0, random);
+  }
+  return stepCount;
+}
+
+function indexUnitsByPlayer(plan: RestUnit[]): RestUnit[] {
+  const unitOf: RestUnit[] = [];
+  for (const unit of plan) for (const player of unit.players) unitOf[player.index] = unit;
+  return unitOf;
 }
 
 /** The share of all pairs that must meet as opponents. A roomier night wants a colder search. */

@@ -1,30 +1,67 @@
-import type { Board, Lineup } from './board';
+import type { PairingSetup } from '../types';
+import { createBoard, type Board, type Lineup } from './board';
+import { countGenders, getMinBreachCount } from './genderCounts';
 import { BOTH_GENDERS, type Player } from './players';
+import { priceGame } from './pricing';
 import { shuffled, type Random } from './random';
-import { attemptSwap, seatLineup } from './seating';
+import { playersOnCourt, type RestUnit } from './restUnits';
+import { seatLineup } from './seating';
 
-const SWAPS = 200;
+export const FIRST_STAGE_STEPS_PER_ROUND = 4500;
+const SWAP_COUNT = 200;
 const MAX_LINEUP_ATTEMPTS = 16;
 
 type Team = [Player, Player];
 
-/** Adds a round made by greedy search and 200 random swaps, given the rounds before it. */
-export function addGreedyRound(
-  board: Board,
+/** Builds each round of `plan` by greedy search and 200 random swaps, given the rounds before it. */
+export function buildGreedyBoard(
   players: Player[],
-  minBreachCount: number,
+  plan: RestUnit[],
+  { rounds, mode }: PairingSetup,
   random: Random,
-): void {
-  const round = seatLineup(board, chooseLineup(board, players, minBreachCount, random));
-  board.rounds.push(round);
-  const { seats } = round;
-  for (let swap = 0; swap < SWAPS && seats.length > 0; swap++) {
-    const from = random(seats.length);
-    const to = random(seats.length);
-    const movesFixedPair = seats[from]!.player.mate ?? seats[to]!.player.mate;
-    if (movesFixedPair) attemptSwap(board, round, from & ~1, to & ~1, 2, 0);
-    else attemptSwap(board, round, from, to, 1, 0);
+): Board {
+  const board = createBoard(players, mode);
+  for (let round = 0; round < rounds; round++) {
+    const minBreachCount = getMinBreachCount(countGenders(plan, round, mode), mode);
+    const lineup = chooseLineup(board, playersOnCourt(plan, round), minBreachCount, random);
+    if (lineup.length > 0) improveBySwaps(board, lineup, random);
+    board.rounds.push(seatLineup(board, lineup));
   }
+  return board;
+}
+
+function improveBySwaps(board: Board, lineup: Lineup, random: Random): void {
+  const priceCourt = (seatIndex: number): number => {
+    const first = seatIndex - (seatIndex % 4);
+    return priceGame(
+      board,
+      lineup[first]!,
+      lineup[first + 1]!,
+      lineup[first + 2]!,
+      lineup[first + 3]!,
+    );
+  };
+  for (let swapIndex = 0; swapIndex < SWAP_COUNT; swapIndex++) {
+    const from = random(lineup.length);
+    const to = random(lineup.length);
+    const isSameTeam = from >> 1 === to >> 1;
+    if (isSameTeam) continue;
+    const previousCost = priceCourt(from) + priceCourt(to);
+    swapInLineup(lineup, from, to);
+    if (priceCourt(from) + priceCourt(to) > previousCost) swapInLineup(lineup, from, to);
+  }
+}
+
+/** Swaps two players, and their partners too if either is in a fixed pair. */
+function swapInLineup(lineup: Lineup, from: number, to: number): void {
+  const first = lineup[from]!;
+  const second = lineup[to]!;
+  lineup[from] = second;
+  lineup[to] = first;
+  if (!first.mate && !second.mate) return;
+  const partner = lineup[from ^ 1]!;
+  lineup[from ^ 1] = lineup[to ^ 1]!;
+  lineup[to ^ 1] = partner;
 }
 
 /**
@@ -58,19 +95,13 @@ function countMixedCourts(lineup: Lineup): number {
   return count;
 }
 
-function greedyLineup({ mixed, breachCost }: Board, players: Player[]): Lineup {
-  const mingling = (genders: number): number =>
-    !mixed && genders === BOTH_GENDERS ? breachCost : 0;
-  const teamCost = (a: Player, b: Player): number =>
-    a.partnerCost[b.index]! +
-    (mixed && a.gender & b.gender ? breachCost : mingling(a.gender | b.gender));
-  const gameCost = ([a, b]: Team, [c, d]: Team): number =>
-    a.opponentCost[c.index]! +
-    a.opponentCost[d.index]! +
-    b.opponentCost[c.index]! +
-    b.opponentCost[d.index]! +
-    Math.abs(a.level + b.level - c.level - d.level) +
-    mingling(a.gender | b.gender | c.gender | d.gender);
+function greedyLineup(board: Board, players: Player[]): Lineup {
+  const teamCost = (a: Player, b: Player): number => {
+    const isBreach = board.mixed ? a.gender & b.gender : (a.gender | b.gender) === BOTH_GENDERS;
+    return a.partnerCost[b.index]! + (isBreach ? board.breachCost : 0);
+  };
+  const gameCost = (first: Team, second: Team): number =>
+    priceGame(board, first[0], first[1], second[0], second[1]);
 
   const fixedTeams = players.flatMap((player): Team[] =>
     player.mate && player.index < player.mate.index ? [[player, player.mate]] : [],

@@ -6,7 +6,7 @@ import { exponential, type Random } from './random';
 import { recast } from './recast';
 import { replaceRounds } from './seating';
 
-const STEP_BUDGET = { perGame: 50_000, most: 800_000 };
+const STEP_BUDGET = { perGame: 50_000, most: 600_000 };
 const TEMPERATURE = 0.3;
 
 /** By player indexes, 1 for two who were partners at a recent practice. */

@@ -1,7 +1,14 @@
 import { anySetup, nightSetup } from '@hanekumi/test/pairing/setups';
 import fc from 'fast-check';
 import { countBreaches, pairingCost } from '../cost';
-import { countPairs, opponentsOfGames, pairKey, playersOfGames, teamsOfGames } from '../games';
+import {
+  countPairs,
+  haveSameGames,
+  opponentsOfGames,
+  pairKey,
+  playersOfGames,
+  teamsOfGames,
+} from '../games';
 import { firstStagePairings, generatePairings } from './generate';
 
 const equals = (count) => '-'.repeat(count);
@@ -136,6 +143,27 @@ test.each([
   const setup = withLevels(nightSetup(genders, courts, rounds, { mode }));
   expect(countBreaches(setup, (await generate(setup)).flat())).toBe(0);
 });
+
+test('the cheapest rest plan is chosen when fixed pairs make the plans differ', async () => {
+  const fixedPairs = [
+    ['p0', 'p1'],
+    ['p2', 'p3'],
+  ];
+  const setup = nightSetup(equals(8), 1, 6, { fixedPairs });
+  // Both in one half: 4 opponent pairs meet three times (36), and the other half rotates (18).
+  expect(pairingCost(setup, await generate(setup))).toBe(54);
+});
+
+test.each([1, 2, 3])(
+  'four players never get the same game twice in a row (seed %i)',
+  async (seed) => {
+    const schedule = await generate(withLevels(nightSetup(equals(4), 1, 8)), { seed });
+    const repeats = schedule
+      .slice(1)
+      .filter((games, index) => haveSameGames(games, schedule[index]));
+    expect(repeats).toEqual([]);
+  },
+);
 
 test('recent partners are parted at no cost', async () => {
   const setup = withLevels(nightSetup(equals(24), 5, 5));

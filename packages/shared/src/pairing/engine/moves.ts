@@ -5,7 +5,7 @@ import type { Board, Round } from './board';
 import { mixedBreach, refreshBurdens } from './pricing';
 import { attemptSwap, swapSeats } from './seating';
 
-/** A step is the work of pricing one swap of two players. */
+/** Pricing a swap of two players is one step, or two if it gets as far as their opponents. */
 const STEPS = { refreshSeat: 2, priceTeams: 4, priceSplit: 4, changeCourt: 30 };
 
 export function rearrangeRound(board: Board, round: Round, allowance: number): number {
@@ -42,6 +42,7 @@ function swapPlayers(board: Board, round: Round, allowance: number): number {
       const gapHere = other.level - idealLevel;
       spare -= (gapThere < 0 ? -gapThere : gapThere) + (gapHere < 0 ? -gapHere : gapHere);
       if (spare < 0) continue;
+      steps++;
       spare -= opponentCost[seat.leftIndex]! + opponentCost[seat.rightIndex]!;
       if (spare < 0) continue;
       spare -= other.opponentCost[leftIndex]! + other.opponentCost[rightIndex]!;

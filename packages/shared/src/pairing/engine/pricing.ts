@@ -21,6 +21,22 @@ export function countGame(board: Board, court: Court, sign: 1 | -1): void {
   board.cost = sign > 0 ? board.cost + cost : board.cost - cost;
 }
 
+/** The cost of `a` and `b` against `c` and `d`, for a game that `board` has not counted. */
+export function priceGame(board: Board, a: Player, b: Player, c: Player, d: Player): number {
+  const gap = a.level + b.level - c.level - d.level;
+  const cost =
+    a.partnerCost[b.index]! +
+    c.partnerCost[d.index]! +
+    a.opponentCost[c.index]! +
+    a.opponentCost[d.index]! +
+    b.opponentCost[c.index]! +
+    b.opponentCost[d.index]! +
+    (gap < 0 ? -gap : gap);
+  if (board.mixed) return cost + mixedBreach(board, a, b) + mixedBreach(board, c, d);
+  const isMixedCourt = (a.gender | b.gender | c.gender | d.gender) === BOTH_GENDERS;
+  return isMixedCourt ? cost + board.breachCost : cost;
+}
+
 export const mixedBreach = (board: Board, a: Player, b: Player): number =>
   a.gender & b.gender ? board.breachCost : 0;
 

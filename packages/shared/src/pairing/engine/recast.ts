@@ -21,10 +21,18 @@ export function recast(
   const gamesOf = players.map((): number[] => []);
   parts.forEach((part, seat) => gamesOf[part]!.push(seat - (seat % 4)));
 
-  const inSeat = (seat: number): Player => cast[parts[seat]!]!;
-  const addGame = (total: number, at: number): number =>
-    total + gameCost(inSeat(at), inSeat(at + 1), inSeat(at + 2), inSeat(at + 3));
-  const costOf = (part: number): number => gamesOf[part]!.reduce(addGame, 0);
+  const costOf = (part: number): number => {
+    let cost = 0;
+    for (const seat of gamesOf[part]!) {
+      cost += gameCost(
+        cast[parts[seat]!]!,
+        cast[parts[seat + 1]!]!,
+        cast[parts[seat + 2]!]!,
+        cast[parts[seat + 3]!]!,
+      );
+    }
+    return cost;
+  };
   const exchange = (a: number, b: number): void => {
     [cast[a], cast[b]] = [cast[b]!, cast[a]!];
   };

@@ -1,6 +1,6 @@
 import type { Board } from './board';
 import { costInSeat, ownMeetings } from './pricing';
-import { findTrade, streakCost, tradeRests, type RestUnit } from './restUnits';
+import { findTrade, getTradeStreakCost, tradeRests, type RestUnit } from './restUnits';
 import { substitute } from './seating';
 
 const STEPS = { priceSeat: 2, findTrade: 2, priceReturn: 8, trade: 100 };
@@ -43,9 +43,9 @@ export function tradeTurns(
     if (rise > allowance) continue;
 
     steps += STEPS.trade;
-    const streaks = streakCost(benched) + streakCost(playing);
+    const streaks = getTradeStreakCost(benched, playing, roundIndex, later);
     tradeRests(benched, playing, roundIndex, later);
-    if (streakCost(benched) + streakCost(playing) > streaks) {
+    if (getTradeStreakCost(benched, playing, roundIndex, later) > streaks) {
       tradeRests(playing, benched, roundIndex, later);
       continue;
     }

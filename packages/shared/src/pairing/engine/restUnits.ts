@@ -62,15 +62,29 @@ export function countConsecutiveRests(units: RestUnit[]): number {
   ).length;
 }
 
-export function streakCost(unit: RestUnit): number {
+/** The `STREAK_COST` of the unit's unrequested rests from `firstRound` to `lastRound`. */
+export function getStreakCost(unit: RestUnit, firstRound: number, lastRound: number): number {
   const { duties } = unit;
   let cost = 0;
-  for (let round = 0; round < duties.length; round++) {
+  for (let round = firstRound; round <= lastRound && round < duties.length; round++) {
     if (duties[round] !== 'benched') continue;
     if (needsGame(unit, round)) cost += STREAK_COST.imposed;
     if (duties[round + 1] === 'excused') cost += STREAK_COST.beforeRequest;
   }
   return cost * unit.players.length;
+}
+
+/** The part of two units' streak cost that `tradeRests` with the same arguments can change. */
+export function getTradeStreakCost(
+  first: RestUnit,
+  second: RestUnit,
+  firstRound: number,
+  lastRound: number,
+): number {
+  return (
+    getStreakCost(first, firstRound, lastRound + 1) +
+    getStreakCost(second, firstRound, lastRound + 1)
+  );
 }
 
 /**
@@ -95,20 +109,19 @@ export function findTrade(benched: RestUnit, playing: RestUnit, round: number): 
   return rounds;
 }
 
-/** Makes the trade that `findTrade` found. Calling it with the units reversed takes it back. */
+/** Exchanges the units' duties from `firstRound` to `lastRound`. A second call reverts it. */
 export function tradeRests(
-  benched: RestUnit,
-  playing: RestUnit,
-  round: number,
-  later: number,
+  first: RestUnit,
+  second: RestUnit,
+  firstRound: number,
+  lastRound: number,
 ): void {
-  benched.duties[round] = 'playing';
-  playing.duties[round] = 'benched';
-  for (let between = round + 1; between <= later; between++) {
-    benched.restsBefore[between]! -= benched.players.length;
-    playing.restsBefore[between]! += playing.players.length;
+  for (let round = firstRound; round <= lastRound && round < first.duties.length; round++) {
+    const duty = first.duties[round]!;
+    first.duties[round] = second.duties[round]!;
+    second.duties[round] = duty;
+    const restCount = first.restsBefore[round + 1]!;
+    first.restsBefore[round + 1] = second.restsBefore[round + 1]!;
+    second.restsBefore[round + 1] = restCount;
   }
-  if (later === benched.duties.length) return;
-  benched.duties[later] = 'benched';
-  playing.duties[later] = 'playing';
 }

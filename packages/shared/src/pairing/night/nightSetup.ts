@@ -1,4 +1,10 @@
-import type { NightSetup, PairingNight, PairingParticipant } from '../types';
+import type {
+  NightSetup,
+  PairingNight,
+  PairingParticipant,
+  PairingSetup,
+  PairingTeam,
+} from '../types';
 import { presentInRound } from './presence';
 
 /** Drops the wishes that name a player or a round which the setup no longer has. */
@@ -17,7 +23,7 @@ export function tidyNightSetup({
     courts,
     rounds,
     mode,
-    mayRestTwice: mayRestTwice && halfMustRest({ participants, courts }),
+    mayRestTwice: mayRestTwice && isAboutHalfResting({ participants, courts }),
     fixedPairs: fixedPairs.filter((pair) => pair.every((id) => ids.has(id))),
     rests: rests.filter(({ participantId, round }) => ids.has(participantId) && round < rounds),
   };
@@ -36,6 +42,27 @@ export function fixedMateOf({ fixedPairs }: NightSetup, id: string): string | nu
 export function withFixedMate(setup: NightSetup, id: string, mate: string | null): NightSetup {
   const others = setup.fixedPairs.filter((pair) => !pair.some((one) => one === id || one === mate));
   return { ...setup, fixedPairs: mate === null ? others : [...others, [id, mate]] };
+}
+
+/** Restores the fixed pairs of `night` whose missing player `next` adds to `previous`. */
+export function restoreFixedPairs(
+  night: PairingNight,
+  previous: NightSetup,
+  next: NightSetup,
+): NightSetup {
+  const hasPair = ({ participants }: NightSetup, pair: PairingTeam): boolean =>
+    pair.every((id) => participants.some((player) => player.id === id));
+  const restoredPairs = night.fixedPairs.filter(
+    (pair) =>
+      !hasPair(previous, pair) && hasPair(next, pair) && !pair.some((id) => fixedMateOf(next, id)),
+  );
+  return { ...next, fixedPairs: [...next.fixedPairs, ...restoredPairs] };
+}
+
+/** The player who can never play, because all the others are in fixed pairs. */
+export function findPartnerlessPlayer(setup: NightSetup): PairingParticipant | undefined {
+  const singles = setup.participants.filter(({ id }) => !fixedMateOf(setup, id));
+  return singles.length === 1 && setup.fixedPairs.length > 0 ? singles[0] : undefined;
 }
 
 export function restRoundsOf({ rests }: NightSetup, id: string): number[] {
@@ -69,10 +96,11 @@ export function withoutParticipant(setup: NightSetup, id: string): NightSetup {
   });
 }
 
-type Headcount = Pick<NightSetup, 'participants' | 'courts'>;
+type Headcount = Pick<PairingSetup, 'participants' | 'courts'>;
 
-export const halfMustRest = ({ participants, courts }: Headcount): boolean =>
-  participants.length === 8 * courts;
+/** Avoiding consecutive rests then splits the players into two groups that seldom or never meet. */
+export const isAboutHalfResting = ({ participants, courts }: Headcount): boolean =>
+  Math.abs(participants.length - 8 * courts) <= 1;
 
 /** How a round divides when nobody has asked to rest. */
 export function roundShape({ participants, courts }: Headcount): {
