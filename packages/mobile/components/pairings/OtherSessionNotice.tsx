@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEventPairings } from '../../hooks/pairings/useEventSessionId';
 import type { LoadedSession } from '../../services/pairings/localSessions';
-import { Notice } from '../ui';
+import { Notice, Stack } from '../ui';
 
 interface OtherSessionNoticeProps {
   loaded: LoadedSession;
   eventId: string;
+  /** Adds a margin, and opens the active session in the wall view. */
+  isOnWall?: boolean;
 }
 
 /** Warns that members see another session of the event, or that one awaits an admin's choice. */
@@ -20,15 +22,21 @@ export function OtherSessionNotice(props: OtherSessionNoticeProps): ReactElement
   if (!activeId || !candidateId) return null;
 
   const canChoose = canEdit && syncState !== 'unsaved';
+  const openActiveSession = (): void =>
+    props.isOnWall
+      ? router.replace(`/pairings/${activeId}/wall`)
+      : router.push(`/pairings/${activeId}`);
   return (
-    <Notice
-      tone="caution"
-      message={t(isActive ? 'pendingNotice' : 'inactiveNotice')}
-      action={
-        canChoose
-          ? { label: t('choose'), onPress: () => router.push(`/pairings/${candidateId}/choose`) }
-          : { label: t('open'), onPress: () => router.navigate(`/pairings/${activeId}`) }
-      }
-    />
+    <Stack padding={props.isOnWall ? 'lg' : 'none'}>
+      <Notice
+        tone="caution"
+        message={t(isActive ? 'pendingNotice' : 'inactiveNotice')}
+        action={
+          canChoose
+            ? { label: t('choose'), onPress: () => router.push(`/pairings/${candidateId}/choose`) }
+            : { label: t('open'), onPress: openActiveSession }
+        }
+      />
+    </Stack>
   );
 }

@@ -11,7 +11,7 @@ export const pairingSetup = {
   },
   mayRestTwice: {
     title: 'Allow two rests in a row',
-    hint: 'Exactly half rest each round. Without this, the two halves never meet.',
+    hint: 'About half rest each round. Without this, the same people keep playing together.',
   },
   players: 'Players ({{total}})',
   playersHint: 'Tap a player to set their level, fixed partner or rests.',
@@ -19,6 +19,7 @@ export const pairingSetup = {
   summary: 'Each round: {{playing}} playing, {{resting}} resting',
   unusedCourts_one: '{{count}} court unused',
   unusedCourts_other: '{{count}} courts unused',
+  partnerless: '{{name}} will never play, because everyone else is in a fixed pair.',
   generate: 'Generate',
   copyLast: 'Copy from last time',
   copied: 'Copied the last setup',

@@ -101,6 +101,8 @@ export const pairings = {
     timesTogether: '{{times}} times',
     noRepeats: 'No pair plays together twice',
     noRepeatsHint: 'Fixed pairs are not counted.',
+    alternatingHalves:
+      'About half rest each round, so the same people keep playing together. To mix them, allow two rests in a row in the setup.',
     legend: { court: 'Playing', resting: 'Resting', away: 'Not there' },
   },
   conflict: {

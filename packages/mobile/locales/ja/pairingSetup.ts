@@ -13,7 +13,7 @@ export const pairingSetup: typeof english = {
   },
   mayRestTwice: {
     title: '2回続けての休憩を認める',
-    hint: '毎回ちょうど半数が休むため、認めないと同じ顔ぶれの交代が続きます。',
+    hint: '毎回ほぼ半数が休むため、認めないと同じ顔ぶれの交代が続きます。',
   },
   players: '参加者（{{total}}人）',
   playersHint: '名前をタップして、レベル・固定ペア・休憩を設定',
@@ -24,6 +24,7 @@ export const pairingSetup: typeof english = {
   summary: '各ラウンド：試合{{playing}}人、休憩{{resting}}人',
   unusedCourts_one: '{{count}}面空き',
   unusedCourts_other: '{{count}}面空き',
+  partnerless: 'ほかの全員が固定ペアのため、{{name}}さんは一度も試合に入れません。',
   generate: '組み合わせを作る',
   copyLast: '前回の設定をコピー',
   copied: '前回の設定をコピーしました',

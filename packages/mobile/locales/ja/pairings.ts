@@ -103,6 +103,8 @@ export const pairings: typeof english.pairings = {
     timesTogether: '{{times}}回',
     noRepeats: '同じペアは一度もありません',
     noRepeatsHint: '固定ペアは数えていません。',
+    alternatingHalves:
+      '毎回ほぼ半数が休むため、同じ顔ぶれが続きます。設定で2回続けての休憩を認めると入れ替わります。',
     legend: { court: '試合', resting: '休憩', away: '不参加' },
   },
   conflict: {

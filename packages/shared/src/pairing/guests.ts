@@ -6,6 +6,11 @@ export const DEFAULT_GUEST_LEVEL = 3;
 
 const getNameKey = (name: string): string => foldForSearch(name).replace(/\s/g, '');
 
+/** Ignores case, character width and spaces. */
+export function isNameListed(players: PairingParticipant[], name: string): boolean {
+  return players.some((player) => getNameKey(player.name) === getNameKey(name));
+}
+
 /** The guests among `players`. Of those with the same id or name, the first is kept. */
 export function listUniqueGuests(players: PairingParticipant[]): PairingParticipant[] {
   const seenIds = new Set<string>();

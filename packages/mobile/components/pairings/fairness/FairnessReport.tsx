@@ -1,10 +1,17 @@
-import { getPlayerName, nightFairness, type PairingSession } from '@hanekumi/shared';
+import {
+  getPlayerName,
+  isAboutHalfResting,
+  setupOfNight,
+  nightFairness,
+  type PairingSession,
+} from '@hanekumi/shared';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPair, formatSessionTitle } from '../../../services/pairings/planText';
 import {
   EmptyState,
   ListRow,
+  Notice,
   ResponsiveRow,
   Screen,
   SectionTabs,
@@ -39,6 +46,9 @@ export function FairnessReport({ session }: { session: PairingSession }): ReactE
         <StatTile label={t('levelGap')} value={meanLevelGap.toFixed(1)} />
       </ResponsiveRow>
       <UnmetWishNotices night={session} />
+      {!session.mayRestTwice && isAboutHalfResting(setupOfNight(session)) && (
+        <Notice message={t('alternatingHalves')} />
+      )}
       <TallyLegend />
     </>
   );

@@ -1,4 +1,4 @@
-import { pairingHeadline } from '@hanekumi/shared';
+import { pairingHeadline, presentInRound } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRoundEditor } from '../../../hooks/pairings/useRoundEditor';
@@ -16,13 +16,14 @@ export function PairingResult({ loaded }: { loaded: LoadedSession }): ReactEleme
   const format = useFormat();
   const editor = useRoundEditor(loaded);
   const { session, syncState, canEdit } = loaded;
-  const { title, heldAt, players } = pairingHeadline(session);
+  const { title, heldAt } = pairingHeadline(session);
+  const playerCount = presentInRound(session, editor.roundIndex).length;
   return (
     <Screen
       fill
       width="board"
       title={title ?? t('title')}
-      subtitle={`${format.shortDay(heldAt)} · ${t('playerCount', { count: players })}`}
+      subtitle={`${format.shortDay(heldAt)} · ${t('playerCount', { count: playerCount })}`}
       actions={
         <>
           {canEdit && <SyncStateTag syncState={syncState} />}

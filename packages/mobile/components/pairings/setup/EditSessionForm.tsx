@@ -1,6 +1,7 @@
 import {
   changeNight,
   PAIRING_LIMITS,
+  restoreFixedPairs,
   setupOfNight,
   withParticipants,
   type NightSetup,
@@ -109,7 +110,7 @@ export function EditSessionForm({ loaded, initialCourtCount }: EditSessionFormPr
         setup={setup}
         knownPlayers={knownPlayers}
         firstRoundIndex={firstRoundIndex}
-        onChange={draft.setSetup}
+        onChange={(next) => draft.setSetup(restoreFixedPairs(session, setup, next))}
       />
     </Screen>
   );

@@ -1,7 +1,12 @@
-import { PAIRING_LIMITS, roundShape, type NightSetup } from '@hanekumi/shared';
+import {
+  findPartnerlessPlayer,
+  PAIRING_LIMITS,
+  roundShape,
+  type NightSetup,
+} from '@hanekumi/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Text } from '../../ui';
+import { Button, Notice, Text } from '../../ui';
 import { EngineProgress } from '../EngineProgress';
 
 interface GenerateFooterProps {
@@ -37,8 +42,12 @@ export function GenerateFooter({
 
   const error = getError();
   const isErrorShown = wasSubmitted && error !== undefined;
+  const partnerlessPlayer = findPartnerlessPlayer(setup);
   return (
     <>
+      {partnerlessPlayer && (
+        <Notice tone="caution" message={t('partnerless', { name: partnerlessPlayer.name })} />
+      )}
       {isRunning ? (
         <EngineProgress />
       ) : (

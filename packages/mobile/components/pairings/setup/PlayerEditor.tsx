@@ -2,6 +2,7 @@ import {
   fixedMateOf,
   getPlayerName,
   guestSchema,
+  isNameListed,
   PAIRING_LIMITS,
   restRoundsOf,
   withFixedMate,
@@ -27,14 +28,22 @@ interface PlayerEditorProps extends SetupProps {
 
 function GuestFields({ player, setup, onChange }: PlayerEditorProps): ReactElement {
   const { t } = useTranslation('pairingSetup');
-  const [text, setText] = useState(player.name);
+  const [initialName] = useState(player.name);
+  const [text, setText] = useState(initialName);
   const updateGuest = (fields: Partial<PairingParticipant>): void =>
     onChange(withParticipants(setup, [{ ...player, ...fields }]));
 
+  function getNameError(name: string): string | undefined {
+    if (name.trim() === '') return t('errors.nameRequired');
+    const otherPlayers = setup.participants.filter(({ id }) => id !== player.id);
+    return isNameListed(otherPlayers, name) ? t('guest.duplicate') : undefined;
+  }
+
+  // An invalid text restores the initial name, and not the last valid prefix that was typed.
   function changeName(nextText: string): void {
     setText(nextText);
     const { data: name } = guestSchema.shape.name.safeParse(nextText);
-    if (name) updateGuest({ name });
+    updateGuest({ name: name && !getNameError(name) ? name : initialName });
   }
 
   return (
@@ -42,7 +51,7 @@ function GuestFields({ player, setup, onChange }: PlayerEditorProps): ReactEleme
       <TextField
         label={t('player.name')}
         maxLength={PAIRING_LIMITS.nameLength}
-        error={text.trim() === '' ? t('errors.nameRequired') : undefined}
+        error={getNameError(text)}
         value={text}
         onChange={changeName}
       />

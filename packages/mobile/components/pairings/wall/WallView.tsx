@@ -38,7 +38,9 @@ export function WallView({ loaded }: { loaded: LoadedSession }): ReactElement {
       width="full"
       title={session.event?.title ?? t('title')}
       subtitle={format.time(now)}
-      top={session.event && <OtherSessionNotice loaded={loaded} eventId={session.event.id} />}
+      top={
+        session.event && <OtherSessionNotice isOnWall loaded={loaded} eventId={session.event.id} />
+      }
       actions={
         hasMarkButton && (
           <Button

@@ -1,11 +1,11 @@
-import { idSchema, type PairingSession } from '@hanekumi/shared';
+import { DELETED_PLAYER_NAME, idSchema, type PairingSession } from '@hanekumi/shared';
 import { eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { users } from '../accounts/accounts.tables';
 import { rosterPeople } from '../roster/roster.tables';
 import { pairingSessions } from './pairings.tables';
 
-const ANONYMOUS_FIELDS = { name: '—', gender: 'unspecified' } as const;
+const ANONYMOUS_FIELDS = { name: DELETED_PLAYER_NAME, gender: 'unspecified' } as const;
 
 export function anonymizeParticipants(session: PairingSession, userIds: string[]): PairingSession {
   const participants = session.participants.map((player) =>
@@ -43,7 +43,7 @@ async function lockNamedIds(tx: Database, sessionId: string): Promise<Set<string
     .where(eq(pairingSessions.id, sessionId))
     .for('update');
   const players = row?.session.participants ?? [];
-  return new Set(players.filter(({ name }) => name !== ANONYMOUS_FIELDS.name).map(({ id }) => id));
+  return new Set(players.filter(({ name }) => name !== DELETED_PLAYER_NAME).map(({ id }) => id));
 }
 
 /** The accounts and roster people among `ids`. Deleting one of the accounts waits for `tx`. */

@@ -1,6 +1,7 @@
 import { countBreaches, freeTeams, totalLevelGap } from '../cost';
 import { countPairs, pairKey, playersOfGames, teamsOfGames } from '../games';
 import type { PairingGame, PairingNight, PairingParticipant, PairingTeam } from '../types';
+import { fixedMateOf, setupOfNight } from './nightSetup';
 import { presentInRound, type RoundPlace } from './presence';
 
 export interface PlayerTally {
@@ -92,11 +93,24 @@ function ignoresRest({ rests }: PairingNight, games: PairingGame[], round: numbe
 /** A pair rests together or not at all, so a bench of one, for instance, never takes it. */
 function doPairsUnbalanceRests(night: PairingNight): boolean {
   if (night.fixedPairs.length === 0) return false;
-  const paired = new Set(night.fixedPairs.flat());
-  const excepted = new Set([...night.rests, ...night.absences].map((entry) => entry.participantId));
-  const tallies = tallyPlayers(night).filter(({ player }) => !excepted.has(player.id));
-  return tallies.some(
-    ({ player, rests }) =>
-      paired.has(player.id) && tallies.some((other) => Math.abs(other.rests - rests) > 1),
+  const paired = new Set(setupOfNight(night).fixedPairs.flat());
+  const excusedIds = new Set(
+    night.rests.flatMap(({ participantId }) => [participantId, fixedMateOf(night, participantId)]),
   );
+  const tallies = tallyPlayers(night).filter(({ player }) => !excusedIds.has(player.id));
+  return tallies.some(
+    (tally) => paired.has(tally.player.id) && tallies.some((other) => areRestsUneven(tally, other)),
+  );
+}
+
+/**
+ * Compares the rounds in which both players are present. Fair rests differ by at most 1 over a
+ * whole session, and by at most 2 over a part of it.
+ */
+function areRestsUneven(first: PlayerTally, second: PlayerTally): boolean {
+  const countRests = (tally: PlayerTally, other: PlayerTally): number =>
+    tally.places.filter((kind, round) => kind === 'resting' && other.places[round] !== 'away')
+      .length;
+  const maxDifference = first.places.includes('away') || second.places.includes('away') ? 2 : 1;
+  return Math.abs(countRests(first, second) - countRests(second, first)) > maxDifference;
 }

@@ -109,6 +109,16 @@ test('someone who goes home keeps their games, frees their fixed partner and can
   ]);
 });
 
+test('a late arrival whom fixed pairs keep off court is noted', async () => {
+  const fixedPairs = [
+    ['p0', 'p1'],
+    ['p2', 'p3'],
+  ];
+  const before = markRoundPlayed(await start('----', 1, 4, { fixedPairs }), 0);
+  const night = await change(before, (setup) => withParticipants(setup, [player('late')]));
+  expect(unmetWishes(night)).toMatchObject([{ kind: 'pairRests' }]);
+});
+
 test('regenerating changes the games of one round and not who rests', async () => {
   const before = await start('-'.repeat(9), 2, 9);
   const night = await regenerateRound(before, 3, options);

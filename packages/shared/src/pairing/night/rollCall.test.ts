@@ -1,5 +1,11 @@
 import { nightSetup, player } from '@hanekumi/test/pairing/setups';
-import { copyNightSetup, followAttendance, participantFor, withPairingLevel } from './rollCall';
+import {
+  copyNightSetup,
+  DELETED_PLAYER_NAME,
+  followAttendance,
+  participantFor,
+  withPairingLevel,
+} from './rollCall';
 
 const idsOf = ({ participants }) => participants.map(({ id }) => id);
 
@@ -32,4 +38,10 @@ test('copying last time brings its guests and wishes, but no member who is not c
   expect(idsOf(copy)).toEqual(['p0', 'p1', 'p3']);
   expect(copy).toMatchObject({ rounds: 9, mode: 'mixed', fixedPairs: [['p0', 'p1']] });
   expect(idsOf(copyNightSetup(last, tonight, false))).toEqual(idsOf(last));
+});
+
+test('copying last time omits a deleted account', () => {
+  const last = nightSetup('----', 1, 3);
+  last.participants[0].name = DELETED_PLAYER_NAME;
+  expect(idsOf(copyNightSetup(last, nightSetup('', 1, 3), false))).toEqual(['p1', 'p2', 'p3']);
 });

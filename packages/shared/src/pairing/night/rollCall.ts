@@ -2,6 +2,9 @@ import type { Person } from '../../contract';
 import type { NightSetup, PairingParticipant } from '../types';
 import { tidyNightSetup, withParticipants } from './nightSetup';
 
+/** The server stores this in place of a deleted account's name. */
+export const DELETED_PLAYER_NAME = '—';
+
 /**
  * A member as a player. `earlier` are the players of past nights, latest first: a level that an
  * organiser adjusted then still holds, until the member changes their own.
@@ -49,7 +52,8 @@ export function copyNightSetup(
 ): NightSetup {
   const listed = new Set(tonight.participants.map((player) => player.id));
   const copied = last.participants.filter(
-    ({ id, guest }) => !listed.has(id) && (guest || !membersAnswered),
+    ({ id, name, guest }) =>
+      !listed.has(id) && name !== DELETED_PLAYER_NAME && (guest || !membersAnswered),
   );
   return tidyNightSetup({ ...last, participants: withParticipants(tonight, copied).participants });
 }
