@@ -7,18 +7,21 @@ import {
   type Venue,
   type VenueKind,
 } from '@hanekumi/shared';
-import { and, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { aggregateJsonArray } from '../../db/json';
 import { readPage, type Paged } from '../../db/paging';
 import { firstRow, hideSelectivity, prepared } from '../../db/queries';
-import { flatPoint, venues } from './venues.tables';
+import { flatPoint, splitKeyCharacters, venues } from './venues.tables';
 import { venueTextKey } from './venueTextKey';
 
-const wordPatterns = (search: string): string[] =>
-  search.split(/\s+/).map((word) => `%${venueTextKey(word).replace(/[\\%_]/g, '\\$&')}%`);
-
-const hasEveryWord = (patterns: SQLWrapper): SQL =>
-  sql`${venues.nameKey} || ' ' || ${venues.addressKey} like all(${patterns})`;
+function hasEveryWord(search: string): SQL {
+  const words = search.split(/\s+/).map(venueTextKey);
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const hasCharacters = sql`${splitKeyCharacters(venues)} @> ${sql.param([...words.join('')])}`;
+  const hasWords = sql`${venues.nameKey} || ' ' || ${venues.addressKey} like all(${sql.param(patterns)})`;
+  return sql`${hasCharacters} and ${hideSelectivity(hasWords)}`;
+}
 
 const venueById = prepared('venue_by_id', (db) =>
   db
@@ -31,31 +34,42 @@ export async function getVenue(db: Database, venueId: string): Promise<Venue> {
   return firstRow(await venueById(db).execute({ venueId }));
 }
 
-const nearestVenues = prepared('nearest_venues', (db) => {
-  const { id, kind, name, address, lat, lng } = venues;
+function buildNearestSubquery(isMatch: SQL): SQL {
   const origin = flatPoint({ lat: sql.placeholder('lat'), lng: sql.placeholder('lng') });
-  return db
-    .select({ id, kind, name, address, lat, lng })
-    .from(venues)
-    .where(
-      hideSelectivity(
-        and(
-          sql`${kind} = coalesce(${sql.placeholder('kind')}, ${kind})`,
-          hasEveryWord(sql.placeholder('patterns')),
-        ),
-      ),
-    )
-    .orderBy(sql`${flatPoint(venues)} <-> ${origin}`)
-    .limit(NEARBY_VENUES_LIMIT);
-});
+  const hasKind = sql`${venues.kind} = coalesce(${sql.placeholder('kind')}, ${venues.kind})`;
+  // Drizzle's `limit` is a parameter, with which PostgreSQL would replan a prepared query.
+  return sql`(
+    select * from ${venues} where ${hideSelectivity(hasKind)} and ${isMatch}
+    order by ${flatPoint(venues)} <-> ${origin} limit ${sql.raw(String(NEARBY_VENUES_LIMIT))}
+  ) ${venues}`;
+}
+
+const venueList = aggregateJsonArray(
+  {
+    id: venues.id,
+    kind: venues.kind,
+    name: venues.name,
+    address: venues.address,
+    lat: venues.lat,
+    lng: venues.lng,
+  },
+  venues.id,
+);
+
+const nearestVenues = prepared('nearest_venues', (db) =>
+  db.select({ list: venueList }).from(buildNearestSubquery(sql`true`)),
+);
 
 export async function listNearbyVenues(
   db: Database,
   { kind, search, ...origin }: Position & { kind?: VenueKind; search: string },
 ): Promise<NearbyVenue[]> {
-  const filter = { kind: kind ?? null, patterns: wordPatterns(search) };
-  const nearest = await nearestVenues(db).execute({ ...origin, ...filter });
-  return nearest
+  // A search is not prepared, because its best index depends on how common its characters are.
+  const query = search
+    ? db.select({ list: venueList }).from(buildNearestSubquery(hasEveryWord(search)))
+    : nearestVenues(db);
+  const { list } = firstRow(await query.execute({ ...origin, kind }));
+  return list
     .map((venue) => ({ distanceKm: distanceKm(origin, venue), ...venue }))
     .sort((a, b) => a.distanceKm - b.distanceKm);
 }
@@ -65,7 +79,7 @@ export function searchVenues(db: Database, search: string, page = 1): Promise<Pa
   const query = db
     .select()
     .from(venues)
-    .where(hasEveryWord(sql.param(wordPatterns(search))))
+    .where(hasEveryWord(search))
     .orderBy(desc(eq(venues.kind, 'tournament')), venues.name, venues.id);
   return readPage(query, page);
 }

@@ -19,6 +19,11 @@ export function flatPoint({ lat, lng }: { lat: SQLWrapper; lng: SQLWrapper }): S
   return sql`point(${lng} * ${sql.raw(String(LONGITUDE_SCALE))}, ${lat})`;
 }
 
+/** A GIN index on these narrows a substring search. Trigrams would miss words of two kanji. */
+export function splitKeyCharacters(keys: { nameKey: SQLWrapper; addressKey: SQLWrapper }): SQL {
+  return sql`string_to_array(${keys.nameKey} || ${keys.addressKey}, null)`;
+}
+
 export const venues = pgTable(
   'venues',
   {
@@ -36,7 +41,10 @@ export const venues = pgTable(
     /** The first name and position. Edits leave it, so that a second import still finds the venue. */
     importKey: text().unique(),
   },
-  (table) => [index('venues_position_index').using('gist', flatPoint(table))],
+  (table) => [
+    index('venues_position_index').using('gist', flatPoint(table)),
+    index('venues_characters_index').using('gin', splitKeyCharacters(table)),
+  ],
 );
 
 /** The venues summed over a grid at every zoom, so that no viewport reads more than a screenful. */

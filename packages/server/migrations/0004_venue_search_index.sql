@@ -1,0 +1,1 @@
+CREATE INDEX "venues_characters_index" ON "venues" USING gin (string_to_array("name_key" || "address_key", null));
