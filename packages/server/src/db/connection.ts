@@ -1,5 +1,6 @@
+import { is } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { PgTransaction, type PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'winston';
 import { loggable } from '../logger';
@@ -19,6 +20,14 @@ export function getConnection(db: Database): Database {
   return connectionsByTransaction.get(db) ?? db;
 }
 
+/** Joins `db` if it is a transaction, where `db.transaction` would spend two queries on a savepoint. */
+export function runInTransaction<Result>(
+  db: Database,
+  work: (tx: Database) => Promise<Result>,
+): Promise<Result> {
+  return is(db, PgTransaction) ? work(db) : db.transaction(work);
+}
+
 /**
  * Drizzle's `transaction` on a pool never releases the client when `begin` fails, so each restart
  * of PostgreSQL could shrink the pool for good. This one checks the client out and in itself.
@@ -31,8 +40,6 @@ function createTransactionRunner(pool: Pool): Database['transaction'] {
     try {
       return await connection.transaction((tx) => {
         connectionsByTransaction.set(tx, connection);
-        // A nested transaction joins this one. Drizzle's savepoint would cost two round trips.
-        tx.transaction = (nestedWork) => nestedWork(tx);
         return work(tx);
       }, config);
     } finally {

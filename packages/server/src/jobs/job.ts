@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { JobHelpers } from 'graphile-worker';
 import type { z } from 'zod';
 import type { Database } from '../db/connection';
+import { prepared } from '../db/queries';
 import type { Dependencies } from '../dependencies';
 
 export interface JobKind<Payload> {
@@ -39,6 +40,13 @@ interface JobOptions {
   maxAttempts?: number;
 }
 
+const insertJob = prepared('insert_job', (db) =>
+  db.select({ id: sql`id` }).from(sql`graphile_worker.add_job(
+    ${sql.placeholder('name')}, ${sql.placeholder('payload')}::json,
+    run_at => ${sql.placeholder('runAt')}, max_attempts => ${sql.placeholder('maxAttempts')},
+    job_key => ${sql.placeholder('key')}, job_key_mode => ${sql.placeholder('keyMode')})`),
+);
+
 /** Queues a job. Inside a transaction, the job is rolled back with it. */
 export async function addJob<Payload>(
   db: Database,
@@ -46,10 +54,6 @@ export async function addJob<Payload>(
   payload: Payload,
   { runAt, key, keyMode = 'replace', maxAttempts }: JobOptions = {},
 ): Promise<void> {
-  await db.execute(sql`
-    select graphile_worker.add_job(
-      ${kind.name}, ${JSON.stringify(payload)}::json,
-      run_at => ${runAt ?? null}, max_attempts => ${maxAttempts ?? null},
-      job_key => ${key ?? null}, job_key_mode => ${keyMode}
-    )`);
+  const job = { name: kind.name, payload: JSON.stringify(payload) };
+  await insertJob(db).execute({ ...job, runAt, key, keyMode, maxAttempts });
 }

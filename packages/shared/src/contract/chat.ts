@@ -12,13 +12,13 @@ const MAX_REVISION = 2 ** 31 - 1;
 const revisionSchema = z.coerce.number<number>().int().min(0).max(MAX_REVISION);
 
 const chatMessageSchema = z.object({
-  id: idSchema,
+  id: z.string(),
   /** The chat's revision when the message was sent, which orders the chat. */
   position: z.int(),
   /** The chat's revision when the message last changed. */
   revision: z.int(),
   /** Null once the author has deleted their account. */
-  author: z.object({ id: idSchema, displayName: z.string() }).nullable(),
+  author: z.object({ id: z.string(), displayName: z.string() }).nullable(),
   /** Null once the message is deleted. */
   body: z.string().nullable(),
   /** Always false for a reader who is not an admin. */

@@ -10,7 +10,7 @@ import {
   type StoredAnswer,
 } from '@hanekumi/shared';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
+import { runInTransaction, type Database } from '../../db/connection';
 import { firstRow, prepared } from '../../db/queries';
 import { lockEvent } from '../events/events.service';
 import { events, incrementLockCount } from '../events/events.tables';
@@ -137,7 +137,7 @@ export async function answerEvent(
 ): Promise<PersonAnswer> {
   const [stored] = await answerOpenEvent(db).execute({ eventId, userId, ...given });
   if (stored) return stored;
-  return db.transaction(async (tx) => {
+  return runInTransaction(db, async (tx) => {
     const event = await lockEvent(tx, eventId, userId);
     if (!event.groupId) throw new ApiError('forbidden');
     const answerer = { personId: userId, hasAccount: true, previousAnswer: event.myAnswer };
@@ -152,7 +152,7 @@ export function answerEventFor(
   adminId: string,
   given: GivenAnswer,
 ): Promise<PersonAnswer> {
-  return db.transaction(async (tx) => {
+  return runInTransaction(db, async (tx) => {
     const event = await lockEvent(tx, eventId, adminId);
     if (!event.groupId || !event.canEdit) throw new ApiError('forbidden');
     const hasAccount = !(await isOnRoster(tx, event.groupId, personId));

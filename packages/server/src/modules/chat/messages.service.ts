@@ -1,7 +1,7 @@
 import { ApiError, type ChatMessage, type ChatMessageKey } from '@hanekumi/shared';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
-import { firstRow } from '../../db/queries';
+import { runInTransaction, type Database } from '../../db/connection';
+import { firstRow, prepared } from '../../db/queries';
 import { getAccount } from '../accounts/accounts.service';
 import { getGroup } from '../groups/groups.service';
 import { requireAdmin, requireMember } from '../groups/roles.service';
@@ -9,17 +9,20 @@ import { notify } from '../notifications/notifications.service';
 import { chatMessages, chats } from './chat.tables';
 import { scheduleChatNotification } from './chatNotices.service';
 
+const incrementRevision = prepared('increment_chat_revision', (db) =>
+  db
+    .insert(chats)
+    .values({ groupId: sql.placeholder('groupId'), revision: 1 })
+    .onConflictDoUpdate({ target: chats.groupId, set: { revision: sql`${chats.revision} + 1` } })
+    .returning({ revision: chats.revision }),
+);
+
 /**
  * The counter's row stays locked until the transaction ends, so revisions commit in order and a
  * poll cannot pass over one. A sequence would let a slow transaction commit behind the cursor.
  */
 async function nextRevision(tx: Database, groupId: string): Promise<number> {
-  const rows = await tx
-    .insert(chats)
-    .values({ groupId, revision: 1 })
-    .onConflictDoUpdate({ target: chats.groupId, set: { revision: sql`${chats.revision} + 1` } })
-    .returning();
-  return firstRow(rows).revision;
+  return firstRow(await incrementRevision(tx).execute({ groupId })).revision;
 }
 
 function isMessage({ groupId, messageId }: ChatMessageKey): SQL | undefined {
@@ -42,27 +45,42 @@ async function revise(
   return revised.length > 0;
 }
 
+const insertMessage = prepared('insert_chat_message', (db) => {
+  const groupId = sql.placeholder('groupId');
+  const userId = sql.placeholder('userId');
+  const revision = sql.placeholder('revision');
+  const body = sql.placeholder('body');
+  return db
+    .insert(chatMessages)
+    .values({
+      id: sql.placeholder('messageId'),
+      groupId,
+      userId,
+      body,
+      position: revision,
+      revision,
+    })
+    .onConflictDoUpdate({
+      // A resend changes nothing, and gets the message as it stands.
+      target: chatMessages.id,
+      set: { userId: chatMessages.userId },
+      setWhere: and(eq(chatMessages.groupId, groupId), eq(chatMessages.userId, userId)),
+    })
+    .returning();
+});
+
 export function sendMessage(
   db: Database,
   userId: string,
   key: ChatMessageKey,
   body: string,
 ): Promise<ChatMessage> {
-  const { groupId, messageId: id } = key;
-  return db.transaction(async (tx) => {
+  const { groupId } = key;
+  return runInTransaction(db, async (tx) => {
     await requireMember(tx, groupId, userId);
     const author = await getAccount(tx, userId);
     const revision = await nextRevision(tx, groupId);
-    const rows = await tx
-      .insert(chatMessages)
-      .values({ id, groupId, userId, body, position: revision, revision })
-      // A resend changes nothing, and gets the message as it stands.
-      .onConflictDoUpdate({
-        target: chatMessages.id,
-        set: { userId },
-        setWhere: and(isMessage(key), eq(chatMessages.userId, userId)),
-      })
-      .returning();
+    const rows = await insertMessage(tx).execute({ ...key, userId, body, revision });
     await scheduleChatNotification(tx, groupId);
     return { ...firstRow(rows), author, reported: false };
   });

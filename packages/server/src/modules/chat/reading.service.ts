@@ -1,7 +1,7 @@
 import { CHAT_PAGE_SIZE, type ChatMessage, type ChatPage } from '@hanekumi/shared';
 import { and, asc, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
-import { aggregateJsonArray, buildJsonObject } from '../../db/json';
+import { aggregateJsonArray } from '../../db/json';
 import { firstRow, prepared } from '../../db/queries';
 import { users } from '../accounts/accounts.tables';
 import { isNotBlocked } from '../friends/relations';
@@ -15,6 +15,9 @@ interface PageShape {
   direction: typeof asc;
 }
 
+type MessageRow = Omit<ChatMessage, 'author'> & { authorId: string | null };
+/** Display names by user id. */
+type AuthorNames = Record<string, string>;
 type PageValues = { groupId: string; userId: string; bound?: number };
 type PageReader = (db: Database, values: PageValues) => Promise<ChatPage>;
 
@@ -27,6 +30,11 @@ const currentRevision = prepared('chat_revision', (db) =>
   db.select({ cursor: chatRevision }).from(memberships).where(isReadersMembership),
 );
 
+function addAuthor(row: MessageRow, authorNames: AuthorNames): ChatMessage {
+  const { authorId: id } = row;
+  return { author: id === null ? null : { id, displayName: authorNames[id]! }, ...row };
+}
+
 /** Reads a page in one query. It starts from the reader's membership, so an outsider gets no row. */
 function pageReader(name: string, { filter, sortBy, direction }: PageShape): PageReader {
   const query = prepared(name, (db) => {
@@ -37,25 +45,28 @@ function pageReader(name: string, { filter, sortBy, direction }: PageShape): Pag
       .orderBy(direction(chatMessages[sortBy]))
       .limit(CHAT_PAGE_SIZE + 1)
       .as('page');
-    const { id, position, revision, body, sentAt } = page;
+    const { id, position, revision, body, sentAt, userId: authorId } = page;
     const reported = sql<boolean>`${page.reported} and ${memberships.role} = 'admin'`;
-    const author = sql<ChatMessage['author']>`(
-      select ${buildJsonObject({ id: users.id, displayName: users.displayName })}
-      from ${users} where ${eq(users.id, page.userId)})`;
-    const fields = { id, position, revision, author, body, reported, sentAt };
-    const messages = db
-      .select({ list: aggregateJsonArray(fields, direction(page[sortBy])) })
-      .from(page);
+    const fields = { id, position, revision, authorId, body, reported, sentAt };
+    const rows = aggregateJsonArray(fields, direction(page[sortBy]));
+    // One look-up for each author, instead of one for each message.
+    const authorNames = sql<AuthorNames>`(
+      select json_object_agg(id, display_name) from ${users} where id = any(array_agg(page.user_id)))`;
+    const content = db
+      .select({ rows: rows.as('messages'), authorNames: authorNames.as('author_names') })
+      .from(page)
+      .as('content');
     return db
-      .select({ cursor: chatRevision, messages: sql<ChatMessage[]>`${messages}` })
+      .select({ cursor: chatRevision, rows: content.rows, authorNames: content.authorNames })
       .from(memberships)
+      .crossJoinLateral(content)
       .where(isReadersMembership);
   });
 
   return async (db, values) => {
-    const { cursor, messages } = firstRow(await query(db).execute(values));
-    const hasMore = messages.length > CHAT_PAGE_SIZE;
-    return { messages: messages.slice(0, CHAT_PAGE_SIZE), cursor, hasMore };
+    const { cursor, rows, authorNames } = firstRow(await query(db).execute(values));
+    const messages = rows.slice(0, CHAT_PAGE_SIZE).map((row) => addAuthor(row, authorNames));
+    return { messages, cursor, hasMore: rows.length > CHAT_PAGE_SIZE };
   };
 }
 

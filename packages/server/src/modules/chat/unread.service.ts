@@ -66,6 +66,20 @@ export function getChatCollapseKey(groupId: string): string {
   return `chat:${groupId}`;
 }
 
+const advanceReadPosition = prepared('advance_read_position', (db) =>
+  db
+    .insert(chatReads)
+    .values({
+      groupId: sql.placeholder('groupId'),
+      userId: sql.placeholder('userId'),
+      position: sql.placeholder('position'),
+    })
+    .onConflictDoUpdate({
+      target: [chatReads.groupId, chatReads.userId],
+      set: { position: sql`greatest(${chatReads.position}, excluded.position)` },
+    }),
+);
+
 export async function markChatRead(
   db: Database,
   userId: string,
@@ -73,12 +87,6 @@ export async function markChatRead(
   position: number,
 ): Promise<void> {
   await requireMember(db, groupId, userId);
-  await db
-    .insert(chatReads)
-    .values({ groupId, userId, position })
-    .onConflictDoUpdate({
-      target: [chatReads.groupId, chatReads.userId],
-      set: { position: sql`greatest(${chatReads.position}, ${position})` },
-    });
+  await advanceReadPosition(db).execute({ groupId, userId, position });
   await markReadByCollapseKey(db, userId, getChatCollapseKey(groupId));
 }

@@ -8,7 +8,7 @@ import {
 } from '@hanekumi/shared';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { now } from '../../db/columns';
-import type { Database } from '../../db/connection';
+import { runInTransaction, type Database } from '../../db/connection';
 import { prepared } from '../../db/queries';
 import { reminderTime } from '../attendance/reminders.service';
 import { fillFreePlaces } from '../attendance/waitingList.service';
@@ -75,7 +75,7 @@ export async function updateEvents(
   edits: (Omit<EventChange, 'cancelled'> & { id: string })[],
   expectedUpdatedAt: string | undefined,
 ): Promise<void> {
-  await db.transaction(async (tx) => {
+  await runInTransaction(db, async (tx) => {
     const updates: EventUpdate[] = [];
     for (const { id, ...change } of edits) {
       const event = await lockToEdit(tx, id, userId);

@@ -26,7 +26,10 @@ const insertPushMessages = prepared('insert_push_messages', (db) =>
       .from(notifications)
       .innerJoin(sessions, eq(sessions.userId, notifications.userId))
       .innerJoin(pushRegistrations, eq(pushRegistrations.tokenHash, sessions.tokenHash))
-      .where(sql`${notifications.id} = any(${sql.placeholder('notificationIds')})`)
+      // The subquery hides the array's length, for which PostgreSQL would replan on every call.
+      .where(
+        sql`${notifications.id} = any(array(select unnest(${sql.placeholder('notificationIds')}::uuid[])))`,
+      )
       // A device that signs out at this moment is skipped, instead of failing the transaction.
       .for('key share', { of: pushRegistrations }),
   ),

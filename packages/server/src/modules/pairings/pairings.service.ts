@@ -12,7 +12,7 @@ import {
 import { and, eq, isNull } from 'drizzle-orm';
 import { acquireAdvisoryLock } from '../../db/advisoryLock';
 import { now } from '../../db/columns';
-import type { Database } from '../../db/connection';
+import { runInTransaction, type Database } from '../../db/connection';
 import { lockEvent } from '../events/events.service';
 import { ensureActiveSession, getInitialStatus, setActiveSession } from './activeSession.service';
 import { anonymizeDeletedMembers } from './anonymizeParticipants';
@@ -49,7 +49,7 @@ export function savePairingSession(
   userId: string,
   sent: PairingSession,
 ): Promise<SavedPairing> {
-  return db.transaction(async (tx) => {
+  return runInTransaction(db, async (tx) => {
     const stored = await lockToEdit(tx, id, userId);
     const saved = stored?.saved ?? null;
     if (saved && includesRevisions(saved.session.revisions, sent.revisions)) return saved;
@@ -100,7 +100,7 @@ export async function deletePairingSession(
   id: string,
   userId: string,
 ): Promise<void> {
-  await db.transaction(async (tx) => {
+  await runInTransaction(db, async (tx) => {
     const stored = await lockToEdit(tx, id, userId);
     if (!stored) return;
     if (stored.eventId) await lockEvent(tx, stored.eventId, userId);

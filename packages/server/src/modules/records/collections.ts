@@ -4,39 +4,58 @@ import {
   type RecordOf,
   type RecordType,
 } from '@hanekumi/shared';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/connection';
-import { costs, drills, matches, practiceMenus, rackets, restrings } from './records.tables';
+import { buildJsonObject } from '../../db/json';
+import { prepared } from '../../db/queries';
+import {
+  costs,
+  drills,
+  matches,
+  practiceMenus,
+  rackets,
+  recordStates,
+  restrings,
+} from './records.tables';
 
 /** How one type of record is kept in its table. */
 export interface Collection<Held = PersonalRecord> {
   table: RecordTable;
-  read(db: Database, userId: string, ids: string[]): Promise<Record<string, unknown>[]>;
+  /** A subquery for the record of the enclosing query's `record_states` row. */
+  recordJson: SQL;
   write(db: Database, userId: string, record: Held): Promise<unknown>;
   remove(db: Database, userId: string, id: string): Promise<unknown>;
 }
 
 type RecordTable = PgTable & { userId: PgColumn; id: PgColumn };
 
-const owned = (table: RecordTable, userId: string, ids: string[]): SQL =>
-  sql`${table.userId} = ${userId} and ${table.id} = any(${sql.param(ids)})`;
+const isRowOfState = (table: RecordTable): SQL | undefined =>
+  and(eq(table.userId, recordStates.userId), eq(table.id, recordStates.id));
+
+function selectRecordJson(table: RecordTable, extraFields: Record<string, SQL> = {}): SQL {
+  const { type, generation } = recordStates;
+  const record = buildJsonObject({ ...getTableColumns(table), type, generation, ...extraFields });
+  return sql`(select ${record} from ${table} where ${isRowOfState(table)})`;
+}
 
 /** For a table with one column for each of the record's fields. */
 function inTable(table: RecordTable): Collection {
+  const row = Object.fromEntries(
+    Object.keys(getTableColumns(table)).map((field) => [field, sql.placeholder(field)]),
+  );
+  const upsertRow = prepared(`upsert_${getTableName(table)}`, (db) =>
+    db
+      .insert(table)
+      .values(row)
+      .onConflictDoUpdate({ target: [table.userId, table.id], set: row }),
+  );
   return {
     table,
-    read: (db, userId, ids) =>
-      db
-        .select()
-        .from(table)
-        .where(owned(table, userId, ids)),
-    write: (db, userId, { type, generation, ...row }) =>
-      db
-        .insert(table)
-        .values({ ...row, userId })
-        .onConflictDoUpdate({ target: [table.userId, table.id], set: row }),
-    remove: (db, userId, id) => db.delete(table).where(owned(table, userId, [id])),
+    recordJson: selectRecordJson(table),
+    write: (db, userId, record) => upsertRow(db).execute({ userId, ...record }),
+    remove: (db, userId, id) =>
+      db.delete(table).where(and(eq(table.userId, userId), eq(table.id, id))),
   };
 }
 
@@ -46,12 +65,9 @@ const restringRows = inTable(restrings);
 /** A restring's price is a row of `costs`, written and removed together with it. */
 const restringsWithCosts: Collection<RecordOf<'restring'>> = {
   table: restrings,
-  read: (db, userId, ids) =>
-    db
-      .select({ ...getTableColumns(restrings), costYen: costs.amountYen })
-      .from(restrings)
-      .leftJoin(costs, and(eq(costs.userId, userId), eq(costs.id, restrings.costId)))
-      .where(owned(restrings, userId, ids)),
+  recordJson: selectRecordJson(restrings, {
+    costYen: sql`(select ${costs.amountYen} from ${costs} where ${isRowOfState(costs)})`,
+  }),
   async write(db, userId, restring) {
     const cost = costOfRestring(restring);
     const row = { ...restring, costId: cost?.id ?? null };

@@ -2,6 +2,7 @@ import {
   ApiError,
   MAX_RECORDS_PER_USER,
   RECORD_CHANGES_PAGE,
+  RECORD_TYPES,
   supersedes,
   type PersonalRecord,
   type RecordChange,
@@ -9,7 +10,7 @@ import {
   type ResponseOf,
 } from '@hanekumi/shared';
 import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
+import { runInTransaction, type Database } from '../../db/connection';
 import { firstRow, prepared } from '../../db/queries';
 import { collections, type Collection } from './collections';
 import { recordClocks, recordStates } from './records.tables';
@@ -18,9 +19,19 @@ type RecordState = Omit<typeof recordStates.$inferSelect, 'userId'>;
 
 const collectionOf = (type: RecordType): Collection => collections[type];
 
-const statesAfter = prepared('recordStatesAfter', (db) =>
+const recordCases = RECORD_TYPES.map(
+  (type) => sql`when ${eq(recordStates.type, type)} then ${collections[type].recordJson}`,
+);
+
+const changeColumns = {
+  id: recordStates.id,
+  version: recordStates.version,
+  record: sql<RecordChange['record']>`case ${sql.join(recordCases, sql` `)} end`,
+};
+
+const selectChanges = prepared('select_record_changes', (db) =>
   db
-    .select()
+    .select(changeColumns)
     .from(recordStates)
     .where(
       and(
@@ -32,52 +43,61 @@ const statesAfter = prepared('recordStatesAfter', (db) =>
     .limit(RECORD_CHANGES_PAGE),
 );
 
-/** A record may be newer than its state here. Its later version then follows in another pull. */
-async function withRecords(
-  db: Database,
-  userId: string,
-  states: RecordState[],
-): Promise<RecordChange[]> {
-  const rows = new Map<unknown, object>();
-  for (const type of new Set(states.flatMap((state) => state.type ?? []))) {
-    const ids = states.filter((state) => state.type === type).map(({ id }) => id);
-    for (const row of await collectionOf(type).read(db, userId, ids)) rows.set(row.id, row);
-  }
-  return states.map(({ id, version, type, generation }) => {
-    const row = rows.get(id);
-    return { id, version, record: row ? ({ ...row, type, generation } as PersonalRecord) : null };
-  });
-}
-
 export async function listRecordChanges(
   db: Database,
   userId: string,
   after: number,
 ): Promise<ResponseOf<'listRecordChanges'>> {
-  const states = await statesAfter(db).execute({ userId, after });
-  return {
-    changes: await withRecords(db, userId, states),
-    hasMore: states.length === RECORD_CHANGES_PAGE,
-  };
+  const changes = await selectChanges(db).execute({ userId, after });
+  return { changes, hasMore: changes.length === RECORD_CHANGES_PAGE };
 }
 
 /** Versions follow the clock, so that they pass devices' cursors even after a backup is restored. */
-async function tick(tx: Database, userId: string): Promise<{ version: number; writes: number }> {
-  const version = Date.now();
-  return firstRow(
-    await tx
-      .insert(recordClocks)
-      .values({ userId, version })
-      .onConflictDoUpdate({
-        target: recordClocks.userId,
-        set: {
-          version: sql`greatest(${recordClocks.version} + 1, ${version})`,
-          writes: sql`${recordClocks.writes} + 1`,
-        },
-      })
-      .returning(),
-  );
-}
+const advanceClock = prepared('advance_record_clock', (db) =>
+  db
+    .insert(recordClocks)
+    .values({ userId: sql.placeholder('userId'), version: sql.placeholder('nowMs') })
+    .onConflictDoUpdate({
+      target: recordClocks.userId,
+      set: {
+        version: sql`greatest(${recordClocks.version} + 1, excluded.version)`,
+        writes: sql`${recordClocks.writes} + 1`,
+      },
+    })
+    .returning(),
+);
+
+const selectState = prepared('select_record_state', (db) =>
+  db
+    .select()
+    .from(recordStates)
+    .where(
+      and(
+        eq(recordStates.userId, sql.placeholder('userId')),
+        eq(recordStates.id, sql.placeholder('id')),
+      ),
+    ),
+);
+
+const upsertState = prepared('upsert_record_state', (db) =>
+  db
+    .insert(recordStates)
+    .values({
+      userId: sql.placeholder('userId'),
+      id: sql.placeholder('id'),
+      type: sql.placeholder('type'),
+      generation: sql.placeholder('generation'),
+      version: sql.placeholder('version'),
+    })
+    .onConflictDoUpdate({
+      target: [recordStates.userId, recordStates.id],
+      set: {
+        type: sql`excluded.type`,
+        generation: sql`excluded.generation`,
+        version: sql`excluded.version`,
+      },
+    }),
+);
 
 async function requireRoom(tx: Database, userId: string): Promise<void> {
   const live = and(eq(recordStates.userId, userId), isNotNull(recordStates.type));
@@ -93,14 +113,14 @@ function change(
   { id, generation }: Pick<RecordState, 'id' | 'generation'>,
   record: PersonalRecord | null,
 ): Promise<RecordChange> {
-  return db.transaction(async (tx) => {
-    const { version, writes } = await tick(tx, userId);
-    const [held] = await tx
-      .select()
-      .from(recordStates)
-      .where(and(eq(recordStates.userId, userId), eq(recordStates.id, id)));
+  return runInTransaction(db, async (tx) => {
+    const { version, writes } = firstRow(
+      await advanceClock(tx).execute({ userId, nowMs: Date.now() }),
+    );
+    const [held] = await selectState(tx).execute({ userId, id });
     if (held && !supersedes(generation, { ...held, deleted: !held.type })) {
-      return firstRow(await withRecords(tx, userId, [held]));
+      const isHeld = and(eq(recordStates.userId, userId), eq(recordStates.id, id));
+      return firstRow(await tx.select(changeColumns).from(recordStates).where(isHeld));
     }
 
     if (record) {
@@ -113,11 +133,7 @@ function change(
       await collectionOf(held.type).remove(tx, userId, id);
     }
 
-    const state = { type: record?.type ?? null, generation, version };
-    await tx
-      .insert(recordStates)
-      .values({ userId, id, ...state })
-      .onConflictDoUpdate({ target: [recordStates.userId, recordStates.id], set: state });
+    await upsertState(tx).execute({ userId, id, type: record?.type ?? null, generation, version });
     return { id, version, record };
   });
 }

@@ -5,9 +5,9 @@ import {
   type TournamentSearch,
   type TournamentSummary,
 } from '@hanekumi/shared';
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
-import { buildJsonObject } from '../../db/json';
+import { aggregateJsonArray, buildJsonObject } from '../../db/json';
 import { firstRow, hideSelectivity, prepared } from '../../db/queries';
 import type { Dependencies } from '../../dependencies';
 import { dayInJapan } from '../../utils/japanTime';
@@ -69,30 +69,38 @@ export async function searchTournaments(
   }));
 }
 
-const tournamentForUser = prepared('tournament_for_user', (db) =>
-  db
-    .select({
-      tournament: tournaments,
-      venue: venues,
-      division: divisions,
-      entered: divisionColumns.entered,
-      drawn: divisionColumns.drawn,
-      myEntry: entries,
-    })
-    .from(tournaments)
-    .leftJoin(venues, eq(venues.id, tournaments.venueId))
-    .leftJoin(divisions, eq(divisions.tournamentId, tournaments.id))
-    .leftJoin(
-      entries,
+const tournamentForUser = prepared('tournament_for_user', (db) => {
+  const myEntry = db
+    .select({ entry: buildJsonObject(getTableColumns(entries)) })
+    .from(entries)
+    .where(
       and(
         eq(entries.divisionId, divisions.id),
         eq(entries.userId, sql.placeholder('userId')),
         isActiveEntry,
       ),
-    )
-    .where(eq(tournaments.id, sql.placeholder('tournamentId')))
-    .orderBy(divisions.createdAt),
-);
+    );
+  const { id, name, kind, rule, capacity, entered, drawn } = divisionColumns;
+  const division = { id, name, kind, rule, capacity, entered, drawn, myEntry: sql`${myEntry}` };
+  const divisionList = db
+    .select({ list: aggregateJsonArray(division, divisions.createdAt) })
+    .from(divisions)
+    .where(eq(divisions.tournamentId, tournaments.id));
+  const venue = db
+    .select({ venue: buildJsonObject(getTableColumns(venues)) })
+    .from(venues)
+    .where(eq(venues.id, tournaments.venueId));
+  return db
+    .select({
+      tournament: buildJsonObject({
+        ...getTableColumns(tournaments),
+        venue: sql<Tournament['venue']>`${venue}`,
+        divisions: sql<Tournament['divisions']>`${divisionList}`,
+      }),
+    })
+    .from(tournaments)
+    .where(eq(tournaments.id, sql.placeholder('tournamentId')));
+});
 
 export async function getTournament(
   { db, paymentGateway }: Dependencies,
@@ -100,15 +108,11 @@ export async function getTournament(
   tournamentId: string,
 ): Promise<Tournament> {
   const rows = await tournamentForUser(db).execute({ userId, tournamentId });
-  const { tournament, venue } = firstRow(rows);
+  const { tournament } = firstRow(rows);
   return {
-    ...tournament,
-    venue,
-    venueName: venue?.name ?? null,
+    venueName: tournament.venue?.name ?? null,
     phase: tournamentPhase(tournament, dayInJapan()),
     payableInApp: paymentGateway !== null,
-    divisions: rows.flatMap(({ division, entered, drawn, myEntry }) =>
-      division ? { ...division, entered, drawn, myEntry } : [],
-    ),
+    ...tournament,
   };
 }
