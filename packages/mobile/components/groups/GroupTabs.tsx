@@ -6,14 +6,13 @@ import { useUnreadChats } from '../../hooks/chat/useUnreadChats';
 import { ChatComposer } from '../chat/ChatComposer';
 import { ChatTab } from '../chat/ChatTab';
 import { GroupEventsTab } from '../events/GroupEventsTab';
+import { VIEWPORT_PERSON_COUNT } from '../people/PeopleList';
 import { RosterSection } from '../roster/RosterSection';
 import { Button, Deferred, IconButton, Notice, Screen, SectionTabs } from '../ui';
 import { GroupMenu } from './GroupMenu';
 import { MemberList } from './MemberList';
 
 const TABS = ['events', 'members', 'chat'] as const;
-/** This many members fill a phone's viewport. */
-const VIEWPORT_MEMBER_COUNT = 12;
 
 interface GroupTabsProps {
   group: Group;
@@ -74,7 +73,7 @@ export const GroupTabs = memo(function GroupTabs({
         <>
           {isAdmin && <Button {...invite} variant="tinted" />}
           <MemberList group={group} />
-          <Deferred when={group.members.length >= VIEWPORT_MEMBER_COUNT}>
+          <Deferred when={group.members.length >= VIEWPORT_PERSON_COUNT}>
             <RosterSection groupId={group.id} isAdmin={isAdmin} />
           </Deferred>
         </>

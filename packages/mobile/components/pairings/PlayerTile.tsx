@@ -1,9 +1,9 @@
 import type { PairingParticipant } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../constants/palettes';
 import { space, TOUCH_TARGET } from '../../constants/tokens';
+import { useCommonTranslation } from '../../hooks/useCommonTranslation';
 import { useTheme } from '../../hooks/useTheme';
 import { GenderMarker, LevelBadge, Row, Stack, Text } from '../ui';
 
@@ -38,7 +38,7 @@ function getTileColors(props: PlayerTileProps): { background: ColorName; border:
 
 /** The accessible name of a button that wraps a `PlayerTile`. */
 export function usePlayerLabel({ name, level, gender }: PairingParticipant): string {
-  const { t } = useTranslation();
+  const t = useCommonTranslation();
   const parts = [name, t('levelNumber', { level })];
   if (gender !== 'unspecified') parts.push(t(`gender.${gender}`));
   return parts.join(', ');

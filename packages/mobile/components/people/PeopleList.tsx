@@ -6,6 +6,8 @@ import { SearchField, Stack, Text } from '../ui';
 
 const SEARCH_FROM = 16;
 const PAGE_SIZE = 40;
+/** A list of people starts below other content, which leaves a phone's viewport this many rows. */
+export const VIEWPORT_PERSON_COUNT = 11;
 
 interface PeopleListProps<Item> {
   people: Item[];
@@ -35,6 +37,7 @@ export function PeopleList<Item extends NamedPerson>({
         <ShortenedList
           items={found}
           pageSize={PAGE_SIZE}
+          initialRowCount={VIEWPORT_PERSON_COUNT}
           renderItem={(person) => <Fragment key={person.id}>{children(person)}</Fragment>}
         />
       )}

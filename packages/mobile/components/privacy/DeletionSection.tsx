@@ -6,7 +6,10 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { signOut } from '../../services/session/sessionLifecycle';
 import { QueryView } from '../data/QueryView';
-import { Button, Card, confirm, Notice, Section, Text, toast } from '../ui';
+import { Button, Card, confirm, Deferred, Notice, Section, Text, toast } from '../ui';
+
+/** The most that a phone's viewport shows. */
+const INITIAL_GROUP_COUNT = 3;
 
 function GroupOutcome({ group }: { group: OwnedGroup }): ReactElement {
   const { t } = useTranslation('privacy');
@@ -52,8 +55,10 @@ export function DeletionSection(): ReactElement {
           <Card gap="lg">
             <Text tone="secondary">{t('deletion.erased')}</Text>
             <Text tone="secondary">{t('deletion.kept')}</Text>
-            {groups.map((group) => (
-              <GroupOutcome key={group.id} group={group} />
+            {groups.map((group, index) => (
+              <Deferred key={group.id} when={index >= INITIAL_GROUP_COUNT}>
+                <GroupOutcome group={group} />
+              </Deferred>
             ))}
             <Button
               variant="danger"

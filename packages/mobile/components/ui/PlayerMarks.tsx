@@ -1,8 +1,8 @@
 import type { Gender } from '@hanekumi/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { fixedColors } from '../../constants/palettes';
+import { useCommonTranslation } from '../../hooks/useCommonTranslation';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ import { getSquareStyle } from './tokenStyles';
 const styles = StyleSheet.create({ numeral: { color: fixedColors.white } });
 
 export function LevelBadge({ level, size = 22 }: { level: number; size?: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useCommonTranslation();
   return (
     <Stack
       accessible
@@ -35,7 +35,7 @@ interface GenderMarkerProps {
 }
 
 export function GenderMarker({ gender, size = 17 }: GenderMarkerProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useCommonTranslation();
   if (gender === 'unspecified') return null;
   const tone = gender === 'm' ? 'male' : 'female';
   return <Icon name={`gender-${tone}`} tone={tone} size={size} label={t(`gender.${gender}`)} />;
