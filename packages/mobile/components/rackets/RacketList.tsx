@@ -12,6 +12,9 @@ interface RacketListProps {
   compact?: boolean;
 }
 
+/** Fills a phone's viewport. */
+const INITIAL_ROW_COUNT = 8;
+
 export function RacketList({ rackets, compact }: RacketListProps): ReactElement {
   const { t } = useTranslation('rackets');
   if (rackets.length === 0) {
@@ -26,7 +29,7 @@ export function RacketList({ rackets, compact }: RacketListProps): ReactElement 
     );
   }
   return (
-    <List>
+    <List initialRowCount={INITIAL_ROW_COUNT}>
       {rackets.map(({ racket, restrings }) => (
         <RacketRow key={racket.id} racket={racket} restrings={restrings} />
       ))}
