@@ -7,7 +7,7 @@ import { SearchField, Stack, Text } from '../ui';
 const SEARCH_FROM = 16;
 const PAGE_SIZE = 40;
 /** A list of people starts below other content, which leaves a phone's viewport this many rows. */
-export const VIEWPORT_PERSON_COUNT = 11;
+export const VIEWPORT_PERSON_COUNT = 12;
 
 interface PeopleListProps<Item> {
   people: Item[];
