@@ -33,6 +33,9 @@ export function watchConnection(): () => void {
     if (state === 'online') announceSyncMoment();
   });
 
+  // In Chromium, NetInfo ignores the `online` and `offline` events that `onlineManager` receives.
+  const unsubscribeFromOnlineManager = onlineManager.subscribe(recheckConnection);
+
   const foreground = AppState.addEventListener('change', (appState) => {
     // Pauses `refetchInterval` polling in the background.
     focusManager.setFocused(appState !== 'background');
@@ -44,6 +47,7 @@ export function watchConnection(): () => void {
 
   return () => {
     stopListening();
+    unsubscribeFromOnlineManager();
     foreground.remove();
   };
 }
