@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import type { Readable } from 'node:stream';
 import { HIT_BAND_HZ, loudness, SOUND_RATE, SOUND_STEP } from '../detect/hits';
 import { MOTION_RATE, type Movement, movementAt } from '../detect/movement';
@@ -33,10 +32,11 @@ function canSkipDeblocking({ copyable, width, height, cutPoints }: ProbedVideo):
 }
 
 function decoderArgs(video: ProbedVideo): (string | number)[] {
-  // Each thread holds frames of its own, which at 4K is most of a job's memory.
-  const threads = video.width * video.height > 1920 * 1440 ? 2 : 8;
+  // Threads block on each other's reference frames, so even two cores need eight to stay busy.
+  // Each holds frames of its own, which at 4K is most of a job's memory.
+  const threadCount = video.width * video.height > 1920 * 1440 ? 2 : 8;
   return [
-    ...['-threads', Math.min(threads, availableParallelism() + 1)],
+    ...['-threads', threadCount],
     ...(canSkipDeblocking(video) ? ['-skip_loop_filter', 'all'] : []),
   ];
 }
