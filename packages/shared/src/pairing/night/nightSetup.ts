@@ -99,8 +99,10 @@ export function withoutParticipant(setup: NightSetup, id: string): NightSetup {
 type Headcount = Pick<PairingSetup, 'participants' | 'courts'>;
 
 /** Avoiding consecutive rests then splits the players into two groups that seldom or never meet. */
-export const isAboutHalfResting = ({ participants, courts }: Headcount): boolean =>
-  Math.abs(participants.length - 8 * courts) <= 1;
+export function isAboutHalfResting({ participants, courts }: Headcount): boolean {
+  const restingSurplus = participants.length - 8 * courts;
+  return restingSurplus >= -1 && restingSurplus <= 2;
+}
 
 /** How a round divides when nobody has asked to rest. */
 export function roundShape({ participants, courts }: Headcount): {
