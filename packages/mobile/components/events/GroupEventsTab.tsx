@@ -6,7 +6,7 @@ import { useEventList } from '../../hooks/events/useEventList';
 import { useNow } from '../../hooks/useNow';
 import { hasEnded } from '../../services/events/schedule';
 import { QueryView } from '../data/QueryView';
-import { Button, Deferred, EmptyState, ResponsiveRow, Section, Stack } from '../ui';
+import { Button, EmptyState, ResponsiveRow, Section, Stack } from '../ui';
 import { EventRow } from './EventRow';
 import { ShortenedList } from '../data/ShortenedList';
 
@@ -16,7 +16,7 @@ interface GroupEventsTabProps {
 }
 
 /** This many events fill a phone's viewport. */
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 6;
 
 const renderRow = (event: ClubEvent): ReactElement => <EventRow key={event.id} event={event} />;
 
@@ -70,11 +70,14 @@ export function GroupEventsTab({ groupId, isAdmin }: GroupEventsTabProps): React
         }
       </QueryView>
       {past.length > 0 && (
-        <Deferred when={events.length >= INITIAL_ROW_COUNT}>
-          <Section title={t('recent')}>
-            <ShortenedList items={past} pageSize={3} renderItem={renderRow} />
-          </Section>
-        </Deferred>
+        <Section title={t('recent')}>
+          <ShortenedList
+            items={past}
+            pageSize={3}
+            initialRowCount={INITIAL_ROW_COUNT - events.length}
+            renderItem={renderRow}
+          />
+        </Section>
       )}
     </Stack>
   );
