@@ -8,7 +8,8 @@ CREATE TABLE "identities" (
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"last_used_at" timestamp with time zone DEFAULT now() NOT NULL
+	"last_used_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"write_sequence" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
@@ -65,7 +66,8 @@ CREATE TABLE "chat_reads" (
 --> statement-breakpoint
 CREATE TABLE "chats" (
 	"group_id" uuid PRIMARY KEY NOT NULL,
-	"revision" integer NOT NULL
+	"revision" integer NOT NULL,
+	"notified_revision" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "events" (
@@ -167,7 +169,8 @@ CREATE TABLE "notifications" (
 	"sender_id" uuid,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
-	"awaits_mail" boolean NOT NULL
+	"awaits_mail" boolean NOT NULL,
+	"collapse_key" text
 );
 --> statement-breakpoint
 CREATE TABLE "push_messages" (
@@ -190,6 +193,7 @@ CREATE TABLE "pairing_sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
 	"event_id" uuid,
+	"status" text DEFAULT 'active' NOT NULL,
 	"session" json NOT NULL,
 	"saved_at" timestamp with time zone NOT NULL,
 	"saved_by_id" uuid,
@@ -521,8 +525,10 @@ CREATE INDEX "removals_user_id_index" ON "removals" USING btree ("user_id");--> 
 CREATE INDEX "invites_group_id_expires_at_index" ON "invites" USING btree ("group_id","expires_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_sender_id_index" ON "notifications" USING btree ("sender_id") WHERE "notifications"."sender_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_user_id_collapse_key_index" ON "notifications" USING btree ("user_id","collapse_key") WHERE "notifications"."collapse_key" is not null;--> statement-breakpoint
 CREATE INDEX "push_messages_notification_id_index" ON "push_messages" USING btree ("notification_id");--> statement-breakpoint
 CREATE INDEX "pairing_sessions_event_id_index" ON "pairing_sessions" USING btree ("event_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "pairing_sessions_active_of_event" ON "pairing_sessions" USING btree ("event_id") WHERE "pairing_sessions"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "pairing_sessions_group_id_held_at_index" ON "pairing_sessions" USING btree ("group_id","held_at");--> statement-breakpoint
 CREATE INDEX "pairing_sessions_of_person" ON "pairing_sessions" USING btree ("owner_id","held_at") WHERE "pairing_sessions"."event_id" is null;--> statement-breakpoint
 CREATE INDEX "pairing_sessions_owner_id_index" ON "pairing_sessions" USING btree ("owner_id");--> statement-breakpoint
@@ -543,6 +549,7 @@ CREATE INDEX "tournaments_date_id_index" ON "tournaments" USING btree ("date","i
 CREATE INDEX "tournaments_region_date_id_index" ON "tournaments" USING btree ("region","date","id");--> statement-breakpoint
 CREATE INDEX "tournaments_venue_id_index" ON "tournaments" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "venues_position_index" ON "venues" USING gist (point("lng" * 0.8, "lat"));--> statement-breakpoint
+CREATE INDEX "venues_characters_index" ON "venues" USING gin (string_to_array("name_key" || "address_key", null));--> statement-breakpoint
 CREATE INDEX "video_jobs_user_id_created_at_index" ON "video_jobs" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "video_jobs_expires_at_index" ON "video_jobs" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "video_jobs_heard_at_index" ON "video_jobs" USING btree ("heard_at") WHERE status = 'processing';

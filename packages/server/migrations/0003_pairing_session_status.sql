@@ -1,2 +1,0 @@
-ALTER TABLE "pairing_sessions" ADD COLUMN "status" text DEFAULT 'active' NOT NULL;--> statement-breakpoint
-CREATE UNIQUE INDEX "pairing_sessions_active_of_event" ON "pairing_sessions" USING btree ("event_id") WHERE "pairing_sessions"."status" = 'active';

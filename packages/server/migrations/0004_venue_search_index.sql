@@ -1,1 +1,0 @@
-CREATE INDEX "venues_characters_index" ON "venues" USING gin (string_to_array("name_key" || "address_key", null));
