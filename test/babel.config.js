@@ -1,0 +1,1 @@
+module.exports = require('@hanekumi/mobile/babel.config');
