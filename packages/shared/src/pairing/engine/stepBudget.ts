@@ -1,7 +1,7 @@
 import { roundShape } from '../night/nightSetup';
 import type { PairingOptions, PairingSetup } from '../types';
 
-const TOTAL_STEPS = { perGame: 400_000, base: 7_000_000, perPlayer: 290_000, max: 18_000_000 };
+const TOTAL_STEPS = { perGame: 400_000, base: 5_000_000, perPlayer: 210_000, max: 12_000_000 };
 const STEPS_PER_REPORT = 250_000;
 
 /** The work that all stages of a search share. A step is the work of pricing one swap. */
