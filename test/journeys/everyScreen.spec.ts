@@ -22,6 +22,8 @@ async function collectProblems(page, paths) {
   const problems = [];
   for (const path of paths) {
     await page.goto(path, { waitUntil: 'networkidle' });
+    // After a redirect, such as to sign-in, the checks would pass on another page.
+    await expect.soft(page).toHaveURL(path, { timeout: 500 });
     problems.push(...(await findPageProblems(page)));
   }
   return problems;

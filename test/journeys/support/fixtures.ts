@@ -41,13 +41,14 @@ export const test = base.extend({
     const contexts = [];
     const problems = [];
     await use(async (user, path = '/', { language = 'en', theme = 'light', ...options } = {}) => {
+      const { baseURL = server.url } = options;
       const context = await browser.newContext({
-        baseURL: server.url,
+        baseURL,
         locale: language === 'ja' ? 'ja-JP' : 'en-US',
         colorScheme: theme,
         storageState: {
           cookies: [],
-          origins: [{ origin: server.url, localStorage: user ? storedSession(user) : [] }],
+          origins: [{ origin: baseURL, localStorage: user ? storedSession(user) : [] }],
         },
         ...options,
       });
