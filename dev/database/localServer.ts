@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 
 // Where Linux packages and Homebrew put the socket. Through it, a stock server asks no password.
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
@@ -32,25 +32,41 @@ async function runStatement(url: string, statement: string): Promise<void> {
   }
 }
 
-function quotedName(url: string): string {
-  return escapeIdentifier(new Client(url).database ?? '');
+function runMaintenanceStatement(url: string, statement: string): Promise<void> {
+  return runStatement(siblingDatabaseUrl(url, 'postgres'), statement);
 }
+
+const getName = (url: string): string => new Client(url).database ?? '';
+const quoteName = (url: string): string => escapeIdentifier(getName(url));
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   try {
     await runStatement(url, 'select');
   } catch (error) {
     if ((error as { code?: string }).code !== MISSING_DATABASE) throw error;
-    await runStatement(
-      siblingDatabaseUrl(url, 'postgres'),
-      `create database ${quotedName(url)} template template0 encoding 'UTF8'`,
+    await runMaintenanceStatement(
+      url,
+      `create database ${quoteName(url)} template template0 encoding 'UTF8'`,
     );
   }
 }
 
-export function dropDatabase(url: string): Promise<void> {
-  return runStatement(
-    siblingDatabaseUrl(url, 'postgres'),
-    `drop database ${quotedName(url)} with (force)`,
+export function allowConnections(url: string): Promise<void> {
+  return runMaintenanceStatement(url, `alter database ${quoteName(url)} allow_connections true`);
+}
+
+/** Refuses new connections to the database at `url`, and terminates those of the current role. */
+export async function refuseConnections(url: string): Promise<void> {
+  await runMaintenanceStatement(url, `alter database ${quoteName(url)} allow_connections false`);
+  await runMaintenanceStatement(
+    url,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = ${escapeLiteral(getName(url))} and usename = current_user`,
   );
+}
+
+export async function dropDatabase(url: string): Promise<void> {
+  // `drop ... with (force)` fails for a non-superuser while an autovacuum worker is connected.
+  await refuseConnections(url);
+  await runMaintenanceStatement(url, `drop database ${quoteName(url)}`);
 }
