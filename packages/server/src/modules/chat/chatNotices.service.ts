@@ -1,5 +1,5 @@
 import { idSchema } from '@hanekumi/shared';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/connection';
